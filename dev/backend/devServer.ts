@@ -1,0 +1,31 @@
+import type {Server} from 'node:http';
+
+import cors from 'cors';
+import express from 'express';
+
+import type {DevInbox, SentMail} from '../app/devInbox';
+import {LOOPBACK_HOST, PROJECT_ID} from '../settings';
+import {getOrigin, PORTS} from './environment';
+import {getClockOffsetMs} from './sharedClock';
+
+const LOOPBACK_ORIGIN = /^http:\/\/(127\.0\.0\.1|localhost):\d+$/;
+
+const listSentMails = async (): Promise<SentMail[]> => {
+  const response = await fetch(`${getOrigin('auth')}/emulator/v1/projects/${PROJECT_ID}/oobCodes`);
+  const {oobCodes} = (await response.json()) as {oobCodes: SentMail[]};
+  return oobCodes.reverse();
+};
+
+/** Serves the state that the stand-ins of several devices share. */
+export const startDevServer = (): Server => {
+  const app = express();
+  app.use(cors({origin: LOOPBACK_ORIGIN}));
+  app.get('/clock', (_request, response) => {
+    response.json({offsetMs: getClockOffsetMs()});
+  });
+  app.get('/inbox', async (_request, response) => {
+    const inbox: DevInbox = {mails: await listSentMails()};
+    response.json(inbox);
+  });
+  return app.listen(PORTS.devServer, LOOPBACK_HOST);
+};

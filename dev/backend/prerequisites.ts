@@ -1,0 +1,32 @@
+import {createServer} from 'node:net';
+
+import which from 'which';
+
+import {LOOPBACK_HOST} from '../settings';
+
+const CHROMIUM_COMMANDS = ['chromium', 'chromium-browser', 'google-chrome'];
+
+export const exitWithMessage = (message: string): never => {
+  console.error(message);
+  process.exit(1);
+};
+
+export const requireCommand = (command: string, description: string): void => {
+  if (!which.sync(command, {nothrow: true})) {
+    exitWithMessage(`Missing prerequisite: ${description} (no "${command}" on PATH).`);
+  }
+};
+
+export const requireChromium = (): string =>
+  process.env.CHROMIUM_PATH ??
+  CHROMIUM_COMMANDS.map(command => which.sync(command, {nothrow: true})).find(Boolean) ??
+  exitWithMessage('Missing prerequisite: Chromium (not on PATH, and CHROMIUM_PATH is not set).');
+
+export const requireFreePort = (port: number): Promise<void> =>
+  new Promise(resolve => {
+    const server = createServer();
+    server.once('error', () =>
+      exitWithMessage(`Port ${port} is in use. Stop its process or set LAYLAK_PORT_OFFSET.`),
+    );
+    server.listen(port, LOOPBACK_HOST, () => server.close(() => resolve()));
+  });

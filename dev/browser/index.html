@@ -1,0 +1,14 @@
+<!doctype html>
+<html lang="en">
+  <head>
+    <meta charset="utf-8" />
+    <meta name="viewport" content="width=device-width, initial-scale=1" />
+    <title>Laylak</title>
+    <link rel="icon" href="data:," />
+  </head>
+  <body>
+    <div id="dev-bar" dir="ltr"></div>
+    <main id="app"></main>
+    <script type="module" src="./main.tsx"></script>
+  </body>
+</html>

@@ -1,0 +1,27 @@
+@font-face {
+  font-family: 'IBMPlexSansArabic-Regular';
+  src: url('../../assets/fonts/IBMPlexSansArabic-Regular.ttf');
+}
+@font-face {
+  font-family: 'IBMPlexSansArabic-Medium';
+  src: url('../../assets/fonts/IBMPlexSansArabic-Medium.ttf');
+}
+@font-face {
+  font-family: 'IBMPlexSansArabic-Bold';
+  src: url('../../assets/fonts/IBMPlexSansArabic-Bold.ttf');
+}
+
+body {
+  display: flex;
+  flex-direction: column;
+  height: 100dvh;
+  margin: 0;
+  overflow: hidden;
+}
+
+#app {
+  display: flex;
+  flex: 1;
+  flex-direction: column;
+  min-height: 0;
+}

@@ -1,0 +1,8 @@
+/** Keys in sessionStorage that set up one tab. Browser tests write them before the app loads. */
+export const TAB_SETTINGS = {
+  /** Who is signed in at the tab's first load. Unset means the demo nurse, empty means nobody. */
+  initialLogin: 'dev/initialLogin',
+  isOffline: 'dev/isOffline',
+  isDevBarHidden: 'dev/isDevBarHidden',
+  textScale: 'dev/textScale',
+};

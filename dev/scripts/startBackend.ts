@@ -1,0 +1,8 @@
+import {startBackend} from '../backend/emulators';
+import {getOrigin} from '../backend/environment';
+
+startBackend().then(() => {
+  console.log(
+    `All emulators ready. Auth ${getOrigin('auth')}, Firestore ${getOrigin('firestore')}, Functions ${getOrigin('functions')}`,
+  );
+});

@@ -1,0 +1,24 @@
+import type {DoseAlertContent} from '../doses/doseAlerts';
+import {defineCollection, type FacilityDocument} from '../store/collection';
+
+/** The kinds of alert, each with the details that its text needs. */
+export type AlertContent = DoseAlertContent;
+
+export type Alert = FacilityDocument &
+  AlertContent & {
+    residentId: string;
+    residentName: string;
+    room: string;
+    status: 'open' | 'closed';
+    createdAt: Date;
+    closedAt: Date | null;
+    closedBy: string | null;
+    closedByName: string | null;
+    closingNote: string | null;
+  };
+
+export const ALERTS = defineCollection<Alert>('alerts', {
+  fields: ['status', 'closingNote'],
+  getLabel: alert => alert.residentName,
+  isAudited: before => before !== null,
+});

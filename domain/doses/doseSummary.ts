@@ -1,0 +1,125 @@
+import {invert, pickBy} from 'es-toolkit';
+
+import type {Slot} from '../facility/slots';
+import {defineCollection, type FacilityDocument} from '../store/collection';
+import {MINUTE_MS} from '../time/duration';
+import {addDays, type LocalDate} from '../time/localDate';
+import type {DoseEvent, DoseState} from './dose';
+import {type DisplayState, getDisplayState, isGivenOnTime} from './doseTiming';
+
+export const SUMMARY_HISTORY_DAYS = 28;
+
+/**
+ * Each date maps to space-separated groups `<epoch minute>:<round>:<one letter per dose>`, such
+ * as `29994180:morning:DGG`. One string a day decodes far faster than nested Firestore maps.
+ */
+export type SummaryDays = Record<LocalDate, string>;
+
+/** A resident's dose states, under the resident's id. It changes in the same commit as the doses. */
+export type DoseSummary = FacilityDocument & {
+  isActive: boolean;
+  days: SummaryDays;
+  /** The last date for which doses exist. Null without a scheduled prescription. */
+  generatedThrough: LocalDate | null;
+  /** When the scheduled job next has work for this resident. */
+  nextJobAt: Date | null;
+  revision: number;
+};
+
+export type SummarizedDose = Pick<DoseEvent, 'scheduledAt' | 'round' | 'state'> & {
+  isOnTime: boolean;
+};
+
+export type DoseCounts = Record<DisplayState, number> & {total: number};
+
+export const DOSE_SUMMARIES = defineCollection<DoseSummary>('doseSummaries');
+
+const LETTER_BY_STATE: Record<DoseState, string> = {
+  due: 'D',
+  given: 'G',
+  refused: 'R',
+  held: 'H',
+  missed: 'M',
+};
+const GIVEN_OFF_TIME_LETTER = 'g';
+const STATE_BY_LETTER = invert(LETTER_BY_STATE);
+
+const getLetter = (dose: DoseEvent): string =>
+  dose.state === 'given' && !isGivenOnTime(dose)
+    ? GIVEN_OFF_TIME_LETTER
+    : LETTER_BY_STATE[dose.state];
+
+const splitGroups = (encodedDay: string | undefined): string[] =>
+  encodedDay ? encodedDay.split(' ') : [];
+
+const updateLetters = (
+  days: SummaryDays,
+  dose: DoseEvent,
+  update: (letters: string) => string,
+): SummaryDays => {
+  const prefix = `${Math.floor(dose.scheduledAt.getTime() / MINUTE_MS)}:${dose.round}:`;
+  const {[dose.localDate]: encodedDay, ...otherDays} = days;
+  const groups = splitGroups(encodedDay);
+  const ownGroup = groups.find(group => group.startsWith(prefix));
+  const letters = [...update(ownGroup?.slice(prefix.length) ?? '')].sort().join('');
+
+  const updatedGroups = groups.filter(group => group !== ownGroup);
+  if (letters) {
+    updatedGroups.push(prefix + letters);
+  }
+  if (updatedGroups.length === 0) {
+    return otherDays;
+  }
+  return {...otherDays, [dose.localDate]: updatedGroups.sort().join(' ')};
+};
+
+export const addToSummary = (days: SummaryDays, dose: DoseEvent): SummaryDays =>
+  updateLetters(days, dose, letters => letters + getLetter(dose));
+
+export const removeFromSummary = (days: SummaryDays, dose: DoseEvent): SummaryDays =>
+  updateLetters(days, dose, letters => letters.replace(getLetter(dose), ''));
+
+/** Rebuilds the summary from the doses themselves. */
+export const summarizeDoses = (doses: DoseEvent[]): SummaryDays => doses.reduce(addToSummary, {});
+
+export const pruneSummary = (days: SummaryDays, today: LocalDate): SummaryDays => {
+  const firstDate = addDays(today, -SUMMARY_HISTORY_DAYS);
+  return pickBy(days, (_, date) => date >= firstDate) as SummaryDays;
+};
+
+export const listSummarizedDoses = (days: SummaryDays, date: LocalDate): SummarizedDose[] =>
+  splitGroups(days[date]).flatMap(group => {
+    const [epochMinute, round, letters = ''] = group.split(':');
+    const scheduledAt = new Date(Number(epochMinute) * MINUTE_MS);
+    return [...letters].flatMap(letter => {
+      const state = STATE_BY_LETTER[letter.toUpperCase()];
+      const isOnTime = letter === LETTER_BY_STATE.given;
+      return state ? [{scheduledAt, round: round as Slot, state, isOnTime}] : [];
+    });
+  });
+
+export const countDoses = (
+  doses: Pick<DoseEvent, 'state' | 'scheduledAt'>[],
+  now: Date,
+): DoseCounts => {
+  const counts = {due: 0, late: 0, missed: 0, given: 0, refused: 0, held: 0, total: doses.length};
+  for (const dose of doses) {
+    counts[getDisplayState(dose, now)] += 1;
+  }
+  return counts;
+};
+
+export const findEarliestDueTime = (
+  days: SummaryDays,
+  notBefore: Date | null = null,
+): Date | null => {
+  for (const date of Object.keys(days).sort()) {
+    const dueDose = listSummarizedDoses(days, date).find(
+      dose => dose.state === 'due' && (notBefore === null || dose.scheduledAt >= notBefore),
+    );
+    if (dueDose) {
+      return dueDose.scheduledAt;
+    }
+  }
+  return null;
+};

@@ -1,0 +1,100 @@
+import type {Slot} from '../facility/slots';
+import {defineCollection, type FacilityDocument} from '../store/collection';
+import type {LocalDate, LocalTime} from '../time/localDate';
+
+/** Routes that the app offers and translates. Any other `route` is shown as stored. */
+export const ROUTES = [
+  'oral',
+  'sublingual',
+  'inhaled',
+  'topical',
+  'transdermal',
+  'subcutaneous',
+  'intramuscular',
+  'eye',
+  'ear',
+  'nasal',
+  'rectal',
+  'feedingTube',
+] as const;
+
+export type Medicine = {
+  drug: string;
+  strength: string;
+  dose: string;
+  route: string;
+  instructions: string;
+};
+
+export type Regimen = {
+  slots: (Slot | 'custom')[];
+  customTimes: LocalTime[];
+  startDate: LocalDate;
+  /** Inclusive. */
+  endDate: LocalDate | null;
+  /** ISO weekdays, 1 = Monday. Null means every weekday. */
+  weekdays: number[] | null;
+  /** Interval in days, counted from `startDate`. */
+  everyDays: number | null;
+  doseCount: number | null;
+  /** The time of a "first dose now". */
+  firstDoseAt: Date | null;
+  prn: boolean;
+};
+
+export type Prescription = FacilityDocument &
+  Medicine &
+  Regimen & {
+    residentId: string;
+    status: 'active' | 'stopped';
+    version: number;
+    prescribedBy: string;
+    prescribedByName: string;
+    /** When this version was saved. */
+    orderedAt: Date;
+    /** The time of the last dose of a course limited by `doseCount`. */
+    lastDoseAt: Date | null;
+    stoppedAt: Date | null;
+    stoppedByName: string | null;
+    stopReason: string | null;
+  };
+
+/** An immutable copy of a prescription as it was ordered. */
+export type PrescriptionVersion = Prescription & {prescriptionId: string};
+
+export const formatMedicineName = (medicine: Pick<Medicine, 'drug' | 'strength'>): string =>
+  `${medicine.drug} ${medicine.strength}`.trim();
+
+export const PRESCRIPTIONS = defineCollection<Prescription>('prescriptions', {
+  fields: [
+    'drug',
+    'strength',
+    'dose',
+    'route',
+    'instructions',
+    'slots',
+    'customTimes',
+    'startDate',
+    'endDate',
+    'weekdays',
+    'everyDays',
+    'doseCount',
+    'prn',
+    'status',
+    'stopReason',
+  ],
+  getLabel: formatMedicineName,
+});
+
+export const PRESCRIPTION_VERSIONS = defineCollection<PrescriptionVersion>('prescriptionVersions');
+
+export const buildVersionId = (prescriptionId: string, version: number): string =>
+  `${prescriptionId}_${version}`;
+
+export const pickMedicine = ({drug, strength, dose, route, instructions}: Medicine): Medicine => ({
+  drug,
+  strength,
+  dose,
+  route,
+  instructions,
+});

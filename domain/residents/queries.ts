@@ -1,0 +1,20 @@
+import type {FacilityScope, Query} from '../store/query';
+import {type Resident, RESIDENT_CARDS, type ResidentCard, RESIDENTS} from './resident';
+
+export const queryActiveResidents = ({facilityId}: FacilityScope): Query<Resident> => ({
+  collection: RESIDENTS,
+  filters: [
+    ['facilityId', '==', facilityId],
+    ['status', '==', 'active'],
+  ],
+  orderBy: [['sortName', 'asc']],
+});
+
+export const queryActiveResidentCards = ({facilityId}: FacilityScope): Query<ResidentCard> => ({
+  collection: RESIDENT_CARDS,
+  filters: [
+    ['facilityId', '==', facilityId],
+    ['isActive', '==', true],
+  ],
+  orderBy: [['sortName', 'asc']],
+});

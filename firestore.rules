@@ -1,0 +1,113 @@
+rules_version = '2';
+
+// A client writes only documents that it owns. Cloud Functions write everything else.
+// A collection without a match block (counters, rateLimits, receipts) is closed to clients.
+service cloud.firestore {
+  match /databases/{database}/documents {
+
+    // --- The caller
+
+    function getMemberData(memberId) {
+      return get(/databases/$(database)/documents/members/$(memberId)).data;
+    }
+
+    function getCaller() {
+      return getMemberData(request.auth.token.memberId);
+    }
+
+    // A revoked ID token stays valid for up to an hour, so the claims must match the live member.
+    function isMemberOf(facilityId) {
+      return request.auth != null
+        && request.auth.token.get('facilityId', null) == facilityId
+        && getCaller().authUserId == request.auth.uid
+        && getCaller().facilityId == facilityId
+        && getCaller().status == 'active'
+        && getCaller().role == request.auth.token.role;
+    }
+
+    function hasRole(data, roles) {
+      return isMemberOf(data.facilityId) && request.auth.token.role in roles;
+    }
+
+    function isAdmin(data) {
+      return hasRole(data, ['admin']);
+    }
+
+    function isCareTeam(data) {
+      return hasRole(data, ['admin', 'doctor', 'nurse', 'care']);
+    }
+
+    function isStaff(data) {
+      return hasRole(data, ['admin', 'doctor', 'nurse', 'care', 'general']);
+    }
+
+    function isFamilyOf(data, residentId) {
+      return hasRole(data, ['family']) && residentId in getCaller().residentIds;
+    }
+
+    // --- Facility and members
+
+    match /facilities/{facilityId} {
+      allow get: if isMemberOf(facilityId);
+    }
+
+    match /members/{memberId} {
+      // An account reads its own document without claims, to learn that they have changed.
+      allow read: if request.auth != null && resource.data.authUserId == request.auth.uid;
+      allow read: if isAdmin(resource.data);
+    }
+
+    match /memberCards/{memberId} {
+      allow read: if isStaff(resource.data);
+      allow read: if hasRole(resource.data, ['family'])
+        && resource.data.role in ['admin', 'doctor', 'nurse', 'care', 'general'];
+      allow get: if hasRole(resource.data, ['family'])
+        && getMemberData(memberId).residentIds.hasAny(getCaller().residentIds);
+    }
+
+    match /auditEvents/{eventId} {
+      allow read: if isAdmin(resource.data);
+    }
+
+    // --- Residents
+
+    match /residents/{residentId} {
+      allow read: if isCareTeam(resource.data);
+    }
+
+    match /residentCards/{residentId} {
+      allow read: if isStaff(resource.data);
+      allow get: if isFamilyOf(resource.data, residentId);
+    }
+
+    match /familySummaries/{residentId} {
+      allow get: if isFamilyOf(resource.data, residentId);
+    }
+
+    match /alerts/{alertId} {
+      allow read: if isCareTeam(resource.data);
+    }
+
+    // --- Medication
+
+    match /prescriptions/{prescriptionId} {
+      allow read: if isCareTeam(resource.data);
+    }
+
+    match /prescriptionVersions/{versionId} {
+      allow read: if isCareTeam(resource.data);
+    }
+
+    match /doseEvents/{doseId} {
+      allow read: if isCareTeam(resource.data);
+    }
+
+    match /doseEntries/{entryId} {
+      allow read: if isCareTeam(resource.data);
+    }
+
+    match /doseSummaries/{residentId} {
+      allow read: if isCareTeam(resource.data);
+    }
+  }
+}

@@ -1,0 +1,3 @@
+import {createFacility} from './createFacility';
+
+export const FACILITY_HANDLERS = [createFacility];

@@ -1,0 +1,14 @@
+import type {Handler} from './calls/handler';
+import {submitEntries} from './entries/submitEntries';
+import {FACILITY_HANDLERS} from './facility/handlers';
+import {MEMBER_HANDLERS} from './members/handlers';
+import {PRESCRIPTION_HANDLERS} from './prescriptions/handlers';
+import {RESIDENT_HANDLERS} from './residents/handlers';
+
+export const HANDLERS: Handler[] = [
+  submitEntries,
+  ...FACILITY_HANDLERS,
+  ...MEMBER_HANDLERS,
+  ...PRESCRIPTION_HANDLERS,
+  ...RESIDENT_HANDLERS,
+];

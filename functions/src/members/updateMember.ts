@@ -1,0 +1,45 @@
+import {Refusal} from '../../../domain/calls/refusal';
+import {updateMemberCall} from '../../../domain/members/calls';
+import {type Member, MEMBERS} from '../../../domain/members/member';
+import {queryActiveAdmins} from '../../../domain/members/queries';
+import {handleMemberCall} from '../calls/handler';
+import {incrementCounter} from '../store/counters';
+import {type FacilityOperation, requireDocument} from '../store/operation';
+import {resolveResidentLinks} from './resolveResidentLinks';
+import {writeMember} from './writeMember';
+
+/** Call it after staging a member change. It refuses a change that leaves no active admin. */
+export const requireRemainingAdmin = async ({
+  changes,
+  facility,
+}: FacilityOperation): Promise<void> => {
+  await incrementCounter(changes, `admins_${facility.id}`);
+  const admins = await changes.list(queryActiveAdmins({facilityId: facility.id}));
+  if (admins.length === 0) {
+    throw new Refusal('failed-precondition', 'lastAdmin');
+  }
+};
+
+export const updateMember = handleMemberCall(updateMemberCall, async (input, context) => {
+  const current = await requireDocument(context, MEMBERS, input.memberId);
+  if (input.status !== undefined && current.authUserId === null) {
+    throw new Refusal('failed-precondition', 'noAccount');
+  }
+
+  const role = input.role ?? current.role;
+  const updated: Member = {
+    ...current,
+    role,
+    status: input.status ?? current.status,
+    residentIds: await resolveResidentLinks(
+      context,
+      role,
+      input.residentIds ?? current.residentIds,
+    ),
+  };
+  await writeMember(context, updated);
+  if (current.role === 'admin') {
+    await requireRemainingAdmin(context);
+  }
+  return {};
+});

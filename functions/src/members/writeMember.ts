@@ -1,0 +1,17 @@
+import {buildMemberCard, type Member, MEMBER_CARDS, MEMBERS} from '../../../domain/members/member';
+import type {Dependencies} from '../dependencies';
+import type {Operation} from '../store/operation';
+import {writeClaims} from './syncClaims';
+
+/** The one way to change a member: it also updates everything that is derived from them. */
+export const writeMember = async (
+  context: Operation & {dependencies: Dependencies},
+  member: Member,
+): Promise<void> => {
+  context.changes.save(MEMBERS, member);
+  if (member.status === 'invited') {
+    return;
+  }
+  context.changes.save(MEMBER_CARDS, buildMemberCard(member));
+  context.runAfterCommit(() => writeClaims(context.dependencies, member));
+};

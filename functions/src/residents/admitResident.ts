@@ -1,0 +1,31 @@
+import type {ResidentProfile} from '../../../domain/residents/calls';
+import {type Resident, RESIDENTS} from '../../../domain/residents/resident';
+import {getLocalDate} from '../../../domain/time/zone';
+import {createDoseSummary} from '../doses/doseChart';
+import type {FacilityOperation} from '../store/operation';
+import {writeResident} from './writeResident';
+
+/** Stages a new resident with every document that a resident must have. */
+export const admitResident = async (
+  operation: FacilityOperation,
+  profile: ResidentProfile,
+): Promise<Resident> => {
+  const {changes, facility, now} = operation;
+  const resident = writeResident(operation, {
+    id: changes.createId(RESIDENTS),
+    facilityId: facility.id,
+    unit: '',
+    photoKey: null,
+    allergies: [],
+    history: '',
+    emergencyNotes: '',
+    status: 'active',
+    admittedAt: getLocalDate(now, facility.timezone),
+    awaySince: null,
+    revision: 1,
+    ...profile,
+    allergiesAsked: Boolean(profile.allergiesAsked || profile.allergies?.length),
+  });
+  createDoseSummary(operation, resident);
+  return resident;
+};

@@ -1,0 +1,3 @@
+import {saveResident} from './saveResident';
+
+export const RESIDENT_HANDLERS = [saveResident];

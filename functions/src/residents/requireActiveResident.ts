@@ -1,0 +1,9 @@
+import {Refusal} from '../../../domain/calls/refusal';
+import type {Resident} from '../../../domain/residents/resident';
+
+/** The record of a discharged or deceased resident is read-only. */
+export const requireActiveResident = (resident: Resident): void => {
+  if (resident.status !== 'active') {
+    throw new Refusal('failed-precondition', 'residentReadOnly');
+  }
+};

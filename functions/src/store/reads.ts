@@ -1,0 +1,31 @@
+import type {Firestore, Query as FirestoreQuery} from 'firebase-admin/firestore';
+
+import type {StoredDocument} from '../../../domain/store/collection';
+import {decodeDocument} from '../../../domain/store/decodeDocument';
+import type {Query} from '../../../domain/store/query';
+
+export const buildQuery = (firestore: Firestore, query: Query<StoredDocument>): FirestoreQuery => {
+  let built: FirestoreQuery = firestore.collection(query.collection.path);
+  for (const [field, operator, value] of query.filters) {
+    built = built.where(field, operator, value);
+  }
+  for (const [field, direction] of query.orderBy ?? []) {
+    built = built.orderBy(field, direction);
+  }
+  return query.limit === undefined ? built : built.limit(query.limit);
+};
+
+/** Reads a query page by page. Unlike a ChangeSet, it keeps no page in memory. */
+export async function* readPages<T extends StoredDocument>(
+  firestore: Firestore,
+  query: Query<T>,
+  pageSize: number,
+): AsyncGenerator<T[]> {
+  const firstPage = buildQuery(firestore, {...query, limit: pageSize});
+  let page: FirestoreQuery | null = firstPage;
+  while (page) {
+    const {docs}: FirebaseFirestore.QuerySnapshot = await page.get();
+    yield docs.map(snapshot => decodeDocument<T>(snapshot.id, snapshot.data()));
+    page = docs.length === pageSize ? firstPage.startAfter(docs.at(-1)) : null;
+  }
+}

@@ -1,0 +1,27 @@
+import {defineConfig} from '@playwright/test';
+
+import {getOrigin} from './dev/backend/environment';
+import {getLaunchOptions} from './test/browser/support/launchOptions';
+
+const VITE_CONFIG = '--config dev/browser/vite.config.mts';
+
+export default defineConfig({
+  testDir: 'test/browser',
+  outputDir: 'build/test-results',
+  reporter: 'list',
+  // The emulated server has one clock, which the tests set.
+  workers: 1,
+  timeout: 150_000,
+  expect: {timeout: 25_000},
+  forbidOnly: Boolean(process.env.CI),
+  use: {baseURL: getOrigin('app'), actionTimeout: 25_000, launchOptions: getLaunchOptions()},
+  webServer: {
+    command: `vite build ${VITE_CONFIG} && vite preview ${VITE_CONFIG}`,
+    url: getOrigin('app'),
+    timeout: 240_000,
+  },
+  projects: [
+    {name: 'flows', testMatch: '*.spec.ts'},
+    {name: 'screenshots', testMatch: 'takeScreenshots.ts'},
+  ],
+});

@@ -1,0 +1,13 @@
+import {SyncBannerLayout} from '../widgets/outbox/SyncBannerLayout';
+import {MemberNavigator} from './navigators/MemberNavigator';
+import {NavigationRoot} from './navigators/NavigationRoot';
+import {LINKING} from './routes/linking';
+
+/** Everything that runs while an active member is signed in. */
+export const MemberApp = () => (
+  <NavigationRoot linking={LINKING}>
+    <SyncBannerLayout>
+      <MemberNavigator />
+    </SyncBannerLayout>
+  </NavigationRoot>
+);

@@ -1,0 +1,40 @@
+import type {LucideIcon} from 'lucide-react-native';
+import CircleUser from 'lucide-react-native/icons/circle-user';
+import House from 'lucide-react-native/icons/house';
+import Menu from 'lucide-react-native/icons/menu';
+import Pill from 'lucide-react-native/icons/pill';
+import Users from 'lucide-react-native/icons/users';
+import type {ComponentType} from 'react';
+
+import type {Role} from '../../../domain/access/rights';
+import type {TabRoutes} from '../../features/navigation/routes';
+import {HomeScreen} from '../../screens/home/HomeScreen';
+import {RoundScreen} from '../../screens/medication/RoundScreen';
+import {ResidentsScreen} from '../../screens/residents/ResidentsScreen';
+import {ManageScreen} from '../../screens/settings/ManageScreen';
+import {SettingsScreen} from '../../screens/settings/SettingsScreen';
+
+type TabScreen = {
+  component: ComponentType;
+  icon: LucideIcon;
+  path: string;
+  /** Drawn over the icon, for an unread count. */
+  badge?: ComponentType;
+};
+
+export const TAB_SCREENS: Record<keyof TabRoutes, TabScreen> = {
+  Home: {component: HomeScreen, icon: House, path: ''},
+  Round: {component: RoundScreen, icon: Pill, path: 'round'},
+  Residents: {component: ResidentsScreen, icon: Users, path: 'residents'},
+  Manage: {component: ManageScreen, icon: Menu, path: 'manage'},
+  Me: {component: SettingsScreen, icon: CircleUser, path: 'me'},
+};
+
+export const TABS_BY_ROLE: Record<Role, (keyof TabRoutes)[]> = {
+  admin: ['Home', 'Residents', 'Manage'],
+  doctor: ['Home', 'Residents', 'Round', 'Me'],
+  nurse: ['Home', 'Round', 'Residents', 'Me'],
+  care: ['Home', 'Residents', 'Me'],
+  general: ['Home', 'Residents', 'Me'],
+  family: ['Home', 'Me'],
+};

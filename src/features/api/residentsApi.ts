@@ -1,0 +1,27 @@
+import {queryActiveResidentCards, queryActiveResidents} from '../../../domain/residents/queries';
+import {
+  type Resident,
+  RESIDENT_CARDS,
+  type ResidentCard,
+  RESIDENTS,
+} from '../../../domain/residents/resident';
+import {useMember} from '../session/useSession';
+import {type LiveData, useLiveDocument, useLiveQuery, useLiveTargets} from './live/useLive';
+
+export const useActiveResidents = (): LiveData<Resident[]> =>
+  useLiveQuery(queryActiveResidents(useMember()));
+
+/** Takes an active resident from the shared list, which also works from the offline copy. */
+export const useResident = (residentId: string): LiveData<Resident> => {
+  const active = useActiveResidents();
+  const listed = active.data?.find(resident => resident.id === residentId);
+  const isFormer = active.data !== undefined && !listed;
+  const former = useLiveDocument(RESIDENTS, isFormer ? residentId : null);
+  return isFormer ? {...former, data: former.data ?? undefined} : {...active, data: listed};
+};
+
+export const useActiveResidentCards = (): LiveData<ResidentCard[]> =>
+  useLiveQuery(queryActiveResidentCards(useMember()));
+
+export const useResidentCards = (residentIds: string[]): LiveData<ResidentCard[]> =>
+  useLiveTargets(residentIds.map(id => ({collection: RESIDENT_CARDS, id})));

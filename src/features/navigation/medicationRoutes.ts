@@ -1,0 +1,4 @@
+export type MedicationRoutes = {
+  DoseList: {state: 'due' | 'late' | 'missed'};
+  Outbox: undefined;
+};

@@ -1,0 +1,5 @@
+export type MemberRoutes = {
+  Members: undefined;
+  Member: {memberId: string};
+  InviteMember: undefined;
+};

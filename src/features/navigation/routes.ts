@@ -1,0 +1,27 @@
+import type {NavigatorScreenParams} from '@react-navigation/native';
+import {useNavigation} from '@react-navigation/native';
+import type {
+  NativeStackNavigationProp,
+  NativeStackScreenProps,
+} from '@react-navigation/native-stack';
+
+import type {MedicationRoutes} from './medicationRoutes';
+import type {MemberRoutes} from './memberRoutes';
+import type {ResidentRoutes} from './residentRoutes';
+
+export type TabRoutes = {
+  Home: undefined;
+  Round: undefined;
+  Residents: undefined;
+  Manage: undefined;
+  Me: undefined;
+};
+
+/** The screens that open above the tabs. */
+export type DetailRoutes = MedicationRoutes & MemberRoutes & ResidentRoutes;
+
+export type AppRoutes = DetailRoutes & {Tabs: NavigatorScreenParams<TabRoutes> | undefined};
+
+export type AppScreenProps<Name extends keyof AppRoutes> = NativeStackScreenProps<AppRoutes, Name>;
+
+export const useAppNavigation = (): NativeStackNavigationProp<AppRoutes> => useNavigation();

@@ -1,0 +1,14 @@
+import {configureStore} from '@reduxjs/toolkit';
+import {useSelector} from 'react-redux';
+
+import {outboxSlice} from './outboxSlice';
+import {sessionSlice} from './sessionSlice';
+
+export const createStore = () =>
+  configureStore({reducer: {session: sessionSlice.reducer, outbox: outboxSlice.reducer}});
+
+export type AppStore = ReturnType<typeof createStore>;
+
+export type AppState = ReturnType<AppStore['getState']>;
+
+export const useAppSelector = useSelector.withTypes<AppState>();

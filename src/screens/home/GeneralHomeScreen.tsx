@@ -1,0 +1,15 @@
+import {useActiveResidentCards} from '../../features/api/residentsApi';
+import {HomeLayout} from '../../widgets/home/HomeLayout';
+import {ResidentsTile} from '../../widgets/home/ResidentsTile';
+import {TileGrid} from '../../widgets/home/Tile';
+
+export const GeneralHomeScreen = () => {
+  const residentCards = useActiveResidentCards();
+  return (
+    <HomeLayout>
+      <TileGrid>
+        <ResidentsTile count={residentCards.data?.length} />
+      </TileGrid>
+    </HomeLayout>
+  );
+};

@@ -1,0 +1,58 @@
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import {sumBy} from 'es-toolkit';
+import {useTranslation} from 'react-i18next';
+
+import {getDisplayState} from '../../../domain/doses/doseTiming';
+import {SLOTS} from '../../../domain/facility/slots';
+import {useRoundDoses} from '../../features/api/dosesApi';
+import {useActiveResidents} from '../../features/api/residentsApi';
+import {groupDosesByResident} from '../../features/medication/groupDoses';
+import type {AppScreenProps} from '../../features/navigation/routes';
+import {useToday} from '../../features/session/useSession';
+import {useNow} from '../../shared/hooks/useNow';
+import {Badge} from '../../shared/ui/Badge';
+import {combineSources} from '../../shared/ui/DataView';
+import {EmptyState} from '../../shared/ui/EmptyState';
+import {DataList} from '../../shared/ui/screen/DataList';
+import {Screen} from '../../shared/ui/screen/Screen';
+import {getDoseAppearance} from '../../widgets/medication/doseAppearance';
+import {ResidentDosesCard} from '../../widgets/medication/ResidentDosesCard';
+
+/** Today's doses in one state: the list behind a dashboard count. */
+export const DoseListScreen = ({route}: AppScreenProps<'DoseList'>) => {
+  const {state} = route.params;
+  const {t} = useTranslation('doses');
+  const now = useNow();
+  const localDate = useToday();
+  const residents = useActiveResidents();
+  const doses = useRoundDoses(SLOTS.map(slot => ({localDate, slot})));
+
+  const matching = doses.data?.filter(dose => getDisplayState(dose, now) === state);
+  const groups = residents.data && matching && groupDosesByResident(residents.data, matching);
+
+  return (
+    <Screen
+      title={t(`list.${state}`)}
+      action={
+        groups && (
+          <Badge
+            label={t('doseCount', {count: sumBy(groups, group => group.doses.length)})}
+            {...getDoseAppearance(state)}
+          />
+        )
+      }
+    >
+      <DataList
+        source={combineSources(groups, [residents, doses])}
+        renderItem={group => <ResidentDosesCard resident={group.resident} doses={group.doses} />}
+        empty={
+          <EmptyState
+            icon={CircleCheck}
+            title={t('list.emptyTitle')}
+            message={t('list.emptyMessage')}
+          />
+        }
+      />
+    </Screen>
+  );
+};

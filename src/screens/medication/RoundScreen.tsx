@@ -1,0 +1,65 @@
+import Pill from 'lucide-react-native/icons/pill';
+import {useMemo, useState} from 'react';
+import {useTranslation} from 'react-i18next';
+
+import {type Slot, SLOTS} from '../../../domain/facility/slots';
+import {getRoundAt, isSameRound, type Round} from '../../../domain/round/round';
+import {useRound} from '../../features/medication/useRound';
+import {useFacility} from '../../features/session/useSession';
+import {useNow} from '../../shared/hooks/useNow';
+import {EmptyState} from '../../shared/ui/EmptyState';
+import {buildOptions} from '../../shared/ui/option';
+import {DataList} from '../../shared/ui/screen/DataList';
+import {Screen} from '../../shared/ui/screen/Screen';
+import {SegmentedControl} from '../../shared/ui/SegmentedControl';
+import {ResidentDosesCard} from '../../widgets/medication/ResidentDosesCard';
+import {RoundProgress} from '../../widgets/medication/RoundProgress';
+import {ALL_UNITS, UnitFilter} from '../../widgets/residents/UnitFilter';
+
+/** Follows the clock. A slot that the nurse picks holds until the current round changes. */
+const useSelectedRound = (): [Round, (slot: Slot) => void] => {
+  const currentRound = getRoundAt(useNow(), useFacility());
+  const [choice, setChoice] = useState<{slot: Slot; madeDuring: Round} | null>(null);
+  const slot =
+    choice && isSameRound(choice.madeDuring, currentRound) ? choice.slot : currentRound.slot;
+  const round = useMemo(
+    () => ({localDate: currentRound.localDate, slot}),
+    [currentRound.localDate, slot],
+  );
+  return [round, newSlot => setChoice({slot: newSlot, madeDuring: currentRound})];
+};
+
+export const RoundScreen = () => {
+  const {t} = useTranslation(['doses', 'common']);
+  const [round, selectSlot] = useSelectedRound();
+  const [unit, setUnit] = useState(ALL_UNITS);
+  const groups = useRound(round, unit);
+
+  return (
+    <Screen title={t('round.title')}>
+      <DataList
+        source={groups}
+        header={
+          <>
+            <SegmentedControl
+              label={t('round.title')}
+              options={buildOptions(SLOTS, slot => t(`common:slots.${slot}`))}
+              value={round.slot}
+              onChange={selectSlot}
+            />
+            <UnitFilter value={unit} onChange={setUnit} />
+            {groups.data && groups.data.length > 0 && (
+              <RoundProgress groups={groups.data} unit={unit} />
+            )}
+          </>
+        }
+        renderItem={({resident, doses}) => (
+          <ResidentDosesCard resident={resident} doses={doses} round={round} />
+        )}
+        empty={
+          <EmptyState icon={Pill} title={t('round.emptyTitle')} message={t('round.emptyMessage')} />
+        }
+      />
+    </Screen>
+  );
+};

@@ -1,0 +1,27 @@
+import UserPlus from 'lucide-react-native/icons/user-plus';
+import {useTranslation} from 'react-i18next';
+
+import {useAppNavigation} from '../../features/navigation/routes';
+import {RowsCard} from '../../shared/ui/Card';
+import {IconDisc} from '../../shared/ui/Icon';
+import {ListRow} from '../../shared/ui/ListRow';
+import {ScrollScreen} from '../../shared/ui/screen/Screen';
+import {AccountSettings} from '../../widgets/settings/AccountSettings';
+
+export const ManageScreen = () => {
+  const {t} = useTranslation();
+  const navigation = useAppNavigation();
+
+  return (
+    <ScrollScreen title={t('tabs.Manage')} width="form">
+      <RowsCard>
+        <ListRow
+          title={t('title', {ns: 'members'})}
+          leading={<IconDisc icon={UserPlus} tone="violet" />}
+          onPress={() => navigation.navigate('Members')}
+        />
+      </RowsCard>
+      <AccountSettings />
+    </ScrollScreen>
+  );
+};

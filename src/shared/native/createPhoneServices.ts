@@ -1,0 +1,17 @@
+import type {Backend, Services} from '../ports/services';
+import {clock} from './clock';
+import {createConnectivity} from './connectivity';
+import {DateTimePicker} from './DateTimePicker';
+import {deviceStorage} from './deviceStorage';
+import {layoutDirection} from './layoutDirection';
+import {locale} from './locale';
+
+export const createPhoneServices = (backend: Backend): Services => ({
+  backend,
+  clock,
+  connectivity: createConnectivity(),
+  storage: deviceStorage,
+  locale,
+  layoutDirection,
+  DateTimePicker,
+});

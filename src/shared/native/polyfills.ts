@@ -1,0 +1,3 @@
+// Hermes lacks Intl.PluralRules (i18next) and crypto.getRandomValues (uuid).
+import 'intl-pluralrules';
+import 'react-native-get-random-values';

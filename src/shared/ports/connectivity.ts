@@ -1,0 +1,5 @@
+export type Connectivity = {
+  isOnline: () => boolean;
+  /** Calls `listener` when `isOnline` may have changed. Returns a function that unsubscribes. */
+  subscribe: (listener: () => void) => () => void;
+};

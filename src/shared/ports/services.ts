@@ -1,0 +1,35 @@
+import type {Auth} from 'firebase/auth';
+import type {Firestore} from 'firebase/firestore';
+import type {Functions} from 'firebase/functions';
+import {type ComponentType, createContext} from 'react';
+
+import type {SignInLinkSettings} from '../../../domain/members/signInLink';
+import {useRequiredContext} from '../hooks/useRequiredContext';
+import type {Clock} from './clock';
+import type {Connectivity} from './connectivity';
+import type {DateTimePickerProps} from './dateTimePicker';
+import type {DeviceStorage} from './deviceStorage';
+import type {LayoutDirection} from './layoutDirection';
+import type {Locale} from './locale';
+
+export type Backend = {
+  auth: Auth;
+  firestore: Firestore;
+  functions: Functions;
+  signInLinkSettings: SignInLinkSettings;
+};
+
+/** Everything that touches the device or the network. An entry point hands it to `<App>`. */
+export type Services = {
+  backend: Backend;
+  clock: Clock;
+  connectivity: Connectivity;
+  storage: DeviceStorage;
+  locale: Locale;
+  layoutDirection: LayoutDirection;
+  DateTimePicker: ComponentType<DateTimePickerProps>;
+};
+
+export const ServicesContext = createContext<Services | null>(null);
+
+export const useServices = (): Services => useRequiredContext(ServicesContext, 'ServicesContext');

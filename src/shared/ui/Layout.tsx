@@ -1,0 +1,33 @@
+import {StyleSheet, View, type ViewProps} from 'react-native';
+
+import {colors} from '../theme/colors';
+import {spacing, type SpacingName} from '../theme/metrics';
+
+type ColumnProps = ViewProps & {gap?: SpacingName; isFilling?: boolean};
+
+export const Column = ({gap = 'gutter', isFilling, style, ...viewProps}: ColumnProps) => (
+  <View {...viewProps} style={[{gap: spacing[gap]}, isFilling && styles.filling, style]} />
+);
+
+type RowProps = ColumnProps & {
+  /** Moves children to a new line when they do not fit, as with large text. */
+  isWrapping?: boolean;
+  isSpread?: boolean;
+};
+
+export const Row = ({isWrapping, isSpread, style, ...columnProps}: RowProps) => (
+  <Column
+    {...columnProps}
+    style={[styles.row, isWrapping && styles.wrapping, isSpread && styles.spread, style]}
+  />
+);
+
+export const Divider = () => <View style={styles.divider} />;
+
+const styles = StyleSheet.create({
+  filling: {flex: 1},
+  row: {flexDirection: 'row', alignItems: 'center'},
+  wrapping: {flexWrap: 'wrap'},
+  spread: {justifyContent: 'space-between'},
+  divider: {height: 1, backgroundColor: colors.field},
+});

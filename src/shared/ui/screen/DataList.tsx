@@ -1,0 +1,58 @@
+import {FlashList, type FlashListProps} from '@shopify/flash-list';
+import type {ReactElement, ReactNode} from 'react';
+import {StyleSheet, View} from 'react-native';
+
+import {spacing} from '../../theme/metrics';
+import {type Loadable, LoadStatus} from '../DataView';
+import {Column} from '../Layout';
+
+type DataListProps<Item> = Pick<FlashListProps<Item>, 'extraData'> & {
+  source: Loadable<readonly Item[]> & {loadMore?: () => void};
+  renderItem: (item: Item) => ReactElement;
+  /** Scrolls with the list. */
+  header?: ReactNode;
+  /** Shown only once the server has said that there are no items. */
+  empty: ReactElement;
+};
+
+const getItemKey = (item: {id: string}): string => item.id;
+
+const ItemGap = () => <View style={styles.gap} />;
+
+/** A virtualized list with its loading, offline, error and empty states. */
+export const DataList = <Item extends {id: string}>({
+  source,
+  renderItem,
+  header,
+  empty,
+  extraData,
+}: DataListProps<Item>) => (
+  <View style={styles.fill}>
+    <FlashList
+      data={source.data}
+      extraData={extraData}
+      keyExtractor={getItemKey}
+      renderItem={({item}) => renderItem(item)}
+      ItemSeparatorComponent={ItemGap}
+      ListHeaderComponent={
+        <Column style={(Boolean(header) || source.hasError) && styles.header}>
+          {header}
+          <LoadStatus source={source} />
+        </Column>
+      }
+      ListEmptyComponent={source.data && empty}
+      onEndReached={source.loadMore}
+      maintainVisibleContentPosition={{disabled: true}}
+      keyboardShouldPersistTaps="handled"
+      showsVerticalScrollIndicator={false}
+      contentContainerStyle={styles.content}
+    />
+  </View>
+);
+
+const styles = StyleSheet.create({
+  fill: {flex: 1},
+  header: {paddingBottom: spacing.gutter},
+  gap: {height: spacing.small},
+  content: {paddingBottom: spacing.large},
+});

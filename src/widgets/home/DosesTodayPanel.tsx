@@ -1,0 +1,66 @@
+import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
+
+import {countDoses, listSummarizedDoses} from '../../../domain/doses/doseSummary';
+import {useDoseSummaries} from '../../features/api/dosesApi';
+import {useAppNavigation} from '../../features/navigation/routes';
+import {useToday} from '../../features/session/useSession';
+import {useNow} from '../../shared/hooks/useNow';
+import {AppText} from '../../shared/ui/AppText';
+import {Row} from '../../shared/ui/Layout';
+import {ProgressBar} from '../../shared/ui/ProgressBar';
+import {BrandPanel} from '../../shared/ui/screen/BrandScreen';
+import {Tappable} from '../../shared/ui/Tappable';
+import {UNKNOWN_COUNT} from './Tile';
+
+const COUNTED_STATES = ['due', 'late', 'missed'] as const;
+
+export const DosesTodayPanel = () => {
+  const {t} = useTranslation('doses');
+  const navigation = useAppNavigation();
+  const now = useNow();
+  const today = useToday();
+  const doses = useDoseSummaries().data?.flatMap(summary =>
+    listSummarizedDoses(summary.days, today),
+  );
+  const counts = doses && countDoses(doses, now);
+
+  return (
+    <BrandPanel>
+      <Row gap="tiny" isWrapping isSpread>
+        <AppText variant="strong" color="onBrand">
+          {t('today.title')}
+        </AppText>
+        {counts && (
+          <AppText color="onBrand">
+            {counts.total === 0 ? t('today.empty') : t('today.progress', counts)}
+          </AppText>
+        )}
+      </Row>
+      <ProgressBar
+        label={t('today.title')}
+        value={counts?.given ?? 0}
+        total={counts?.total ?? 0}
+        isOnBrand
+      />
+      <Row isWrapping>
+        {COUNTED_STATES.map(state => (
+          <Tappable
+            key={state}
+            onPress={() => navigation.navigate('DoseList', {state})}
+            style={styles.count}
+          >
+            <AppText variant="figure" color="onBrand" isCentered>
+              {counts?.[state] ?? UNKNOWN_COUNT}
+            </AppText>
+            <AppText color="onBrand" isCentered>
+              {t(`today.${state}`)}
+            </AppText>
+          </Tappable>
+        ))}
+      </Row>
+    </BrandPanel>
+  );
+};
+
+const styles = StyleSheet.create({count: {flexGrow: 1, minWidth: 72}});

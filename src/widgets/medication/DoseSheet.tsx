@@ -1,0 +1,58 @@
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+
+import {findCorrectionRefusal} from '../../../domain/doses/corrections';
+import type {DoseEntry, DoseEvent} from '../../../domain/doses/dose';
+import {listEffectiveEntries} from '../../../domain/doses/doseState';
+import type {Resident} from '../../../domain/residents/resident';
+import {useFormat} from '../../features/localisation/useFormat';
+import {useMember} from '../../features/session/useSession';
+import {useNow} from '../../shared/hooks/useNow';
+import {AppText} from '../../shared/ui/AppText';
+import {Notice} from '../../shared/ui/Notice';
+import {Sheet} from '../../shared/ui/overlay/Sheet';
+import {ResidentIdentity} from '../residents/ResidentIdentity';
+import {DoseEntryForm} from './DoseEntryForm';
+import {DoseHistory} from './DoseHistory';
+import {useDoseText} from './useDoseText';
+
+type DoseSheetProps = {
+  resident: Resident;
+  dose: DoseEvent;
+  canRecord: boolean;
+  onClose: () => void;
+};
+
+export const DoseSheet = ({resident, dose, canRecord, onClose}: DoseSheetProps) => {
+  const {t} = useTranslation('doses');
+  const {formatDayTime, joinParts} = useFormat();
+  const {formatName, formatDirections} = useDoseText();
+  const member = useMember();
+  const now = useNow();
+  const [correctedEntry, setCorrectedEntry] = useState<DoseEntry>();
+
+  const memberEntries = listEffectiveEntries(dose.entries).filter(entry => entry.memberId !== null);
+  const correctableEntries =
+    canRecord && !correctedEntry
+      ? memberEntries.filter(entry => !findCorrectionRefusal(entry, member, now))
+      : [];
+  const isFormShown = canRecord && (memberEntries.length === 0 || correctedEntry !== undefined);
+
+  return (
+    <Sheet title={formatName(dose)} onClose={onClose}>
+      <AppText color="muted">
+        {joinParts(formatDirections(dose), t('dueAt', {time: formatDayTime(dose.scheduledAt)}))}
+      </AppText>
+      <ResidentIdentity resident={resident} />
+      {dose.orderChange === 'superseded' && <Notice tone="amber" message={t('supersededNotice')} />}
+      <DoseHistory
+        entries={dose.entries}
+        correctableEntries={correctableEntries}
+        onCorrect={setCorrectedEntry}
+      />
+      {isFormShown && (
+        <DoseEntryForm dose={dose} correctedEntry={correctedEntry} onRecorded={onClose} />
+      )}
+    </Sheet>
+  );
+};

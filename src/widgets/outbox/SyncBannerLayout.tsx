@@ -1,0 +1,83 @@
+import CloudOff from 'lucide-react-native/icons/cloud-off';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import {type ReactNode, useMemo} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {SafeAreaInsetsContext, useSafeAreaInsets} from 'react-native-safe-area-context';
+
+import {useFormat} from '../../features/localisation/useFormat';
+import {useAppNavigation} from '../../features/navigation/routes';
+import {useOutboxRecords} from '../../features/outbox/useOutbox';
+import {useAppSelector} from '../../features/redux/store';
+import {useMember} from '../../features/session/useSession';
+import {useAnnouncement} from '../../shared/hooks/useAnnouncement';
+import {useIsOnline} from '../../shared/hooks/useIsOnline';
+import {tints} from '../../shared/theme/colors';
+import {spacing} from '../../shared/theme/metrics';
+import {AppText} from '../../shared/ui/AppText';
+import {Icon} from '../../shared/ui/Icon';
+import {Tappable} from '../../shared/ui/Tappable';
+
+const useBanner = (): {message: string; needsAttention: boolean} => {
+  const {t} = useTranslation('outbox');
+  const {joinParts} = useFormat();
+  const member = useMember();
+  const isOnline = useIsOnline();
+  const isRetrying = useAppSelector(state => state.outbox.isRetrying);
+  const hasUnreadableRecords = useAppSelector(state => state.outbox.hasUnreadableRecords);
+  const pending = useOutboxRecords(record => record.status === 'pending');
+  const rejectedCount = useOutboxRecords(record => record.status === 'rejected').length;
+
+  // A link can be up but dead, which only a failed attempt to send reveals.
+  const isOffline = !isOnline || (isRetrying && pending.length > 0);
+  const colleagueCount = pending.filter(record => record.memberId !== member.id).length;
+
+  const message = joinParts(
+    isOffline && t('banner.offline', {pendingCount: pending.length}),
+    !isOffline && colleagueCount > 0 && t('banner.colleagues', {entryCount: colleagueCount}),
+    rejectedCount > 0 && t('banner.rejected', {entryCount: rejectedCount}),
+    hasUnreadableRecords && t('banner.unreadable'),
+  );
+  return {message, needsAttention: rejectedCount > 0 || hasUnreadableRecords};
+};
+
+type SyncBannerLayoutProps = {children: ReactNode};
+
+/** Shows the offline banner above every screen. The banner then takes over the top safe area. */
+export const SyncBannerLayout = ({children}: SyncBannerLayoutProps) => {
+  const navigation = useAppNavigation();
+  const insets = useSafeAreaInsets();
+  const {message, needsAttention} = useBanner();
+  const isShown = message !== '';
+  const tone = needsAttention ? 'red' : 'amber';
+  const contentInsets = useMemo(() => (isShown ? {...insets, top: 0} : insets), [insets, isShown]);
+  useAnnouncement(message);
+
+  return (
+    <>
+      <View role="status" aria-live="polite">
+        {isShown && (
+          <Tappable
+            onPress={() => navigation.navigate('Outbox')}
+            style={[styles.banner, {paddingTop: insets.top, backgroundColor: tints[tone]}]}
+          >
+            <Icon icon={needsAttention ? TriangleAlert : CloudOff} color={tone} size={20} />
+            <AppText variant="label" color={tone}>
+              {message}
+            </AppText>
+          </Tappable>
+        )}
+      </View>
+      <SafeAreaInsetsContext value={contentInsets}>{children}</SafeAreaInsetsContext>
+    </>
+  );
+};
+
+const styles = StyleSheet.create({
+  banner: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.small,
+    paddingHorizontal: spacing.gutter,
+  },
+});

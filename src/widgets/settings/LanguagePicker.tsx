@@ -1,0 +1,23 @@
+import {useTranslation} from 'react-i18next';
+
+import {LANGUAGES} from '../../../domain/text/language';
+import {LANGUAGE_NAMES, useChangeLanguage} from '../../features/localisation/languagePreference';
+import {useLanguage} from '../../shared/hooks/useLanguage';
+import {buildOptions} from '../../shared/ui/option';
+import {SegmentedControl} from '../../shared/ui/SegmentedControl';
+
+export const LANGUAGE_OPTIONS = buildOptions(LANGUAGES, language => LANGUAGE_NAMES[language]);
+
+export const LanguagePicker = () => {
+  const {t} = useTranslation();
+  const language = useLanguage();
+  const changeLanguage = useChangeLanguage();
+  return (
+    <SegmentedControl
+      label={t('language')}
+      options={LANGUAGE_OPTIONS}
+      value={language}
+      onChange={changeLanguage}
+    />
+  );
+};

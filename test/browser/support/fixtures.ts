@@ -1,0 +1,52 @@
+import {test as base, expect} from '@playwright/test';
+
+import {DirectServer} from '../../../dev/backend/directServer';
+import {setSharedClock} from '../../../dev/backend/sharedClock';
+import {createTestHome} from '../../support/testHome';
+import {parseParisTime} from '../../support/time';
+import {openApp} from './device';
+
+// The browser logs every refused request, and the SDK logs a lost connection.
+const EXTERNAL_ERROR = /Failed to load resource|Could not reach Cloud Firestore backend/;
+
+export const test = base.extend({
+  // Playwright requires a destructuring pattern as a fixture's first parameter.
+  // eslint-disable-next-line no-empty-pattern
+  server: async ({}, provide) => {
+    const server = new DirectServer();
+    setSharedClock(parseParisTime('07:00'));
+    await provide(server);
+    await server.close();
+  },
+
+  home: async ({server}, provide) => provide(await createTestHome(server)),
+
+  /** Sets the time for the apps, the emulated functions and `server`. It does not run the job. */
+  setClock: ({server}, provide) =>
+    provide(text => {
+      server.setNow(parseParisTime(text));
+      setSharedClock(parseParisTime(text));
+    }),
+
+  /** Opens a separate browser. The test fails if its app logs an error. */
+  openDevice: async ({browser}, provide, testInfo) => {
+    const errors = [];
+    const pages = [];
+    const onError = text => EXTERNAL_ERROR.test(text) || errors.push(text);
+
+    await provide(async (member, options = {}) => {
+      pages.push(await openApp(browser, member, {onError, ...options}));
+      return pages.at(-1);
+    });
+
+    for (const [index, page] of pages.entries()) {
+      if (testInfo.status !== 'passed' && !page.isClosed()) {
+        await page.screenshot({path: testInfo.outputPath(`device-${index}.png`)});
+      }
+      await page.context().close();
+    }
+    expect(errors).toEqual([]);
+  },
+});
+
+export {expect};

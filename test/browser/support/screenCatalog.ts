@@ -1,0 +1,69 @@
+import {randomUUID} from 'node:crypto';
+
+import {expect} from '@playwright/test';
+import {once} from 'es-toolkit';
+
+import {DirectServer} from '../../../dev/backend/directServer';
+import {seedDemoHome} from '../../../dev/demo/seedDemoHome';
+import {createI18n} from '../../../src/features/localisation/createI18n';
+import {loadTables} from '../../support/sourceFiles';
+import {parseParisTime} from '../../support/time';
+import {navigateTo} from './device';
+
+export const DEMO_TIME = '10:20';
+
+/**
+ * A row has `name`, `roles` (the first is the screen's main user), and `path`, which is a string
+ * or a function of the demo home. `prepare(page, translate)` may then open a sheet or a step.
+ */
+export const SCREENS = loadTables('test/browser/screens');
+
+export const getDemoHome = once(() =>
+  seedDemoHome(new DirectServer(), parseParisTime(DEMO_TIME), `${randomUUID().slice(0, 4)}.`),
+);
+
+const readPageState = page =>
+  page.evaluate(async () => {
+    await document.fonts.ready;
+    await new Promise(resolve => setTimeout(() => requestAnimationFrame(resolve), 80));
+    const isBusy = [...document.querySelectorAll('[aria-busy="true"]')].some(element =>
+      element.checkVisibility(),
+    );
+    return isBusy || !document.querySelector('#app [role="button"], #app [role="tab"]')
+      ? null
+      : document.body.innerHTML;
+  });
+
+/** Waits until no skeleton shows and the page has stopped changing. */
+export const waitUntilSettled = page =>
+  expect
+    .poll(
+      async () => {
+        const state = await readPageState(page);
+        return state !== null && state === (await readPageState(page));
+      },
+      {intervals: [0]},
+    )
+    .toBe(true);
+
+export const showScreen = async (page, screen, home, translate) => {
+  await navigateTo(page, typeof screen.path === 'string' ? screen.path : await screen.path(home));
+  await waitUntilSettled(page);
+  if (screen.prepare) {
+    await screen.prepare(page, translate);
+    await waitUntilSettled(page);
+  }
+};
+
+/** Shows each screen in turn. A prepared screen may hold input or a sheet, so a restart follows. */
+export const visitScreens = async (page, screens, language, inspectScreen) => {
+  const home = await getDemoHome();
+  const {t} = createI18n(language);
+  await waitUntilSettled(page);
+  for (const screen of screens) {
+    await showScreen(page, screen, home, t);
+    await inspectScreen(screen);
+    await (screen.prepare ? page.goto('/') : navigateTo(page, '/'));
+    await waitUntilSettled(page);
+  }
+};
