@@ -3,7 +3,7 @@ import {defineConfig} from '@playwright/test';
 import {getOrigin} from './dev/backend/environment';
 import {getLaunchOptions} from './test/browser/support/launchOptions';
 
-const VITE_CONFIG = '--config dev/browser/vite.config.mts';
+const VITE_CONFIG = '--config dev/browser/vite.config.mts --configLoader runner';
 
 export default defineConfig({
   testDir: 'test/browser',

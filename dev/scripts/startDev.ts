@@ -18,7 +18,10 @@ const startDev = async (): Promise<void> => {
 
   console.log('Starting the app…');
   const {createServer} = await import('vite');
-  const vite = await createServer({configFile: 'dev/browser/vite.config.mts'});
+  const vite = await createServer({
+    configFile: 'dev/browser/vite.config.mts',
+    configLoader: 'runner',
+  });
   await vite.listen();
   console.log(`\nLaylak is running at ${getOrigin('app')} (Ctrl-C stops it)`);
 };

@@ -27,7 +27,7 @@ export const Divider = () => <View style={styles.divider} />;
 const styles = StyleSheet.create({
   filling: {flex: 1},
   row: {flexDirection: 'row', alignItems: 'center'},
-  wrapping: {flexWrap: 'wrap'},
+  wrapping: {flexWrap: 'wrap', alignContent: 'center'},
   spread: {justifyContent: 'space-between'},
   divider: {height: 1, backgroundColor: colors.field},
 });
