@@ -1,8 +1,10 @@
 import type {Services} from '../../src/shared/ports/services';
 import type {DevEnvironment} from '../app/createDevEnvironment';
 import {DateTimePicker} from './standIns/DateTimePicker';
+import {fileSharer, printer, temporaryFiles} from './standIns/fileExport';
 import {layoutDirection} from './standIns/layoutDirection';
 import {locale} from './standIns/locale';
+import {PdfView} from './standIns/PdfView';
 import {createTabStorage} from './standIns/tabStorage';
 
 export const createBrowserServices = (environment: DevEnvironment): Services => ({
@@ -11,4 +13,8 @@ export const createBrowserServices = (environment: DevEnvironment): Services => 
   locale,
   layoutDirection,
   DateTimePicker,
+  PdfView,
+  printer,
+  fileSharer,
+  temporaryFiles,
 });

@@ -66,7 +66,11 @@ export const createRuntime = async (services: Services): Promise<Runtime> => {
 
   const clearLocalData = async (): Promise<void> => {
     liveStore.clear();
-    await Promise.allSettled([clearSessionCache(storage), outbox.discardSent()]);
+    await Promise.allSettled([
+      clearSessionCache(storage),
+      services.temporaryFiles.clear(),
+      outbox.discardSent(),
+    ]);
   };
   const sessionController = new SessionController(services, store, clearLocalData);
 

@@ -3,8 +3,11 @@ import {clock} from './clock';
 import {createConnectivity} from './connectivity';
 import {DateTimePicker} from './DateTimePicker';
 import {deviceStorage} from './deviceStorage';
+import {fileSharer, printer} from './fileExport';
 import {layoutDirection} from './layoutDirection';
 import {locale} from './locale';
+import {PdfView} from './PdfView';
+import {temporaryFiles} from './temporaryFiles';
 
 export const createPhoneServices = (backend: Backend): Services => ({
   backend,
@@ -14,4 +17,8 @@ export const createPhoneServices = (backend: Backend): Services => ({
   locale,
   layoutDirection,
   DateTimePicker,
+  PdfView,
+  printer,
+  fileSharer,
+  temporaryFiles,
 });

@@ -9,8 +9,11 @@ import type {Clock} from './clock';
 import type {Connectivity} from './connectivity';
 import type {DateTimePickerProps} from './dateTimePicker';
 import type {DeviceStorage} from './deviceStorage';
+import type {FileSharer, Printer} from './fileExport';
 import type {LayoutDirection} from './layoutDirection';
 import type {Locale} from './locale';
+import type {PdfViewProps} from './pdfView';
+import type {TemporaryFiles} from './temporaryFiles';
 
 export type Backend = {
   auth: Auth;
@@ -28,6 +31,10 @@ export type Services = {
   locale: Locale;
   layoutDirection: LayoutDirection;
   DateTimePicker: ComponentType<DateTimePickerProps>;
+  PdfView: ComponentType<PdfViewProps>;
+  printer: Printer;
+  fileSharer: FileSharer;
+  temporaryFiles: TemporaryFiles;
 };
 
 export const ServicesContext = createContext<Services | null>(null);
