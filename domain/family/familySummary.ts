@@ -1,13 +1,20 @@
 import type {Resident} from '../residents/resident';
 import {defineCollection, type FacilityDocument} from '../store/collection';
+import type {LatestVitals} from '../vitals/latestVitals';
 
 /** What linked family may know of a resident, under the resident's id. It has no status. */
 export type FamilySummary = FacilityDocument &
-  Pick<Resident, 'fullName' | 'photoKey' | 'birthDate' | 'room' | 'allergies' | 'allergiesAsked'>;
+  Pick<
+    Resident,
+    'fullName' | 'photoKey' | 'birthDate' | 'room' | 'allergies' | 'allergiesAsked'
+  > & {latestVitals: LatestVitals};
 
 export const FAMILY_SUMMARIES = defineCollection<FamilySummary>('familySummaries');
 
-export const buildFamilySummary = (resident: Resident): FamilySummary => ({
+export const buildFamilySummary = (
+  resident: Resident,
+  latestVitals: LatestVitals,
+): FamilySummary => ({
   id: resident.id,
   facilityId: resident.facilityId,
   fullName: resident.fullName,
@@ -16,4 +23,5 @@ export const buildFamilySummary = (resident: Resident): FamilySummary => ({
   room: resident.room,
   allergies: resident.allergies,
   allergiesAsked: resident.allergiesAsked,
+  latestVitals,
 });

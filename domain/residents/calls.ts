@@ -2,9 +2,24 @@ import {z} from 'zod';
 
 import {defineMemberCall} from '../calls/call';
 import {dateField, defineText, idField, MAX_BODY_LENGTH, nameField} from '../calls/fields';
+import {normalizeDigits} from '../text/numbers';
+import {RESUSCITATION_WISHES} from './resident';
 
 const MAX_LOCATION_LENGTH = 40;
 const MAX_ALLERGY_COUNT = 50;
+const MAX_RELATIONSHIP_LENGTH = 60;
+const MAX_PHONE_LENGTH = 30;
+const PHONE_PATTERN = /^[+(\d][\d\s().+/-]*\d$/;
+
+export const MAX_CONTACT_COUNT = 10;
+
+const contactSchema = z.object({
+  name: nameField,
+  relationship: defineText(MAX_RELATIONSHIP_LENGTH),
+  phone: defineText(MAX_PHONE_LENGTH)
+    .overwrite(phone => normalizeDigits(phone).trim())
+    .refine(phone => phone === '' || PHONE_PATTERN.test(phone), {error: 'invalidPhone'}),
+});
 
 export const residentProfileSchema = z.object({
   fullName: nameField,
@@ -15,6 +30,8 @@ export const residentProfileSchema = z.object({
   allergiesAsked: z.boolean().optional(),
   history: defineText(MAX_BODY_LENGTH).optional(),
   emergencyNotes: defineText(MAX_BODY_LENGTH).optional(),
+  contacts: z.array(contactSchema).max(MAX_CONTACT_COUNT).optional(),
+  resuscitation: z.enum(RESUSCITATION_WISHES).optional(),
   admittedAt: dateField.optional(),
 });
 

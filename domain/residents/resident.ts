@@ -5,6 +5,15 @@ export const RESIDENT_STATUSES = ['active', 'discharged', 'deceased'] as const;
 
 export type ResidentStatus = (typeof RESIDENT_STATUSES)[number];
 
+export const RESUSCITATION_WISHES = ['unknown', 'attempt', 'doNotAttempt'] as const;
+
+export type ResuscitationWish = (typeof RESUSCITATION_WISHES)[number];
+
+/** The NEWS2 scale for oxygen saturation. Scale 2 has a target of 88–92%. */
+export type Spo2Scale = 1 | 2;
+
+export type Contact = {name: string; relationship: string; phone: string};
+
 export type Resident = FacilityDocument & {
   fullName: string;
   /** `fullName` without case and accents, which orders lists. */
@@ -18,8 +27,13 @@ export type Resident = FacilityDocument & {
   allergiesAsked: boolean;
   history: string;
   emergencyNotes: string;
+  contacts: Contact[];
+  resuscitation: ResuscitationWish;
+  spo2Scale: Spo2Scale;
   status: ResidentStatus;
   admittedAt: LocalDate;
+  /** When the discharge or death was recorded. Null while the resident is active. */
+  leftAt: Date | null;
   awaySince: Date | null;
   revision: number;
 };
@@ -39,6 +53,9 @@ export const RESIDENTS = defineCollection<Resident>('residents', {
     'allergiesAsked',
     'history',
     'emergencyNotes',
+    'contacts',
+    'resuscitation',
+    'spo2Scale',
     'status',
     'admittedAt',
     'awaySince',

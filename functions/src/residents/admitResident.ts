@@ -3,7 +3,7 @@ import {type Resident, RESIDENTS} from '../../../domain/residents/resident';
 import {getLocalDate} from '../../../domain/time/zone';
 import {createDoseSummary} from '../doses/doseChart';
 import type {FacilityOperation} from '../store/operation';
-import {writeResident} from './writeResident';
+import {createResident} from './writeResident';
 
 /** Stages a new resident with every document that a resident must have. */
 export const admitResident = async (
@@ -11,7 +11,7 @@ export const admitResident = async (
   profile: ResidentProfile,
 ): Promise<Resident> => {
   const {changes, facility, now} = operation;
-  const resident = writeResident(operation, {
+  const resident = createResident(operation, {
     id: changes.createId(RESIDENTS),
     facilityId: facility.id,
     unit: '',
@@ -19,8 +19,12 @@ export const admitResident = async (
     allergies: [],
     history: '',
     emergencyNotes: '',
+    contacts: [],
+    resuscitation: 'unknown',
+    spo2Scale: 1,
     status: 'active',
     admittedAt: getLocalDate(now, facility.timezone),
+    leftAt: null,
     awaySince: null,
     revision: 1,
     ...profile,

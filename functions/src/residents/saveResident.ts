@@ -25,7 +25,7 @@ export const saveResident = handleMemberCall(saveResidentCall, async (input, con
     throw new Refusal('aborted', 'staleRevision');
   }
   const merged = {...current, ...profile};
-  const saved = writeResident(context, {
+  const saved = await writeResident(context, {
     ...merged,
     allergiesAsked: merged.allergiesAsked || merged.allergies.length > 0,
     revision: current.revision + 1,
