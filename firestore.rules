@@ -109,5 +109,42 @@ service cloud.firestore {
     match /doseSummaries/{residentId} {
       allow read: if isCareTeam(resource.data);
     }
+
+    // --- Announcements
+
+    function canReadAnnouncement(data) {
+      return isAdmin(data)
+        || (isStaff(data) && data.audience in ['all', 'staff'])
+        || (hasRole(data, ['family']) && data.audience in ['all', 'family']);
+    }
+
+    function isOwnedByCaller(data) {
+      return isMemberOf(data.facilityId) && data.memberId == request.auth.token.memberId;
+    }
+
+    match /announcements/{announcementId} {
+      allow read: if canReadAnnouncement(resource.data);
+      // A notification can outlive its announcement.
+      allow get: if resource == null && isMemberOf(request.auth.token.facilityId);
+    }
+
+    match /announcementReads/{receiptId} {
+      function isValidReceipt(data) {
+        return data.keys().hasOnly(['facilityId', 'announcementId', 'memberId', 'readAt'])
+          && receiptId == data.announcementId + '_' + data.memberId
+          && data.readAt is timestamp
+          && canReadAnnouncement(
+            get(/databases/$(database)/documents/announcements/$(data.announcementId)).data);
+      }
+
+      allow read: if isOwnedByCaller(resource.data) || isAdmin(resource.data);
+      allow create: if isOwnedByCaller(request.resource.data)
+        && isValidReceipt(request.resource.data);
+    }
+
+    match /announcementReaderships/{announcementId} {
+      allow read: if isAdmin(resource.data);
+      allow get: if resource == null && isAdmin(request.auth.token);
+    }
   }
 }

@@ -4,11 +4,12 @@ import type {DirectServer, MemberCaller, NewMember} from '../backend/directServe
 import {DEMO_TIMEZONE, type DemoHome} from './demoHome';
 import {DEMO_RESIDENTS} from './demoResidents';
 import {DEMO_LOGINS, SECOND_NURSE_LOGIN} from './logins';
+import {seedAnnouncements} from './seedAnnouncements';
 import {seedMedication} from './seedMedication';
 
 const HOME_AGE_DAYS = 200;
 
-const SEED_STEPS: ((home: DemoHome) => Promise<void>)[] = [seedMedication];
+const SEED_STEPS: ((home: DemoHome) => Promise<void>)[] = [seedMedication, seedAnnouncements];
 
 const admitResidents = async (
   server: DirectServer,

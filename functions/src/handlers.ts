@@ -1,3 +1,4 @@
+import {ANNOUNCEMENT_HANDLERS} from './announcements/handlers';
 import type {Handler} from './calls/handler';
 import {submitEntries} from './entries/submitEntries';
 import {FACILITY_HANDLERS} from './facility/handlers';
@@ -7,6 +8,7 @@ import {RESIDENT_HANDLERS} from './residents/handlers';
 
 export const HANDLERS: Handler[] = [
   submitEntries,
+  ...ANNOUNCEMENT_HANDLERS,
   ...FACILITY_HANDLERS,
   ...MEMBER_HANDLERS,
   ...PRESCRIPTION_HANDLERS,

@@ -1,10 +1,12 @@
 import type {DetailRoutes} from '../../features/navigation/routes';
+import {ANNOUNCEMENT_SCREENS} from './announcementScreens';
 import {MEDICATION_SCREENS} from './medicationScreens';
 import {MEMBER_SCREENS} from './memberScreens';
 import {RESIDENT_SCREENS} from './residentScreens';
 import type {ScreenTable} from './screenTable';
 
 export const DETAIL_SCREENS: ScreenTable<DetailRoutes> = {
+  ...ANNOUNCEMENT_SCREENS,
   ...MEDICATION_SCREENS,
   ...MEMBER_SCREENS,
   ...RESIDENT_SCREENS,

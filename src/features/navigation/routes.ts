@@ -5,6 +5,7 @@ import type {
   NativeStackScreenProps,
 } from '@react-navigation/native-stack';
 
+import type {AnnouncementRoutes} from './announcementRoutes';
 import type {MedicationRoutes} from './medicationRoutes';
 import type {MemberRoutes} from './memberRoutes';
 import type {ResidentRoutes} from './residentRoutes';
@@ -18,7 +19,7 @@ export type TabRoutes = {
 };
 
 /** The screens that open above the tabs. */
-export type DetailRoutes = MedicationRoutes & MemberRoutes & ResidentRoutes;
+export type DetailRoutes = AnnouncementRoutes & MedicationRoutes & MemberRoutes & ResidentRoutes;
 
 export type AppRoutes = DetailRoutes & {Tabs: NavigatorScreenParams<TabRoutes> | undefined};
 

@@ -5,6 +5,7 @@ import {useFormat} from '../../features/localisation/useFormat';
 import {useFacility, useToday} from '../../features/session/useSession';
 import {useNow} from '../../shared/hooks/useNow';
 import {BrandScreen, BrandTitle} from '../../shared/ui/screen/BrandScreen';
+import {AnnouncementsButton} from '../announcements/AnnouncementsButton';
 
 type HomeLayoutProps = {
   /** Shown on the gradient, below the home's name and time. */
@@ -21,6 +22,7 @@ export const HomeLayout = ({panel, children}: HomeLayoutProps) => {
 
   return (
     <BrandScreen
+      action={<AnnouncementsButton />}
       header={
         <>
           <BrandTitle title={facility.name} subtitle={joinParts(date, time)} />

@@ -1,0 +1,4 @@
+import {countAnnouncementRead} from '../announcements/countAnnouncementRead';
+import type {Trigger} from './trigger';
+
+export const TRIGGERS: Trigger[] = [countAnnouncementRead];

@@ -1,0 +1,7 @@
+export type AnnouncementRoutes = {
+  Announcements: undefined;
+  UnreadAnnouncements: undefined;
+  Announcement: {announcementId: string};
+  AnnouncementReaders: {announcementId: string};
+  PostAnnouncement: undefined;
+};
