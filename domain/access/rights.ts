@@ -36,6 +36,9 @@ const ROLES_BY_RIGHT = {
   uploadPhotos: CARE_TEAM,
   withdrawPhotos: ['admin'],
 
+  messageFamilies: CARE_TEAM,
+  joinCareTeams: ['doctor', 'nurse', 'care'],
+
   buildReports: ['admin', 'doctor', 'nurse'],
   postAnnouncements: ['admin'],
   manageInvoices: ['admin'],

@@ -3,6 +3,7 @@ import type {Handler} from './calls/handler';
 import {submitEntries} from './entries/submitEntries';
 import {FACILITY_HANDLERS} from './facility/handlers';
 import {MEMBER_HANDLERS} from './members/handlers';
+import {MESSAGE_HANDLERS} from './messages/handlers';
 import {PRESCRIPTION_HANDLERS} from './prescriptions/handlers';
 import {RESIDENT_HANDLERS} from './residents/handlers';
 
@@ -11,6 +12,7 @@ export const HANDLERS: Handler[] = [
   ...ANNOUNCEMENT_HANDLERS,
   ...FACILITY_HANDLERS,
   ...MEMBER_HANDLERS,
+  ...MESSAGE_HANDLERS,
   ...PRESCRIPTION_HANDLERS,
   ...RESIDENT_HANDLERS,
 ];

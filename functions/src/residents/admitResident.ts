@@ -2,6 +2,7 @@ import type {ResidentProfile} from '../../../domain/residents/calls';
 import {type Resident, RESIDENTS} from '../../../domain/residents/resident';
 import {getLocalDate} from '../../../domain/time/zone';
 import {createDoseSummary} from '../doses/doseChart';
+import {createCareTeamConversation} from '../messages/createCareTeamConversation';
 import type {FacilityOperation} from '../store/operation';
 import {createResident} from './writeResident';
 
@@ -31,5 +32,6 @@ export const admitResident = async (
     allergiesAsked: Boolean(profile.allergiesAsked || profile.allergies?.length),
   });
   createDoseSummary(operation, resident);
+  await createCareTeamConversation(operation, resident.id);
   return resident;
 };

@@ -1,6 +1,6 @@
 import DataLoader from 'dataloader';
 import {isEqual} from 'es-toolkit';
-import type {DocumentSnapshot, Firestore, Timestamp} from 'firebase-admin/firestore';
+import type {DocumentSnapshot, FieldValue, Firestore, Timestamp} from 'firebase-admin/firestore';
 
 import {AUDIT_EVENTS, type AuditEvent} from '../../../domain/audit/auditEvent';
 import type {Collection, StoredDocument} from '../../../domain/store/collection';
@@ -12,6 +12,8 @@ import {buildQuery} from './reads';
 type StoredVersion = {document: StoredDocument | null; updateTime?: Timestamp};
 
 type StagedWrite = {collection: Collection<StoredDocument>; after: StoredDocument | null};
+
+type StagedTransform = {path: string; fields: Record<string, FieldValue>};
 
 export type DocumentChange = StagedWrite & {path: string; before: StoredDocument | null};
 
@@ -28,6 +30,7 @@ export class ChangeSet {
   private readonly snapshotLoader: DataLoader<string, DocumentSnapshot>;
   private readonly storedByPath = new Map<string, StoredVersion>();
   private stagedByPath = new Map<string, StagedWrite>();
+  private readonly transforms: StagedTransform[] = [];
 
   constructor(firestore: Firestore) {
     this.firestore = firestore;
@@ -69,6 +72,21 @@ export class ChangeSet {
     return [...unchanged, ...staged].filter(document => document !== null) as T[];
   }
 
+  /** Reads the ids of the stored documents that match, without their fields. */
+  async listStoredIds(query: Query<StoredDocument>): Promise<string[]> {
+    const {docs} = await buildQuery(this.firestore, query).select().get();
+    return docs.map(snapshot => snapshot.id);
+  }
+
+  /** Stages field transforms. They have no precondition, are not audited, and reads miss them. */
+  transform(
+    collection: Collection<StoredDocument>,
+    id: string,
+    fields: StagedTransform['fields'],
+  ): void {
+    this.transforms.push({path: getPath(collection, id), fields});
+  }
+
   save<T extends StoredDocument>(collection: Collection<T>, document: NoInfer<T>): void {
     this.stageWrite(collection, document.id, document);
   }
@@ -80,10 +98,12 @@ export class ChangeSet {
   /** Runs `action`, and discards the writes that it staged if it throws. */
   async runWithSavepoint<Result>(action: () => Promise<Result>): Promise<Result> {
     const savepoint = new Map(this.stagedByPath);
+    const transformCount = this.transforms.length;
     try {
       return await action();
     } catch (error) {
       this.stagedByPath = savepoint;
+      this.transforms.splice(transformCount);
       throw error;
     }
   }
@@ -98,7 +118,7 @@ export class ChangeSet {
 
   async commit(auditEvents: AuditEvent[]): Promise<void> {
     const changes = this.listChanges();
-    if (changes.length === 0 && auditEvents.length === 0) {
+    if (changes.length === 0 && this.transforms.length === 0 && auditEvents.length === 0) {
       return;
     }
 
@@ -116,6 +136,9 @@ export class ChangeSet {
       } else {
         batch.set(reference, after);
       }
+    }
+    for (const {path, fields} of this.transforms) {
+      batch.update(this.firestore.doc(path), fields);
     }
     for (const event of auditEvents) {
       batch.create(this.firestore.doc(getPath(AUDIT_EVENTS, event.id)), event);

@@ -1,0 +1,4 @@
+import {listContacts} from './listContacts';
+import {openConversation} from './openConversation';
+
+export const MESSAGE_HANDLERS = [listContacts, openConversation];

@@ -1,0 +1,55 @@
+import {createHash} from 'node:crypto';
+
+import {uniq, without} from 'es-toolkit';
+
+import {Refusal} from '../../../domain/calls/refusal';
+import {MEMBERS} from '../../../domain/members/member';
+import {openConversationCall} from '../../../domain/messages/calls';
+import {buildConversation, CONVERSATIONS} from '../../../domain/messages/conversation';
+import {resolveConversationTerms} from '../../../domain/messages/membership';
+import {handleMemberCall} from '../calls/handler';
+import {requireDocument} from '../store/operation';
+import {requireVisibleResident} from './requireVisibleResident';
+import {lockRoster} from './roster';
+
+const CONVERSATION_ID_LENGTH = 32;
+
+const getConversationId = (sortedMemberIds: string[], residentId: string | null): string =>
+  createHash('sha256')
+    .update(JSON.stringify([residentId, sortedMemberIds]))
+    .digest('hex')
+    .slice(0, CONVERSATION_ID_LENGTH);
+
+export const openConversation = handleMemberCall(openConversationCall, async (input, context) => {
+  const {changes, facility, member} = context;
+  const otherIds = without(uniq(input.memberIds), member.id);
+  if (otherIds.length === 0) {
+    throw new Refusal('invalid-argument', 'recipientRequired', {field: 'memberIds'});
+  }
+  await requireVisibleResident(context, input.residentId);
+
+  await lockRoster(changes, facility.id);
+  // `context.member` was read before the lock, so the opener is read again.
+  const [opener, ...others] = await Promise.all([
+    requireDocument(context, MEMBERS, member.id),
+    ...otherIds.map(id => requireDocument(context, MEMBERS, id)),
+  ]);
+  const terms = resolveConversationTerms(opener, others, input.residentId);
+
+  const memberIds = [opener.id, ...otherIds].sort();
+  const conversationId = getConversationId(memberIds, input.residentId);
+  if (!(await changes.get(CONVERSATIONS, conversationId))) {
+    changes.save(
+      CONVERSATIONS,
+      buildConversation({
+        ...terms,
+        id: conversationId,
+        facilityId: facility.id,
+        kind: others.length === 1 ? 'direct' : 'group',
+        memberIds,
+        participantIds: memberIds,
+      }),
+    );
+  }
+  return {conversationId};
+});
