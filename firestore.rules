@@ -88,6 +88,61 @@ service cloud.firestore {
       allow read: if isCareTeam(resource.data);
     }
 
+    // --- Photos and results
+
+    function isActiveResident(data) {
+      let resident = get(/databases/$(database)/documents/residents/$(data.residentId)).data;
+      return resident.facilityId == data.facilityId && resident.status == 'active';
+    }
+
+    // The key ends in the document's id, so no two documents can name the same file.
+    function buildFileKey(data, kind, fileId, extension) {
+      return [data.facilityId, 'residents', data.residentId, kind, fileId + '.' + extension].join('/');
+    }
+
+    function isOwnUpload(data, ownFields) {
+      let fields = ownFields.concat(['facilityId', 'residentId', 'fileKey', 'uploadedBy', 'createdAt']);
+      return data.keys().hasOnly(fields)
+        && data.uploadedBy == request.auth.token.memberId
+        && data.createdAt == request.time
+        && data.fileKey.matches('.*/[0-9a-f]{32}[.][a-z]+')
+        && isActiveResident(data);
+    }
+
+    match /photos/{photoId} {
+      function isValidPhoto(data) {
+        return isOwnUpload(data, ['caption'])
+          && (data.caption == null || (data.caption is string && data.caption.size() <= 300))
+          && data.fileKey in [
+            buildFileKey(data, 'photo', photoId, 'jpg'),
+            buildFileKey(data, 'photo', photoId, 'png')
+          ];
+      }
+
+      allow read: if isCareTeam(resource.data) || isFamilyOf(resource.data, resource.data.residentId);
+      allow create: if isCareTeam(request.resource.data) && isValidPhoto(request.resource.data);
+      allow delete: if isCareTeam(resource.data)
+        && resource.data.uploadedBy == request.auth.token.memberId
+        && isActiveResident(resource.data);
+    }
+
+    match /resultFiles/{resultId} {
+      function isValidResult(data) {
+        let extensions = {'application/pdf': 'pdf', 'image/jpeg': 'jpg', 'image/png': 'png'};
+        return isOwnUpload(data, ['kind', 'title', 'resultDate', 'mime', 'sharedWithFamily'])
+          && data.kind in ['lab', 'imaging']
+          && data.title is string && data.title.size() > 0 && data.title.size() <= 120
+          && data.resultDate.matches('(19|20|21)[0-9]{2}-(0[1-9]|1[0-2])-(0[1-9]|[12][0-9]|3[01])')
+          && data.sharedWithFamily == false
+          && data.fileKey == buildFileKey(data, 'result', resultId, extensions[data.mime]);
+      }
+
+      allow read: if hasRole(resource.data, ['admin', 'doctor', 'nurse']);
+      allow read: if isFamilyOf(resource.data, resource.data.residentId)
+        && resource.data.sharedWithFamily == true;
+      allow create: if hasRole(request.resource.data, ['nurse']) && isValidResult(request.resource.data);
+    }
+
     // --- Medication
 
     match /prescriptions/{prescriptionId} {

@@ -5,6 +5,7 @@ import {connectFunctionsEmulator, httpsCallable} from 'firebase/functions';
 
 import {createBackend} from '../../src/features/api/createBackend';
 import type {Services} from '../../src/shared/ports/services';
+import {createHttpMediaStore} from '../media/httpMediaStore';
 import {API_KEY, LINK_DOMAIN, type Ports, PROJECT_ID, REGION} from '../settings';
 import type {DevInbox} from './devInbox';
 import {createObservable, type Observable} from './observable';
@@ -13,7 +14,7 @@ const CLOCK_POLL_INTERVAL_MS = 1000;
 
 /** The stand-ins that the browser and phone dev entries share, with the dev bar's controls. */
 export type DevEnvironment = {
-  services: Pick<Services, 'backend' | 'clock' | 'connectivity'>;
+  services: Pick<Services, 'backend' | 'clock' | 'connectivity' | 'mediaStore'>;
   devServerOrigin: string;
   isOffline: Observable<boolean>;
   syncClock: () => Promise<void>;
@@ -46,6 +47,14 @@ export const createDevEnvironment = ({host, ports, persistence}: DevOptions): De
     isOffline.get() ? disableNetwork(backend.firestore) : enableNetwork(backend.firestore),
   );
 
+  // The media store does not use fetch, so it goes offline here.
+  const getMediaToken = async (): Promise<string | undefined> => {
+    if (isOffline.get()) {
+      throw new TypeError('The dev bar is set to offline');
+    }
+    return backend.auth.currentUser?.getIdToken();
+  };
+
   const fetchJson = async <Body>(path: string): Promise<Body> =>
     (await realFetch(devServerOrigin + path)).json() as Promise<Body>;
 
@@ -61,6 +70,7 @@ export const createDevEnvironment = ({host, ports, persistence}: DevOptions): De
         subscribe: clockOffsetMs.subscribe,
       },
       connectivity: {isOnline: () => !isOffline.get(), subscribe: isOffline.subscribe},
+      mediaStore: createHttpMediaStore(devServerOrigin, getMediaToken),
     },
     devServerOrigin,
     isOffline,

@@ -4,7 +4,9 @@ import cors from 'cors';
 import express from 'express';
 
 import type {DevInbox, SentMail} from '../app/devInbox';
+import {createMediaRouter} from '../media/mediaRouter';
 import {LOOPBACK_HOST, PROJECT_ID} from '../settings';
+import {createDevDependencies} from './createDevDependencies';
 import {getOrigin, PORTS} from './environment';
 import {getClockOffsetMs} from './sharedClock';
 
@@ -20,6 +22,7 @@ const listSentMails = async (): Promise<SentMail[]> => {
 export const startDevServer = (): Server => {
   const app = express();
   app.use(cors({origin: LOOPBACK_ORIGIN}));
+  app.use('/media', createMediaRouter(createDevDependencies()));
   app.get('/clock', (_request, response) => {
     response.json({offsetMs: getClockOffsetMs()});
   });

@@ -1,11 +1,15 @@
 import type {Services} from '../../src/shared/ports/services';
 import type {DevEnvironment} from '../app/createDevEnvironment';
 import {DateTimePicker} from './standIns/DateTimePicker';
-import {fileSharer, printer, temporaryFiles} from './standIns/fileExport';
+import {fileSharer, printer} from './standIns/fileExport';
 import {layoutDirection} from './standIns/layoutDirection';
 import {locale} from './standIns/locale';
 import {PdfView} from './standIns/PdfView';
+import {permissions} from './standIns/permissions';
+import {photoLibrary} from './standIns/photoLibrary';
+import {documentPicker, imagePicker} from './standIns/pickers';
 import {createTabStorage} from './standIns/tabStorage';
+import {temporaryFiles} from './standIns/temporaryFiles';
 
 export const createBrowserServices = (environment: DevEnvironment): Services => ({
   ...environment.services,
@@ -17,4 +21,8 @@ export const createBrowserServices = (environment: DevEnvironment): Services => 
   printer,
   fileSharer,
   temporaryFiles,
+  imagePicker,
+  documentPicker,
+  photoLibrary,
+  permissions,
 });

@@ -5,4 +5,6 @@ export const TAB_SETTINGS = {
   isOffline: 'dev/isOffline',
   isDevBarHidden: 'dev/isDevBarHidden',
   textScale: 'dev/textScale',
+  /** Permission names, separated by commas, that the stand-in refuses. */
+  deniedPermissions: 'dev/deniedPermissions',
 };

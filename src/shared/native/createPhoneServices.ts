@@ -3,13 +3,17 @@ import {clock} from './clock';
 import {createConnectivity} from './connectivity';
 import {DateTimePicker} from './DateTimePicker';
 import {deviceStorage} from './deviceStorage';
+import {documentPicker} from './documentPicker';
 import {fileSharer, printer} from './fileExport';
+import {imagePicker} from './imagePicker';
 import {layoutDirection} from './layoutDirection';
 import {locale} from './locale';
 import {PdfView} from './PdfView';
+import {permissions} from './permissions';
+import {photoLibrary} from './photoLibrary';
 import {temporaryFiles} from './temporaryFiles';
 
-export const createPhoneServices = (backend: Backend): Services => ({
+export const createPhoneServices = (backend: Backend): Omit<Services, 'mediaStore'> => ({
   backend,
   clock,
   connectivity: createConnectivity(),
@@ -21,4 +25,8 @@ export const createPhoneServices = (backend: Backend): Services => ({
   printer,
   fileSharer,
   temporaryFiles,
+  imagePicker,
+  documentPicker,
+  photoLibrary,
+  permissions,
 });

@@ -1,3 +1,4 @@
+import {Platform} from 'react-native';
 import BlobUtil from 'react-native-blob-util';
 import {v4 as createUuid} from 'uuid';
 
@@ -17,11 +18,21 @@ export const writeTemporaryFile = async ({fileName, base64}: ExportedFile): Prom
   return path;
 };
 
+/** Pickers, the recorder and the image cache write outside TEMPORARY_DIRECTORY_NAME. */
+const listTemporaryDirectories = (): string[] => {
+  const {CacheDir, DocumentDir} = BlobUtil.fs.dirs;
+  // The library has no constant for tmp, which on iOS is a sibling of Documents.
+  return Platform.OS === 'ios' ? [CacheDir, DocumentDir.replace(/[^/]+$/, 'tmp')] : [CacheDir];
+};
+
+const emptyDirectory = async (directory: string): Promise<void> => {
+  const names = await BlobUtil.fs.ls(directory);
+  // The system protects some entries, which must not keep the others from being deleted.
+  await Promise.allSettled(names.map(name => BlobUtil.fs.unlink(`${directory}/${name}`)));
+};
+
 export const temporaryFiles: TemporaryFiles = {
   clear: async () => {
-    const directory = getCachePath(TEMPORARY_DIRECTORY_NAME);
-    if (await BlobUtil.fs.exists(directory)) {
-      await BlobUtil.fs.unlink(directory);
-    }
+    await Promise.all(listTemporaryDirectories().map(emptyDirectory));
   },
 };

@@ -12,7 +12,11 @@ import type {DeviceStorage} from './deviceStorage';
 import type {FileSharer, Printer} from './fileExport';
 import type {LayoutDirection} from './layoutDirection';
 import type {Locale} from './locale';
+import type {MediaStore} from './mediaStore';
 import type {PdfViewProps} from './pdfView';
+import type {Permissions} from './permissions';
+import type {PhotoLibrary} from './photoLibrary';
+import type {DocumentPicker, ImagePicker} from './pickers';
 import type {TemporaryFiles} from './temporaryFiles';
 
 export type Backend = {
@@ -35,6 +39,12 @@ export type Services = {
   printer: Printer;
   fileSharer: FileSharer;
   temporaryFiles: TemporaryFiles;
+  /** Null in a release whose operator has supplied none. */
+  mediaStore: MediaStore | null;
+  imagePicker: ImagePicker;
+  documentPicker: DocumentPicker;
+  photoLibrary: PhotoLibrary;
+  permissions: Permissions;
 };
 
 export const ServicesContext = createContext<Services | null>(null);
