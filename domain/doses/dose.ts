@@ -1,5 +1,5 @@
 import type {Slot} from '../facility/slots';
-import {formatMedicineName, type Medicine} from '../prescriptions/prescription';
+import {formatMedicineName, type Medicine, type OrderWarnings} from '../prescriptions/prescription';
 import {defineCollection, type FacilityDocument} from '../store/collection';
 import type {LocalDate, LocalTime} from '../time/localDate';
 
@@ -37,7 +37,8 @@ export type DoseEntry = {
 };
 
 export type DoseEvent = FacilityDocument &
-  Medicine & {
+  Medicine &
+  OrderWarnings & {
     prescriptionId: string;
     prescriptionVersion: number;
     residentId: string;
@@ -56,8 +57,8 @@ export type DoseEvent = FacilityDocument &
     entries: DoseEntry[];
     /** Set on the first doses of an order version, and on open doses of an older version. */
     orderChange: 'new' | 'edited' | 'superseded' | null;
-    /** True if the order has a safety warning that the nurse must see. */
-    hasWarning: boolean;
+    /** Set for a controlled drug. */
+    unitsPerDose: number | null;
   };
 
 export type StoredDoseEntry = FacilityDocument &

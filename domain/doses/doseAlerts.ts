@@ -1,4 +1,5 @@
 import type {Slot} from '../facility/slots';
+import type {OrderAlertContent} from '../prescriptions/orderAlerts';
 import {formatMedicineName} from '../prescriptions/prescription';
 import type {LocalDate} from '../time/localDate';
 import type {DoseEvent} from './dose';
@@ -7,6 +8,7 @@ export type DoseIrregularity =
   'doubleDose' | 'conflictingEntries' | 'givenAfterStop' | 'restoredDose' | 'versionMismatch';
 
 export type DoseAlertContent =
+  | OrderAlertContent
   | {kind: 'missedDose'; details: {localDate: LocalDate; round: Slot}}
   | {
       kind: DoseIrregularity;

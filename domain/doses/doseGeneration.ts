@@ -2,7 +2,12 @@ import {takeRight} from 'es-toolkit';
 
 import type {FacilityTimes} from '../facility/facility';
 import {findNearestSlot} from '../facility/slots';
-import {pickMedicine, type Prescription, type Regimen} from '../prescriptions/prescription';
+import {
+  type OrderWarning,
+  pickMedicine,
+  type Prescription,
+  type Regimen,
+} from '../prescriptions/prescription';
 import {
   getFirstDoseOccurrence,
   getShortestIntervalMs,
@@ -52,6 +57,13 @@ const getOrderChange = (
   return prescription.version === 1 ? 'new' : 'edited';
 };
 
+/** A warning that the order starts too soon concerns only its first doses. */
+export const listDoseWarnings = (
+  prescription: Prescription,
+  orderChange: DoseEvent['orderChange'],
+): OrderWarning[] =>
+  prescription.warnings.filter(warning => warning.kind !== 'tooSoon' || orderChange !== null);
+
 export const buildDose = (
   prescription: Prescription,
   occurrence: Occurrence,
@@ -59,6 +71,7 @@ export const buildDose = (
 ): DoseEvent => {
   const {key, slot, localDate, scheduledAt} = occurrence;
   const localTime = getLocalTime(scheduledAt, facility.timezone);
+  const orderChange = getOrderChange(prescription, scheduledAt, facility.timezone);
   return {
     id: buildDoseId({prescriptionId: prescription.id, localDate, key}),
     facilityId: prescription.facilityId,
@@ -77,8 +90,10 @@ export const buildDose = (
     recordedAt: null,
     reason: null,
     entries: [],
-    orderChange: getOrderChange(prescription, scheduledAt, facility.timezone),
-    hasWarning: false,
+    orderChange,
+    warnings: listDoseWarnings(prescription, orderChange),
+    overrideReason: prescription.overrideReason,
+    unitsPerDose: prescription.unitsPerDose,
   };
 };
 

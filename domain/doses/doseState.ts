@@ -13,6 +13,9 @@ export const listEffectiveEntries = (entries: DoseEntry[]): DoseEntry[] => {
   return sortEntries(byMembers.length > 0 ? byMembers : uncorrected);
 };
 
+export const countGivenEntries = (dose: DoseEvent): number =>
+  listEffectiveEntries(dose.entries).filter(entry => entry.state === 'given').length;
+
 /** Returns the entry that sets the dose's state: the earliest given, or else the earliest. */
 export const findDecidingEntry = (entries: DoseEntry[]): DoseEntry | undefined => {
   const effective = listEffectiveEntries(entries);
@@ -36,6 +39,13 @@ export const addEntries = (dose: DoseEvent, newEntries: DoseEntry[]): DoseEvent 
     reason: deciding?.reason ?? null,
   };
 };
+
+/** A dose is held once its time passes during an absence, and never in advance. */
+export const isHeldByAbsence = (dose: DoseEvent, awaySince: Date | null, now: Date): boolean =>
+  awaySince !== null &&
+  dose.state === 'due' &&
+  dose.scheduledAt >= awaySince &&
+  dose.scheduledAt <= now;
 
 export const buildServerHold = (dose: DoseEvent, cause: HoldCause, now: Date): DoseEntry => ({
   id: `${dose.id}_${cause}`,

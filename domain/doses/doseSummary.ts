@@ -23,6 +23,8 @@ export type DoseSummary = FacilityDocument & {
   generatedThrough: LocalDate | null;
   /** When the scheduled job next has work for this resident. */
   nextJobAt: Date | null;
+  /** True from a change of the facility's slot times until the doses follow it. */
+  hasStaleSlotTimes: boolean;
   revision: number;
 };
 

@@ -5,7 +5,7 @@ import {getElapsedMs, MINUTE_MS} from '../time/duration';
 import type {DoseEntry, DoseEvent, EntryFlag} from './dose';
 import type {DoseIrregularity} from './doseAlerts';
 import type {ParsedDoseEntry} from './doseEntryInput';
-import {listEffectiveEntries} from './doseState';
+import {countGivenEntries, listEffectiveEntries} from './doseState';
 import {isEarly} from './doseTiming';
 
 const CLOCK_SKEW_TOLERANCE_MS = 5 * MINUTE_MS;
@@ -43,7 +43,7 @@ export const listEntryFlags = ({
 
 export const findEntryConflict = (dose: DoseEvent): DoseIrregularity | null => {
   const entries = listEffectiveEntries(dose.entries).filter(entry => entry.memberId !== null);
-  if (entries.filter(entry => entry.state === 'given').length > 1) {
+  if (countGivenEntries(dose) > 1) {
     return 'doubleDose';
   }
   return entries.length > 1 ? 'conflictingEntries' : null;

@@ -1,4 +1,5 @@
 import type {Slot} from '../facility/slots';
+import type {PrescriptionScope} from '../prescriptions/prescription';
 import type {FacilityScope, Query, ResidentScope} from '../store/query';
 import type {LocalDate} from '../time/localDate';
 import {DOSE_EVENTS, type DoseEvent} from './dose';
@@ -48,13 +49,27 @@ export const queryPrescriptionDoses = ({
   facilityId,
   prescriptionId,
   fromDate,
-}: FacilityScope & {prescriptionId: string; fromDate: LocalDate}): Query<DoseEvent> => ({
+}: PrescriptionScope & {fromDate: LocalDate}): Query<DoseEvent> => ({
   collection: DOSE_EVENTS,
   filters: [
     ['facilityId', '==', facilityId],
     ['prescriptionId', '==', prescriptionId],
     ['localDate', '>=', fromDate],
   ],
+});
+
+export const queryLastGivenDose = ({
+  facilityId,
+  prescriptionId,
+}: PrescriptionScope): Query<DoseEvent> => ({
+  collection: DOSE_EVENTS,
+  filters: [
+    ['facilityId', '==', facilityId],
+    ['prescriptionId', '==', prescriptionId],
+    ['state', '==', 'given'],
+  ],
+  orderBy: [['recordedAt', 'desc']],
+  limit: 1,
 });
 
 export const queryActiveSummaries = ({facilityId}: FacilityScope): Query<DoseSummary> => ({

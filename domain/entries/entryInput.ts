@@ -1,4 +1,6 @@
 import type {DoseEntryInput} from '../doses/doseEntryInput';
+import type {PrnEntryInput} from '../prn/prnEntryInput';
+import type {StockEntryInput} from '../stock/stockEntryInput';
 
 /** Every kind of entry that the outbox carries, as it travels to `submitEntries`. */
-export type EntryInput = DoseEntryInput;
+export type EntryInput = DoseEntryInput | PrnEntryInput | StockEntryInput;

@@ -1,6 +1,13 @@
 import type {Slot} from '../facility/slots';
 import {defineCollection, type FacilityDocument} from '../store/collection';
+import {addMilliseconds, HOUR_MS} from '../time/duration';
 import type {LocalDate, LocalTime} from '../time/localDate';
+import {getLocalDate} from '../time/zone';
+
+export const MAX_PRN_INTERVAL_HOURS = 72;
+
+/** A course counts as running while its last dose can still be given. */
+const LAST_DOSE_GRACE_MS = 4 * HOUR_MS;
 
 /** Routes that the app offers and translates. Any other `route` is shown as stored. */
 export const ROUTES = [
@@ -42,10 +49,33 @@ export type Regimen = {
   prn: boolean;
 };
 
-export type Prescription = FacilityDocument &
-  Medicine &
-  Regimen & {
+export type PrnLimits = {minIntervalHours: number | null; maxPerDay: number | null};
+
+/** What a doctor orders. */
+export type Order = Medicine &
+  Regimen &
+  PrnLimits & {
     residentId: string;
+    /** What a PRN order is for. */
+    indication: string;
+    /** The stock units that one dose uses. Null unless the order is a controlled drug. */
+    unitsPerDose: number | null;
+  };
+
+export type OrderWarning =
+  | {kind: 'allergy'; allergy: string}
+  | {kind: 'duplicate'; medicineName: string}
+  | {kind: 'tooSoon'; lastGivenAt: Date}
+  | {kind: 'weeklyOnly'};
+
+/** Safety warnings, and the doctor's reason for going ahead despite them. */
+export type OrderWarnings = {warnings: OrderWarning[]; overrideReason: string | null};
+
+export type PrescriptionScope = {facilityId: string; prescriptionId: string};
+
+export type Prescription = FacilityDocument &
+  Order &
+  OrderWarnings & {
     status: 'active' | 'stopped';
     version: number;
     prescribedBy: string;
@@ -65,6 +95,14 @@ export type PrescriptionVersion = Prescription & {prescriptionId: string};
 export const formatMedicineName = (medicine: Pick<Medicine, 'drug' | 'strength'>): string =>
   `${medicine.drug} ${medicine.strength}`.trim();
 
+export const hasCourseEnded = (
+  {endDate, lastDoseAt}: Prescription,
+  now: Date,
+  timezone: string,
+): boolean =>
+  (endDate !== null && endDate < getLocalDate(now, timezone)) ||
+  (lastDoseAt !== null && addMilliseconds(lastDoseAt, LAST_DOSE_GRACE_MS) < now);
+
 export const PRESCRIPTIONS = defineCollection<Prescription>('prescriptions', {
   fields: [
     'drug',
@@ -80,6 +118,11 @@ export const PRESCRIPTIONS = defineCollection<Prescription>('prescriptions', {
     'everyDays',
     'doseCount',
     'prn',
+    'indication',
+    'minIntervalHours',
+    'maxPerDay',
+    'unitsPerDose',
+    'overrideReason',
     'status',
     'stopReason',
   ],

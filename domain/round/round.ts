@@ -58,7 +58,7 @@ export const needsReasonToGive = (dose: DoseEvent, now: Date): boolean =>
 
 /** A warned dose, or one whose order has since changed, is given from its sheet, which says why. */
 export const needsReview = (dose: DoseEvent): boolean =>
-  dose.hasWarning || dose.orderChange === 'superseded';
+  dose.warnings.length > 0 || dose.orderChange === 'superseded';
 
 /** Due or late, and not more than an hour early. */
 export const isGiveable = (dose: DoseEvent, now: Date): boolean =>
@@ -72,7 +72,8 @@ export const listBulkDoses = (doses: DoseEvent[], round: Round, now: Date): Dose
     dose =>
       isInRound(dose, round) &&
       dose.orderChange === null &&
-      !dose.hasWarning &&
+      dose.warnings.length === 0 &&
+      dose.unitsPerDose === null &&
       countByOrder[dose.prescriptionId] === 1,
   );
 };

@@ -1,11 +1,24 @@
+import {createStore, delMany, get, getMany, keys, set, setMany} from 'idb-keyval';
+
 import type {DeviceStorage} from '../../../src/shared/ports/deviceStorage';
 
-export const createTabStorage = (): DeviceStorage => ({
-  getItem: async key => sessionStorage.getItem(key),
-  setItem: async (key, value) => sessionStorage.setItem(key, value),
-  getAllKeys: async () => Object.keys(sessionStorage),
-  getMany: async keys => Object.fromEntries(keys.map(key => [key, sessionStorage.getItem(key)])),
-  setMany: async entries =>
-    Object.entries(entries).forEach(([key, value]) => sessionStorage.setItem(key, value)),
-  removeMany: async keys => keys.forEach(key => sessionStorage.removeItem(key)),
-});
+const DATABASE_NAME_KEY = 'dev/storageName';
+
+/** One IndexedDB database per tab. sessionStorage's 5 MB would not hold a large home's round. */
+export const createTabStorage = (): DeviceStorage => {
+  const databaseName = sessionStorage.getItem(DATABASE_NAME_KEY) ?? `laylak-${crypto.randomUUID()}`;
+  sessionStorage.setItem(DATABASE_NAME_KEY, databaseName);
+  const store = createStore(databaseName, 'items');
+
+  return {
+    getItem: async key => (await get<string>(key, store)) ?? null,
+    setItem: (key, value) => set(key, value, store),
+    getAllKeys: () => keys<string>(store),
+    getMany: async itemKeys => {
+      const values = await getMany<string | undefined>(itemKeys, store);
+      return Object.fromEntries(itemKeys.map((key, index) => [key, values[index] ?? null]));
+    },
+    setMany: entries => setMany(Object.entries(entries), store),
+    removeMany: itemKeys => delMany(itemKeys, store),
+  };
+};

@@ -1,6 +1,6 @@
 import type {DoseEvent} from '../../../domain/doses/dose';
 import {buildTopUpDoses, getHorizonDate} from '../../../domain/doses/doseGeneration';
-import {buildServerHold} from '../../../domain/doses/doseState';
+import {buildServerHold, isHeldByAbsence} from '../../../domain/doses/doseState';
 import {getDisplayState} from '../../../domain/doses/doseTiming';
 import {queryOverdueDoses} from '../../../domain/doses/queries';
 import {queryActivePrescriptions} from '../../../domain/prescriptions/queries';
@@ -12,10 +12,11 @@ import {
   replaceDoses,
   updateSummary,
 } from './doseChart';
+import {planOrder, regenerateDoses} from './regenerateDoses';
 
 const settleOverdueDose = async (chart: DoseChart, dose: DoseEvent): Promise<void> => {
   const {resident, now} = chart;
-  if (resident.awaySince && dose.scheduledAt >= resident.awaySince && dose.entries.length === 0) {
+  if (isHeldByAbsence(dose, resident.awaySince, now)) {
     await appendDoseEntry(chart, dose, buildServerHold(dose, 'away', now));
   } else if (getDisplayState(dose, now) === 'missed') {
     const {localDate, round} = dose;
@@ -44,6 +45,14 @@ const topUpDoses = async (chart: DoseChart): Promise<void> => {
   await updateSummary(chart, {generatedThrough: hasScheduledOrder ? horizonDate : null});
 };
 
+const applySlotTimes = async (chart: DoseChart): Promise<void> => {
+  const prescriptions = await chart.changes.list(queryActivePrescriptions(chart.scope));
+  for (const prescription of prescriptions.filter(({prn}) => !prn)) {
+    await regenerateDoses(chart, prescription, await planOrder(chart, prescription));
+  }
+  await updateSummary(chart, {hasStaleSlotTimes: false});
+};
+
 /**
  * Brings a resident's doses up to the current time: marks the missed, holds those of an absence
  * and generates up to the horizon. Call it before any change to their orders, so that the result
@@ -51,7 +60,7 @@ const topUpDoses = async (chart: DoseChart): Promise<void> => {
  */
 export const advanceDoses = async (chart: DoseChart): Promise<void> => {
   const {changes, now, scope} = chart;
-  const {nextJobAt} = await getSummary(chart);
+  const {nextJobAt, hasStaleSlotTimes} = await getSummary(chart);
   if (nextJobAt === null || nextJobAt > now) {
     return;
   }
@@ -59,4 +68,7 @@ export const advanceDoses = async (chart: DoseChart): Promise<void> => {
     await settleOverdueDose(chart, dose);
   }
   await topUpDoses(chart);
+  if (hasStaleSlotTimes) {
+    await applySlotTimes(chart);
+  }
 };

@@ -13,6 +13,7 @@ import {
   removeFromSummary,
 } from '../../../domain/doses/doseSummary';
 import {getNextJobTime} from '../../../domain/doses/nextJobTime';
+import {FACILITIES} from '../../../domain/facility/facility';
 import {type Resident, RESIDENTS} from '../../../domain/residents/resident';
 import type {ResidentScope} from '../../../domain/store/query';
 import {getLocalDate} from '../../../domain/time/zone';
@@ -29,6 +30,7 @@ export const createDoseSummary = ({changes}: FacilityOperation, resident: Reside
     days: {},
     generatedThrough: null,
     nextJobAt: null,
+    hasStaleSlotTimes: false,
     revision: 1,
   });
 
@@ -38,7 +40,7 @@ export const getSummary = (chart: DoseChart): Promise<DoseSummary> =>
 /** Stages the summary with `patch`, and derives its other fields from `chart.resident`. */
 export const updateSummary = async (
   chart: DoseChart,
-  patch: Partial<Pick<DoseSummary, 'days' | 'generatedThrough'>> = {},
+  patch: Partial<Pick<DoseSummary, 'days' | 'generatedThrough' | 'hasStaleSlotTimes'>> = {},
 ): Promise<void> => {
   const {changes, resident, facility, now} = chart;
   const summary = {...(await getSummary(chart)), ...patch};
@@ -46,7 +48,9 @@ export const updateSummary = async (
     ...summary,
     isActive: resident.status === 'active',
     days: pruneSummary(summary.days, getLocalDate(now, facility.timezone)),
-    nextJobAt: getNextJobTime(summary, resident.awaySince, facility.timezone),
+    nextJobAt: summary.hasStaleSlotTimes
+      ? now
+      : getNextJobTime(summary, resident.awaySince, facility.timezone),
     revision: summary.revision + 1,
   });
 };
@@ -59,11 +63,18 @@ export const openDoseChart = async (
   operation: FacilityOperation,
   residentId: string,
 ): Promise<DoseChart> => {
-  const [resident] = await Promise.all([
+  // The facility is read again with the lock, in case its slot times have just changed.
+  const [resident, facility] = await Promise.all([
     requireDocument(operation, RESIDENTS, residentId),
+    operation.changes.get(FACILITIES, operation.facility.id),
     operation.changes.get(DOSE_SUMMARIES, residentId),
   ]);
-  const chart = {...operation, resident, scope: {facilityId: resident.facilityId, residentId}};
+  const chart = {
+    ...operation,
+    facility: facility ?? operation.facility,
+    resident,
+    scope: {facilityId: resident.facilityId, residentId},
+  };
   await updateSummary(chart);
   return chart;
 };

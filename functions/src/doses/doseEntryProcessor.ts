@@ -4,7 +4,7 @@ import {buildDoseAlert} from '../../../domain/doses/doseAlerts';
 import {doseEntrySchema, type ParsedDoseEntry} from '../../../domain/doses/doseEntryInput';
 import {findExcessDoses} from '../../../domain/doses/doseGeneration';
 import {parseDoseId} from '../../../domain/doses/doseId';
-import {findDecidingEntry} from '../../../domain/doses/doseState';
+import {countGivenEntries, findDecidingEntry} from '../../../domain/doses/doseState';
 import {DOSE_SUMMARIES} from '../../../domain/doses/doseSummary';
 import {
   findEntryConflict,
@@ -22,6 +22,8 @@ import {
 import {FIRST_DOSE_KEY, listDailyTimes} from '../../../domain/prescriptions/regimen';
 import {raiseAlert} from '../alerts/raiseAlert';
 import {defineEntryProcessor, type EntryContext} from '../entries/entryProcessor';
+import {findOrderResidentId} from '../prescriptions/findOrderResidentId';
+import {recordDoseStock} from '../stock/recordMovement';
 import {requireDocument} from '../store/operation';
 import {appendDoseEntry, type DoseChart, openDoseChart, replaceDoses} from './doseChart';
 import {restoreDose} from './restoreDose';
@@ -43,22 +45,26 @@ const requireValidCorrection = (
 };
 
 /** Makes the dose show the order version that its deciding entry was recorded against. */
-const applyRecordedVersion = async (chart: DoseChart, dose: DoseEvent): Promise<void> => {
+const applyRecordedVersion = async (chart: DoseChart, dose: DoseEvent): Promise<DoseEvent> => {
   const version = findDecidingEntry(dose.entries)?.prescriptionVersion;
   if (version === undefined || version === dose.prescriptionVersion) {
-    return;
+    return dose;
   }
   const order = await chart.changes.get(
     PRESCRIPTION_VERSIONS,
     buildVersionId(dose.prescriptionId, version),
   );
-  if (order) {
-    await replaceDoses(
-      chart,
-      [dose],
-      [{...dose, ...pickMedicine(order), prescriptionVersion: version}],
-    );
+  if (!order) {
+    return dose;
   }
+  const recorded = {
+    ...dose,
+    ...pickMedicine(order),
+    prescriptionVersion: version,
+    unitsPerDose: order.unitsPerDose ?? dose.unitsPerDose,
+  };
+  await replaceDoses(chart, [dose], [recorded]);
+  return recorded;
 };
 
 /** The order changed while this dose counted as not given, so the day may have one too many. */
@@ -85,8 +91,7 @@ export const doseEntryProcessor = defineEntryProcessor({
   right: 'recordDoses',
   schema: doseEntrySchema,
 
-  findResidentId: async (input, context) =>
-    (await requireDocument(context, PRESCRIPTIONS, getPrescriptionId(input))).residentId,
+  findResidentId: (input, context) => findOrderResidentId(parseDoseId(input.doseEventId), context),
 
   prefetch: (input, changes, residentId) => [
     changes.get(DOSE_SUMMARIES, residentId),
@@ -117,7 +122,14 @@ export const doseEntryProcessor = defineEntryProcessor({
       flags: listEntryFlags({input, dose, prescription, now, isRestored: storedDose === null}),
     };
     const updated = await appendDoseEntry(chart, dose, entry);
-    await applyRecordedVersion(chart, updated);
+    const unitsPerDose = (await applyRecordedVersion(chart, updated)).unitsPerDose ?? 0;
+    const addedGivenCount = countGivenEntries(updated) - countGivenEntries(dose);
+    await recordDoseStock(
+      context,
+      prescription,
+      {...input, at: entry.at},
+      addedGivenCount * unitsPerDose,
+    );
 
     const isOutsideCurrentSchedule =
       storedDose === null ||

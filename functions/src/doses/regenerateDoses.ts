@@ -1,12 +1,20 @@
 import {partition} from 'es-toolkit';
 
 import type {DoseEvent, HoldCause} from '../../../domain/doses/dose';
-import {buildDose, getHorizonDate, planSchedule} from '../../../domain/doses/doseGeneration';
+import {buildDose, getHorizonDate} from '../../../domain/doses/doseGeneration';
 import {addEntries, buildServerHold} from '../../../domain/doses/doseState';
 import {isFutureDue} from '../../../domain/doses/doseTiming';
 import {queryPrescriptionDoses} from '../../../domain/doses/queries';
-import {type Prescription, PRESCRIPTIONS} from '../../../domain/prescriptions/prescription';
-import {addDays} from '../../../domain/time/localDate';
+import {
+  getReplanningStartDate,
+  type Replanning,
+  replanDoses,
+} from '../../../domain/doses/replanning';
+import {
+  type Prescription,
+  PRESCRIPTIONS,
+  type Regimen,
+} from '../../../domain/prescriptions/prescription';
 import {getLocalDate} from '../../../domain/time/zone';
 import {
   appendDoseEntry,
@@ -16,37 +24,30 @@ import {
   updateSummary,
 } from './doseChart';
 
-const EARLIEST_DATE = '0000-01-01';
+type IdentifiedRegimen = Regimen & {id: string};
 
-/** Lists doses from yesterday on. A counted course needs all of its doses. */
-const listAffectedDoses = (
+export const listOrderDoses = (
   {changes, facility, now}: DoseChart,
-  prescription: Prescription,
+  order: IdentifiedRegimen,
 ): Promise<DoseEvent[]> => {
-  const yesterday = addDays(getLocalDate(now, facility.timezone), -1);
-  const fromDate = prescription.doseCount === null ? yesterday : EARLIEST_DATE;
+  const fromDate = getReplanningStartDate(order, getLocalDate(now, facility.timezone));
   return changes.list(
-    queryPrescriptionDoses({facilityId: facility.id, prescriptionId: prescription.id, fromDate}),
+    queryPrescriptionDoses({facilityId: facility.id, prescriptionId: order.id, fromDate}),
   );
 };
 
-/**
- * Stages `prescription` and replaces its future due doses. Requires advanceDoses first.
- * Returns the prescription as staged.
- */
+/** Requires advanceDoses first. */
+export const planOrder = async (chart: DoseChart, order: IdentifiedRegimen): Promise<Replanning> =>
+  replanDoses(order, await listOrderDoses(chart, order), chart.facility, chart.now);
+
+/** Stages `prescription` with the doses of `plan`. Returns the prescription as staged. */
 export const regenerateDoses = async (
   chart: DoseChart,
   prescription: Prescription,
+  plan: Replanning,
 ): Promise<Prescription> => {
   const {changes, facility, now} = chart;
-  const doses = await listAffectedDoses(chart, prescription);
-  const [futureDoses, retainedDoses] = partition(doses, dose => isFutureDue(dose, now));
-  const {occurrences, lastDoseAt} = planSchedule({
-    regimen: prescription,
-    facility,
-    now,
-    retainedDoses,
-  });
+  const {occurrences, lastDoseAt, replacedDoses, retainedDoses} = plan;
   const staged = {...prescription, lastDoseAt};
   changes.save(PRESCRIPTIONS, staged);
 
@@ -55,8 +56,8 @@ export const regenerateDoses = async (
     .filter(occurrence => occurrence.localDate <= horizonDate)
     .map(occurrence => buildDose(staged, occurrence, facility))
     // A future dose has entries if one was recorded by mistake and retracted.
-    .map(dose => addEntries(dose, futureDoses.find(({id}) => id === dose.id)?.entries ?? []));
-  await replaceDoses(chart, futureDoses, generated);
+    .map(dose => addEntries(dose, replacedDoses.find(({id}) => id === dose.id)?.entries ?? []));
+  await replaceDoses(chart, replacedDoses, generated);
 
   const superseded = retainedDoses.filter(
     dose => dose.state === 'due' && dose.prescriptionVersion !== staged.version,
@@ -79,9 +80,7 @@ export const closeDoses = async (
   prescription: Prescription,
   cause: HoldCause,
 ): Promise<void> => {
-  const dueDoses = (await listAffectedDoses(chart, prescription)).filter(
-    dose => dose.state === 'due',
-  );
+  const dueDoses = (await listOrderDoses(chart, prescription)).filter(dose => dose.state === 'due');
   const [futureDoses, openDoses] = partition(dueDoses, dose => isFutureDue(dose, chart.now));
   await replaceDoses(chart, futureDoses, []);
   for (const dose of openDoses) {

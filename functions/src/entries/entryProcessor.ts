@@ -18,7 +18,7 @@ export type EntryProcessor<Entry extends BaseEntry = BaseEntry> = {
   kind: string;
   right: Right;
   schema: z.ZodType<Entry>;
-  findResidentId(entry: Entry, context: MemberContext): Promise<string>;
+  findResidentId(entry: NoInfer<Entry>, context: MemberContext): Promise<string>;
   /** Starts the reads that `apply` needs, so that a resident's entries share one round trip. */
   prefetch?(entry: Entry, changes: ChangeSet, residentId: string): Promise<unknown>[];
   /** Stages the entry's writes. A thrown Refusal rejects this entry alone. */

@@ -21,7 +21,7 @@ export const DoseMarks = ({dose}: DoseMarksProps) => {
   return (
     <Row gap="tiny" isWrapping>
       {isLate && <DoseStateBadge state="late" />}
-      {isUnrecorded && dose.hasWarning && (
+      {isUnrecorded && dose.warnings.length > 0 && (
         <Badge label={t('marks.warning')} tone="red" icon={TriangleAlert} />
       )}
       {isUnrecorded && dose.orderChange && (
