@@ -2,6 +2,7 @@ import {ANNOUNCEMENT_HANDLERS} from './announcements/handlers';
 import type {Handler} from './calls/handler';
 import {submitEntries} from './entries/submitEntries';
 import {FACILITY_HANDLERS} from './facility/handlers';
+import {IMPORT_HANDLERS} from './import/handlers';
 import {MEMBER_HANDLERS} from './members/handlers';
 import {MESSAGE_HANDLERS} from './messages/handlers';
 import {PRESCRIPTION_HANDLERS} from './prescriptions/handlers';
@@ -11,6 +12,7 @@ export const HANDLERS: Handler[] = [
   submitEntries,
   ...ANNOUNCEMENT_HANDLERS,
   ...FACILITY_HANDLERS,
+  ...IMPORT_HANDLERS,
   ...MEMBER_HANDLERS,
   ...MESSAGE_HANDLERS,
   ...PRESCRIPTION_HANDLERS,

@@ -1,4 +1,5 @@
 import {Refusal} from '../../../domain/calls/refusal';
+import {requireImportableSize} from '../../../domain/import/calls';
 import {parsePdfFile, requireAllowedSize} from '../../../domain/media/mediaFile';
 import type {DocumentPicker, ImagePicker} from '../../../src/shared/ports/pickers';
 import {createTemporaryUrl} from './temporaryFiles';
@@ -64,5 +65,13 @@ export const documentPicker: DocumentPicker = {
     }
     requireAllowedSize(file.size);
     return {...parsePdfFile(await readBytes(file)), name: file.name};
+  },
+  pickSpreadsheet: async () => {
+    const file = await chooseFile({accept: '.xlsx,.csv,.tsv,.txt'});
+    if (!file) {
+      return null;
+    }
+    requireImportableSize(file.size);
+    return {name: file.name, bytes: await readBytes(file)};
   },
 };

@@ -2,6 +2,7 @@ import type {DetailRoutes} from '../../features/navigation/routes';
 import {ANNOUNCEMENT_SCREENS} from './announcementScreens';
 import {MEDICATION_SCREENS} from './medicationScreens';
 import {MEMBER_SCREENS} from './memberScreens';
+import {OFFICE_SCREENS} from './officeScreens';
 import {RESIDENT_SCREENS} from './residentScreens';
 import type {ScreenTable} from './screenTable';
 
@@ -9,5 +10,6 @@ export const DETAIL_SCREENS: ScreenTable<DetailRoutes> = {
   ...ANNOUNCEMENT_SCREENS,
   ...MEDICATION_SCREENS,
   ...MEMBER_SCREENS,
+  ...OFFICE_SCREENS,
   ...RESIDENT_SCREENS,
 };

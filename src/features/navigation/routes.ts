@@ -8,6 +8,7 @@ import type {
 import type {AnnouncementRoutes} from './announcementRoutes';
 import type {MedicationRoutes} from './medicationRoutes';
 import type {MemberRoutes} from './memberRoutes';
+import type {OfficeRoutes} from './officeRoutes';
 import type {ResidentRoutes} from './residentRoutes';
 
 export type TabRoutes = {
@@ -19,7 +20,11 @@ export type TabRoutes = {
 };
 
 /** The screens that open above the tabs. */
-export type DetailRoutes = AnnouncementRoutes & MedicationRoutes & MemberRoutes & ResidentRoutes;
+export type DetailRoutes = AnnouncementRoutes &
+  MedicationRoutes &
+  MemberRoutes &
+  OfficeRoutes &
+  ResidentRoutes;
 
 export type AppRoutes = DetailRoutes & {Tabs: NavigatorScreenParams<TabRoutes> | undefined};
 

@@ -1,3 +1,4 @@
+import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import {useTranslation} from 'react-i18next';
 
@@ -19,6 +20,11 @@ export const ManageScreen = () => {
           title={t('title', {ns: 'members'})}
           leading={<IconDisc icon={UserPlus} tone="violet" />}
           onPress={() => navigation.navigate('Members')}
+        />
+        <ListRow
+          title={t('title', {ns: 'residentImport'})}
+          leading={<IconDisc icon={FileSpreadsheet} tone="teal" />}
+          onPress={() => navigation.navigate('ImportResidents')}
         />
       </RowsCard>
       <AccountSettings />

@@ -5,6 +5,8 @@ export type ImageSource = 'camera' | 'library';
 /** `uri` addresses a temporary local copy, for a preview. */
 export type PickedImage = MediaFile & {uri: string; width: number; height: number};
 
+export type PickedFile = {name: string; bytes: Uint8Array};
+
 export type PickedDocument = MediaFile & {name: string};
 
 export type ImagePicker = {
@@ -18,4 +20,6 @@ export type ImagePicker = {
 export type DocumentPicker = {
   /** Returns null if the user cancels. Throws a Refusal for an oversized file or another type. */
   pickPdf: () => Promise<PickedDocument | null>;
+  /** Returns null if the user cancels. Throws a Refusal for a file too large to import. */
+  pickSpreadsheet: () => Promise<PickedFile | null>;
 };

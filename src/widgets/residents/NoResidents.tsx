@@ -6,6 +6,7 @@ import {useAppNavigation} from '../../features/navigation/routes';
 import {useHasRight} from '../../features/session/useSession';
 import {Button} from '../../shared/ui/Button';
 import {EmptyState} from '../../shared/ui/EmptyState';
+import {ImportButton} from '../import/ImportButton';
 
 export const NoResidents = () => {
   const {t} = useTranslation('residents');
@@ -25,6 +26,7 @@ export const NoResidents = () => {
           onPress={() => navigation.navigate('AddResident')}
         />
       )}
+      {canAdmit && <ImportButton />}
     </EmptyState>
   );
 };

@@ -1,0 +1,3 @@
+import {importResidents} from './importResidents';
+
+export const IMPORT_HANDLERS = [importResidents];

@@ -1,0 +1,3 @@
+export type OfficeRoutes = {
+  ImportResidents: undefined;
+};
