@@ -5,11 +5,16 @@ import {DEMO_TIMEZONE, type DemoHome} from './demoHome';
 import {DEMO_RESIDENTS} from './demoResidents';
 import {DEMO_LOGINS, SECOND_NURSE_LOGIN} from './logins';
 import {seedAnnouncements} from './seedAnnouncements';
+import {seedMedia} from './seedMedia';
 import {seedMedication} from './seedMedication';
 
 const HOME_AGE_DAYS = 200;
 
-const SEED_STEPS: ((home: DemoHome) => Promise<void>)[] = [seedMedication, seedAnnouncements];
+const SEED_STEPS: ((home: DemoHome) => Promise<void>)[] = [
+  seedMedication,
+  seedMedia,
+  seedAnnouncements,
+];
 
 const admitResidents = async (
   server: DirectServer,

@@ -5,6 +5,7 @@ import {CONVERSATIONS} from '../../domain/messages/conversation';
 import {PHOTOS} from '../../domain/photos/photo';
 import {RESIDENTS} from '../../domain/residents/resident';
 import {RESULT_FILES} from '../../domain/results/resultFile';
+import {WITHDRAWN_RESULTS} from '../../domain/results/withdrawnResult';
 import type {ChangeSet} from '../../functions/src/store/changeSet';
 
 export type MediaAction = 'read' | 'put' | 'remove';
@@ -54,9 +55,12 @@ const getResidentFileAccess = async (
     case 'result': {
       const isUploader = isOwner && isAllowed('uploadResults');
       const result = await reads.get(RESULT_FILES, fileId);
+      if (!result && (await reads.get(WITHDRAWN_RESULTS, fileId))) {
+        return NO_ACCESS;
+      }
       const isShared = result?.residentId === residentId && result.sharedWithFamily;
       return {
-        read: isAllowed('readResults') || (isFamily && isShared),
+        read: isAllowed(isShared ? 'readSharedResults' : 'readResults'),
         put: isUploader && isWritable,
         remove: isUploader && result === null,
       };

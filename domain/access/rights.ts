@@ -30,10 +30,12 @@ const ROLES_BY_RIGHT = {
   writeClinicalNotes: ['doctor'],
 
   readResults: ['admin', 'doctor', 'nurse'],
+  readSharedResults: ['admin', 'doctor', 'nurse', 'family'],
   uploadResults: ['nurse'],
   shareResults: ['admin'],
   readPhotos: [...CARE_TEAM, 'family'],
   uploadPhotos: CARE_TEAM,
+  savePhotos: ['family'],
   withdrawPhotos: ['admin'],
 
   messageFamilies: CARE_TEAM,

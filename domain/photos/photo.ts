@@ -12,6 +12,6 @@ export type Photo = FacilityDocument & {
 };
 
 export const PHOTOS = defineCollection<Photo>('photos', {
-  fields: ['caption'],
+  fields: ['caption', 'createdAt'],
   getLabel: photo => photo.caption ?? '',
 });

@@ -3,6 +3,7 @@ import type {Handler} from './calls/handler';
 import {submitEntries} from './entries/submitEntries';
 import {FACILITY_HANDLERS} from './facility/handlers';
 import {IMPORT_HANDLERS} from './import/handlers';
+import {MEDIA_HANDLERS} from './media/handlers';
 import {MEMBER_HANDLERS} from './members/handlers';
 import {MESSAGE_HANDLERS} from './messages/handlers';
 import {PRESCRIPTION_HANDLERS} from './prescriptions/handlers';
@@ -13,6 +14,7 @@ export const HANDLERS: Handler[] = [
   ...ANNOUNCEMENT_HANDLERS,
   ...FACILITY_HANDLERS,
   ...IMPORT_HANDLERS,
+  ...MEDIA_HANDLERS,
   ...MEMBER_HANDLERS,
   ...MESSAGE_HANDLERS,
   ...PRESCRIPTION_HANDLERS,

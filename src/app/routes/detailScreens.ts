@@ -1,5 +1,6 @@
 import type {DetailRoutes} from '../../features/navigation/routes';
 import {ANNOUNCEMENT_SCREENS} from './announcementScreens';
+import {MEDIA_SCREENS} from './mediaScreens';
 import {MEDICATION_SCREENS} from './medicationScreens';
 import {MEMBER_SCREENS} from './memberScreens';
 import {OFFICE_SCREENS} from './officeScreens';
@@ -8,6 +9,7 @@ import type {ScreenTable} from './screenTable';
 
 export const DETAIL_SCREENS: ScreenTable<DetailRoutes> = {
   ...ANNOUNCEMENT_SCREENS,
+  ...MEDIA_SCREENS,
   ...MEDICATION_SCREENS,
   ...MEMBER_SCREENS,
   ...OFFICE_SCREENS,

@@ -1,6 +1,7 @@
 import type {LucideIcon} from 'lucide-react-native';
 import CircleUser from 'lucide-react-native/icons/circle-user';
 import House from 'lucide-react-native/icons/house';
+import ImageIcon from 'lucide-react-native/icons/image';
 import Menu from 'lucide-react-native/icons/menu';
 import Pill from 'lucide-react-native/icons/pill';
 import Users from 'lucide-react-native/icons/users';
@@ -10,6 +11,7 @@ import type {Role} from '../../../domain/access/rights';
 import type {TabRoutes} from '../../features/navigation/routes';
 import {HomeScreen} from '../../screens/home/HomeScreen';
 import {RoundScreen} from '../../screens/medication/RoundScreen';
+import {FamilyPhotosScreen} from '../../screens/photos/FamilyPhotosScreen';
 import {ResidentsScreen} from '../../screens/residents/ResidentsScreen';
 import {ManageScreen} from '../../screens/settings/ManageScreen';
 import {SettingsScreen} from '../../screens/settings/SettingsScreen';
@@ -26,6 +28,7 @@ export const TAB_SCREENS: Record<keyof TabRoutes, TabScreen> = {
   Home: {component: HomeScreen, icon: House, path: ''},
   Round: {component: RoundScreen, icon: Pill, path: 'round'},
   Residents: {component: ResidentsScreen, icon: Users, path: 'residents'},
+  Photos: {component: FamilyPhotosScreen, icon: ImageIcon, path: 'photos'},
   Manage: {component: ManageScreen, icon: Menu, path: 'manage'},
   Me: {component: SettingsScreen, icon: CircleUser, path: 'me'},
 };
@@ -36,5 +39,5 @@ export const TABS_BY_ROLE: Record<Role, (keyof TabRoutes)[]> = {
   nurse: ['Home', 'Round', 'Residents', 'Me'],
   care: ['Home', 'Residents', 'Me'],
   general: ['Home', 'Residents', 'Me'],
-  family: ['Home', 'Me'],
+  family: ['Home', 'Photos', 'Me'],
 };

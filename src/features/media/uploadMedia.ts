@@ -1,3 +1,5 @@
+import {noop} from 'es-toolkit';
+
 import {Refusal} from '../../../domain/calls/refusal';
 import {type MediaFile, requireAllowedFile} from '../../../domain/media/mediaFile';
 import {buildMediaKey, type MediaScope} from '../../../domain/media/mediaKey';
@@ -44,3 +46,7 @@ export const uploadMedia = (
   {key, bytes, mime}: MediaFile & {key: string},
   onProgress?: ProgressListener,
 ): Promise<void> => callMediaStore(mediaStore, store => store.put(key, bytes, mime, onProgress));
+
+/** Removes a file that no document names. A failure only leaves an unused file, so it is ignored. */
+export const discardMedia = (mediaStore: MediaStore | null, key: string): Promise<void> =>
+  callMediaStore(mediaStore, store => store.remove(key)).catch(noop);

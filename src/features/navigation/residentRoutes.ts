@@ -1,4 +1,4 @@
-export type ResidentTab = 'profile' | 'medications';
+export type ResidentTab = 'profile' | 'medications' | 'results' | 'photos';
 
 export type ResidentRoutes = {
   Resident: {residentId: string; tab?: ResidentTab};

@@ -6,6 +6,7 @@ import type {
 } from '@react-navigation/native-stack';
 
 import type {AnnouncementRoutes} from './announcementRoutes';
+import type {MediaRoutes} from './mediaRoutes';
 import type {MedicationRoutes} from './medicationRoutes';
 import type {MemberRoutes} from './memberRoutes';
 import type {OfficeRoutes} from './officeRoutes';
@@ -15,12 +16,14 @@ export type TabRoutes = {
   Home: undefined;
   Round: undefined;
   Residents: undefined;
+  Photos: {residentId?: string} | undefined;
   Manage: undefined;
   Me: undefined;
 };
 
 /** The screens that open above the tabs. */
 export type DetailRoutes = AnnouncementRoutes &
+  MediaRoutes &
   MedicationRoutes &
   MemberRoutes &
   OfficeRoutes &

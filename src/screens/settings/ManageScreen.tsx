@@ -7,6 +7,7 @@ import {RowsCard} from '../../shared/ui/Card';
 import {IconDisc} from '../../shared/ui/Icon';
 import {ListRow} from '../../shared/ui/ListRow';
 import {ScrollScreen} from '../../shared/ui/screen/Screen';
+import {MediaStoreNotice} from '../../widgets/media/MediaStoreNotice';
 import {AccountSettings} from '../../widgets/settings/AccountSettings';
 
 export const ManageScreen = () => {
@@ -27,6 +28,7 @@ export const ManageScreen = () => {
           onPress={() => navigation.navigate('ImportResidents')}
         />
       </RowsCard>
+      <MediaStoreNotice />
       <AccountSettings />
     </ScrollScreen>
   );

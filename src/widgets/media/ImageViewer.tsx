@@ -12,6 +12,7 @@ import {contentWidths, spacing} from '../../shared/theme/metrics';
 import {IconButton} from '../../shared/ui/Button';
 import {Row} from '../../shared/ui/Layout';
 import {Overlay} from '../../shared/ui/overlay/Overlay';
+import {ToastHost} from '../../shared/ui/overlay/Toast';
 import type {SwipeDirection} from './useZoomGesture';
 import {ZoomableImage} from './ZoomableImage';
 
@@ -26,7 +27,7 @@ type ImageViewerProps = {
   children?: ReactNode;
 };
 
-/** A stored image at full screen, open while mounted. */
+/** A stored image at full screen, open while mounted. It covers the app's toasts, so it has its own. */
 export const ImageViewer = ({
   fileKey,
   label,
@@ -48,42 +49,44 @@ export const ImageViewer = ({
   return (
     <Overlay label={label} onClose={onClose}>
       <StatusBar barStyle="light-content" />
-      <View style={[styles.viewer, safeArea]}>
-        <Row isSpread style={styles.toolbar}>
-          <IconButton label={t('common:close')} icon={X} color="onBrand" onPress={onClose} />
-          {(onPrevious || onNext) && (
-            <Row>
-              <IconButton
-                label={t('viewer.previous')}
-                icon={ChevronLeft}
-                color="onBrand"
-                isDirectional
-                disabled={!onPrevious}
-                onPress={onPrevious}
-              />
-              <IconButton
-                label={t('viewer.next')}
-                icon={ChevronRight}
-                color="onBrand"
-                isDirectional
-                disabled={!onNext}
-                onPress={onNext}
-              />
-            </Row>
+      <ToastHost>
+        <View style={[styles.viewer, safeArea]}>
+          <Row isSpread style={styles.toolbar}>
+            <IconButton label={t('common:close')} icon={X} color="onBrand" onPress={onClose} />
+            {(onPrevious || onNext) && (
+              <Row>
+                <IconButton
+                  label={t('viewer.previous')}
+                  icon={ChevronLeft}
+                  color="onBrand"
+                  isDirectional
+                  disabled={!onPrevious}
+                  onPress={onPrevious}
+                />
+                <IconButton
+                  label={t('viewer.next')}
+                  icon={ChevronRight}
+                  color="onBrand"
+                  isDirectional
+                  disabled={!onNext}
+                  onPress={onNext}
+                />
+              </Row>
+            )}
+          </Row>
+          <ZoomableImage
+            key={fileKey}
+            fileKey={fileKey}
+            label={label}
+            onSwipe={direction => (direction === forwardSwipe ? onNext?.() : onPrevious?.())}
+          />
+          {children && (
+            <ScrollView style={styles.footer} contentContainerStyle={styles.footerContent}>
+              {children}
+            </ScrollView>
           )}
-        </Row>
-        <ZoomableImage
-          key={fileKey}
-          fileKey={fileKey}
-          label={label}
-          onSwipe={direction => (direction === forwardSwipe ? onNext?.() : onPrevious?.())}
-        />
-        {children && (
-          <ScrollView style={styles.footer} contentContainerStyle={styles.footerContent}>
-            {children}
-          </ScrollView>
-        )}
-      </View>
+        </View>
+      </ToastHost>
     </Overlay>
   );
 };

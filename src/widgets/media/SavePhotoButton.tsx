@@ -15,7 +15,7 @@ import {MediaErrorNotice} from './MediaErrorNotice';
 
 type SavePhotoButtonProps = {fileKey: string};
 
-/** Saves a stored photo to the device. It reports inline, as the viewer would cover a toast. */
+/** Saves a stored photo to the device. The outcome stays on screen, for slow readers. */
 export const SavePhotoButton = ({fileKey}: SavePhotoButtonProps) => {
   const {t} = useTranslation('media');
   const {mediaStore, permissions, photoLibrary} = useServices();

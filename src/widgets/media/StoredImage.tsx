@@ -2,7 +2,7 @@ import ImageIcon from 'lucide-react-native/icons/image';
 import ImageOff from 'lucide-react-native/icons/image-off';
 import {Image, type StyleProp, StyleSheet, View, type ViewStyle} from 'react-native';
 
-import {useStoredImage} from '../../features/media/useStoredImage';
+import {useStoredFile} from '../../features/media/useStoredFile';
 import {colors} from '../../shared/theme/colors';
 import {Icon} from '../../shared/ui/Icon';
 
@@ -10,7 +10,7 @@ type StoredImageProps = {fileKey: string; style?: StyleProp<ViewStyle>};
 
 /** A thumbnail that fills the size in `style`. The control around it supplies the label. */
 export const StoredImage = ({fileKey, style}: StoredImageProps) => {
-  const {url, hasFailed, handleError} = useStoredImage(fileKey);
+  const {url, hasFailed, handleError} = useStoredFile(fileKey);
   return (
     <View aria-hidden style={[styles.frame, style]}>
       <Icon icon={hasFailed ? ImageOff : ImageIcon} color="muted" size={28} />

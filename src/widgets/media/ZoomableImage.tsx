@@ -5,7 +5,7 @@ import {useTranslation} from 'react-i18next';
 import {ActivityIndicator, Animated, StyleSheet, View} from 'react-native';
 import {GestureDetector} from 'react-native-gesture-handler';
 
-import {useStoredImage} from '../../features/media/useStoredImage';
+import {useStoredFile} from '../../features/media/useStoredFile';
 import {colors} from '../../shared/theme/colors';
 import {spacing} from '../../shared/theme/metrics';
 import {IconButton} from '../../shared/ui/Button';
@@ -21,7 +21,7 @@ type ZoomableImageProps = {
 /** A whole stored image on a dark ground. Fills its parent. */
 export const ZoomableImage = ({fileKey, label, onSwipe}: ZoomableImageProps) => {
   const {t} = useTranslation(['media', 'common']);
-  const {url, hasFailed, handleError, retry} = useStoredImage(fileKey);
+  const {url, hasFailed, handleError, retry} = useStoredFile(fileKey);
   const {gesture, transform, isZoomed, toggleZoom, handleLayout} = useZoomGesture(onSwipe);
   const [isLoaded, setIsLoaded] = useState(false);
   const handleLoad = useCallback(() => setIsLoaded(true), []);

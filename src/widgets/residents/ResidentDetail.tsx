@@ -11,12 +11,16 @@ import {buildOptions} from '../../shared/ui/option';
 import {ScrollScreen} from '../../shared/ui/screen/Screen';
 import {SegmentedControl} from '../../shared/ui/SegmentedControl';
 import {MedicationsTab} from '../medication/MedicationsTab';
+import {PhotosTab} from '../photos/PhotosTab';
+import {ResultsTab} from '../results/ResultsTab';
 import {ProfileTab} from './ProfileTab';
 import {ResidentIdentity} from './ResidentIdentity';
 
 const TABS: Record<ResidentTab, {component: ComponentType<{resident: Resident}>; right: Right}> = {
   profile: {component: ProfileTab, right: 'readClinicalRecord'},
   medications: {component: MedicationsTab, right: 'readClinicalRecord'},
+  results: {component: ResultsTab, right: 'readResults'},
+  photos: {component: PhotosTab, right: 'readPhotos'},
 };
 
 type ResidentDetailProps = {

@@ -2,7 +2,7 @@ import {useCallback, useEffect, useState} from 'react';
 
 import {useMediaUrl} from './useMediaUrl';
 
-type StoredImageState = {
+type StoredFileState = {
   /** Undefined while loading and after a failure. */
   url: string | undefined;
   hasFailed: boolean;
@@ -10,8 +10,8 @@ type StoredImageState = {
   retry: () => void;
 };
 
-/** Tracks both steps of showing a stored image: getting its URL, and loading that URL. */
-export const useStoredImage = (key: string): StoredImageState => {
+/** Tracks both steps of showing a stored file: getting its URL, and loading that URL. */
+export const useStoredFile = (key: string): StoredFileState => {
   const {data: url, hasError, isDisconnected, retry} = useMediaUrl(key);
   const [failedUrl, setFailedUrl] = useState<string>();
   const handleError = useCallback(() => setFailedUrl(url), [url]);

@@ -1,0 +1,51 @@
+import {useTranslation} from 'react-i18next';
+
+import {photoFormSchema} from '../../../domain/photos/photoForm';
+import {useCreatePhoto} from '../../features/api/photosApi';
+import {useFileUpload} from '../../features/media/useFileUpload';
+import type {AppScreenProps} from '../../features/navigation/routes';
+import {useMember} from '../../features/session/useSession';
+import {Card} from '../../shared/ui/Card';
+import {TextField} from '../../shared/ui/fields/TextField';
+import {FormField} from '../../shared/ui/form/FormField';
+import {FormScreen} from '../../shared/ui/form/FormScreen';
+import {useAppForm} from '../../shared/ui/form/useAppForm';
+import {Notice} from '../../shared/ui/Notice';
+import {FileField} from '../../widgets/media/FileField';
+import {UploadSubject} from '../../widgets/media/UploadSubject';
+import {useSubmitUpload} from '../../widgets/media/useSubmitUpload';
+
+export const AddPhotoScreen = ({route}: AppScreenProps<'AddPhoto'>) => {
+  const {residentId} = route.params;
+  const {t} = useTranslation('photos');
+  const createPhoto = useCreatePhoto(residentId);
+  const upload = useFileUpload({facilityId: useMember().facilityId, residentId, kind: 'photo'});
+  const submitUpload = useSubmitUpload(upload, t('add.done'));
+  const form = useAppForm({
+    schema: photoFormSchema,
+    defaultValues: {fileId: '', caption: ''},
+    onSubmit: ({caption}) => submitUpload(file => createPhoto(file, caption)),
+  });
+
+  return (
+    <FormScreen title={t('add.title')} form={form} submitLabel={t('add.submit')}>
+      <UploadSubject residentId={residentId} />
+      <Card>
+        <FormField form={form} name="fileId">
+          {field => (
+            <FileField
+              {...field}
+              upload={upload}
+              label={t('add.photo')}
+              chooseLabel={t('add.choose')}
+            />
+          )}
+        </FormField>
+        <FormField form={form} name="caption">
+          {field => <TextField {...field} label={t('add.caption')} hint={t('add.captionHint')} />}
+        </FormField>
+      </Card>
+      <Notice message={t('add.audience')} />
+    </FormScreen>
+  );
+};

@@ -1,0 +1,60 @@
+import FlaskConical from 'lucide-react-native/icons/flask-conical';
+import Plus from 'lucide-react-native/icons/plus';
+import {useTranslation} from 'react-i18next';
+
+import type {Resident} from '../../../domain/residents/resident';
+import {groupResults} from '../../../domain/results/groupResults';
+import {useResults} from '../../features/api/resultsApi';
+import {useHasMediaStore} from '../../features/media/useMediaUrl';
+import {useAppNavigation} from '../../features/navigation/routes';
+import {useHasRight} from '../../features/session/useSession';
+import {Button} from '../../shared/ui/Button';
+import {CaptionedGroup, RowsCard} from '../../shared/ui/Card';
+import {LoadStatus} from '../../shared/ui/DataView';
+import {EmptyState} from '../../shared/ui/EmptyState';
+import {MediaStoreNotice} from '../media/MediaStoreNotice';
+import {ResultRow} from './ResultRow';
+
+type ResultsTabProps = {resident: Resident};
+
+export const ResultsTab = ({resident}: ResultsTabProps) => {
+  const {t} = useTranslation(['results', 'common']);
+  const navigation = useAppNavigation();
+  const source = useResults(resident.id);
+  const canUpload = useHasRight('uploadResults') && resident.status === 'active';
+
+  if (!useHasMediaStore()) {
+    return <MediaStoreNotice />;
+  }
+  return (
+    <>
+      {canUpload && (
+        <Button
+          label={t('add.title')}
+          icon={Plus}
+          onPress={() => navigation.navigate('AddResult', {residentId: resident.id})}
+        />
+      )}
+      <LoadStatus source={source} />
+      {source.data?.length === 0 && (
+        <EmptyState
+          icon={FlaskConical}
+          title={t('empty.title')}
+          message={canUpload ? t('empty.uploader') : t('empty.reader')}
+        />
+      )}
+      {groupResults(source.data ?? []).map(({kind, results}) => (
+        <CaptionedGroup key={kind} caption={t(`kinds.${kind}`)}>
+          <RowsCard>
+            {results.map(result => (
+              <ResultRow key={result.id} result={result} />
+            ))}
+          </RowsCard>
+        </CaptionedGroup>
+      ))}
+      {source.hasMore && (
+        <Button label={t('common:showMore')} variant="link" onPress={source.loadMore} />
+      )}
+    </>
+  );
+};
