@@ -143,6 +143,91 @@ service cloud.firestore {
       allow create: if hasRole(request.resource.data, ['nurse']) && isValidResult(request.resource.data);
     }
 
+    // --- Messages
+
+    function isListedIn(conversation) {
+      return isMemberOf(conversation.facilityId)
+        && request.auth.token.memberId in conversation.memberIds;
+    }
+
+    function isInConversation(conversation) {
+      return isListedIn(conversation)
+        && (isStaff(conversation) || isFamilyOf(conversation, conversation.residentId));
+    }
+
+    match /conversations/{conversationId} {
+      allow get: if isInConversation(resource.data);
+      // A query cannot prove the link. The server removes it and the member in one commit.
+      allow list: if isListedIn(resource.data);
+
+      match /messages/{messageId} {
+        function getConversation() {
+          return get(/databases/$(database)/documents/conversations/$(conversationId)).data;
+        }
+
+        function isValidText(data) {
+          return data.text is string
+            ? data.text.size() > 0 && data.text.size() <= 4000
+            : data.text == null && data.kind != 'text';
+        }
+
+        function isValidKey(data, kind, key, extensions) {
+          return data.kind == kind
+            ? key.matches(data.facilityId + '/conversations/' + conversationId + '/' + kind
+                + '/[0-9a-f]{32}[.](' + extensions + ')')
+            : key == null;
+        }
+
+        function isValidDuration(data) {
+          return data.kind == 'voice'
+            ? data.durationMs is int && data.durationMs > 0 && data.durationMs <= 120000
+            : data.durationMs == null;
+        }
+
+        function isValidMessage(data) {
+          return data.keys().hasOnly(['clientId', 'facilityId', 'conversationId', 'senderId',
+              'senderName', 'senderRole', 'kind', 'text', 'photoKey', 'voiceKey', 'durationMs',
+              'createdAt'])
+            && data.clientId == messageId
+            && messageId.size() <= 64
+            && data.facilityId == getConversation().facilityId
+            && data.conversationId == conversationId
+            && data.senderId == request.auth.token.memberId
+            && data.senderName == getCaller().displayName
+            && data.senderRole == getCaller().role
+            && data.createdAt == request.time
+            && data.kind in ['text', 'photo', 'voice']
+            && isValidText(data)
+            && isValidKey(data, 'photo', data.photoKey, 'jpg|png')
+            && isValidKey(data, 'voice', data.voiceKey, 'm4a|webm')
+            && isValidDuration(data);
+        }
+
+        allow read: if isInConversation(getConversation());
+        allow create: if isInConversation(getConversation())
+          && isValidMessage(request.resource.data);
+      }
+    }
+
+    match /conversationReads/{memberId} {
+      function isReader() {
+        return isMemberOf(request.auth.token.facilityId) && request.auth.token.memberId == memberId;
+      }
+
+      function isValidReads(data, previousReadUpTo) {
+        return data.keys().hasOnly(['facilityId', 'readUpTo', 'lastConversationId'])
+          && data.facilityId == request.auth.token.facilityId
+          && data.lastConversationId.size() <= 64
+          && data.readUpTo.size() <= 10000
+          && data.readUpTo.diff(previousReadUpTo).affectedKeys().hasOnly([data.lastConversationId])
+          && data.readUpTo[data.lastConversationId] is timestamp;
+      }
+
+      allow get: if isReader() && (resource == null || isMemberOf(resource.data.facilityId));
+      allow create: if isReader() && isValidReads(request.resource.data, {});
+      allow update: if isReader() && isValidReads(request.resource.data, resource.data.readUpTo);
+    }
+
     // --- Medication
 
     match /prescriptions/{prescriptionId} {

@@ -5,10 +5,10 @@ import {connectFunctionsEmulator, httpsCallable} from 'firebase/functions';
 
 import {createBackend} from '../../src/features/api/createBackend';
 import type {Services} from '../../src/shared/ports/services';
+import {createObservable, type Observable} from '../../src/shared/state/observable';
 import {createHttpMediaStore} from '../media/httpMediaStore';
 import {API_KEY, LINK_DOMAIN, type Ports, PROJECT_ID, REGION} from '../settings';
 import type {DevInbox} from './devInbox';
-import {createObservable, type Observable} from './observable';
 
 const CLOCK_POLL_INTERVAL_MS = 1000;
 
