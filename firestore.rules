@@ -250,6 +250,23 @@ service cloud.firestore {
       allow read: if isCareTeam(resource.data);
     }
 
+    // --- Billing
+
+    match /invoices/{invoiceId} {
+      allow read: if isAdmin(resource.data);
+      allow read: if isFamilyOf(resource.data, resource.data.residentId)
+        && resource.data.status != 'draft';
+    }
+
+    // These two are checked by id, because they do not exist until their first write.
+    match /billingSettings/{facilityId} {
+      allow get: if isAdmin({'facilityId': facilityId});
+    }
+
+    match /billingSummaries/{facilityId} {
+      allow get: if isAdmin({'facilityId': facilityId});
+    }
+
     // --- Announcements
 
     function canReadAnnouncement(data) {

@@ -1,4 +1,5 @@
 import {ANNOUNCEMENT_HANDLERS} from './announcements/handlers';
+import {BILLING_HANDLERS} from './billing/handlers';
 import type {Handler} from './calls/handler';
 import {submitEntries} from './entries/submitEntries';
 import {FACILITY_HANDLERS} from './facility/handlers';
@@ -12,6 +13,7 @@ import {RESIDENT_HANDLERS} from './residents/handlers';
 export const HANDLERS: Handler[] = [
   submitEntries,
   ...ANNOUNCEMENT_HANDLERS,
+  ...BILLING_HANDLERS,
   ...FACILITY_HANDLERS,
   ...IMPORT_HANDLERS,
   ...MEDIA_HANDLERS,

@@ -1,5 +1,6 @@
 import type {DetailRoutes} from '../../features/navigation/routes';
 import {ANNOUNCEMENT_SCREENS} from './announcementScreens';
+import {BILLING_SCREENS} from './billingScreens';
 import {MEDIA_SCREENS} from './mediaScreens';
 import {MEDICATION_SCREENS} from './medicationScreens';
 import {MEMBER_SCREENS} from './memberScreens';
@@ -9,6 +10,7 @@ import type {ScreenTable} from './screenTable';
 
 export const DETAIL_SCREENS: ScreenTable<DetailRoutes> = {
   ...ANNOUNCEMENT_SCREENS,
+  ...BILLING_SCREENS,
   ...MEDIA_SCREENS,
   ...MEDICATION_SCREENS,
   ...MEMBER_SCREENS,

@@ -4,11 +4,13 @@ import House from 'lucide-react-native/icons/house';
 import ImageIcon from 'lucide-react-native/icons/image';
 import Menu from 'lucide-react-native/icons/menu';
 import Pill from 'lucide-react-native/icons/pill';
+import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import Users from 'lucide-react-native/icons/users';
 import type {ComponentType} from 'react';
 
 import type {Role} from '../../../domain/access/rights';
 import type {TabRoutes} from '../../features/navigation/routes';
+import {BillingScreen} from '../../screens/billing/BillingScreen';
 import {HomeScreen} from '../../screens/home/HomeScreen';
 import {RoundScreen} from '../../screens/medication/RoundScreen';
 import {FamilyPhotosScreen} from '../../screens/photos/FamilyPhotosScreen';
@@ -29,15 +31,16 @@ export const TAB_SCREENS: Record<keyof TabRoutes, TabScreen> = {
   Round: {component: RoundScreen, icon: Pill, path: 'round'},
   Residents: {component: ResidentsScreen, icon: Users, path: 'residents'},
   Photos: {component: FamilyPhotosScreen, icon: ImageIcon, path: 'photos'},
+  Billing: {component: BillingScreen, icon: ReceiptText, path: 'billing'},
   Manage: {component: ManageScreen, icon: Menu, path: 'manage'},
   Me: {component: SettingsScreen, icon: CircleUser, path: 'me'},
 };
 
 export const TABS_BY_ROLE: Record<Role, (keyof TabRoutes)[]> = {
-  admin: ['Home', 'Residents', 'Manage'],
+  admin: ['Home', 'Residents', 'Billing', 'Manage'],
   doctor: ['Home', 'Residents', 'Round', 'Me'],
   nurse: ['Home', 'Round', 'Residents', 'Me'],
   care: ['Home', 'Residents', 'Me'],
   general: ['Home', 'Residents', 'Me'],
-  family: ['Home', 'Photos', 'Me'],
+  family: ['Home', 'Photos', 'Billing', 'Me'],
 };

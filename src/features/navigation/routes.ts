@@ -6,6 +6,7 @@ import type {
 } from '@react-navigation/native-stack';
 
 import type {AnnouncementRoutes} from './announcementRoutes';
+import type {BillingRoutes} from './billingRoutes';
 import type {MediaRoutes} from './mediaRoutes';
 import type {MedicationRoutes} from './medicationRoutes';
 import type {MemberRoutes} from './memberRoutes';
@@ -17,12 +18,14 @@ export type TabRoutes = {
   Round: undefined;
   Residents: undefined;
   Photos: {residentId?: string} | undefined;
+  Billing: undefined;
   Manage: undefined;
   Me: undefined;
 };
 
 /** The screens that open above the tabs. */
 export type DetailRoutes = AnnouncementRoutes &
+  BillingRoutes &
   MediaRoutes &
   MedicationRoutes &
   MemberRoutes &

@@ -1,6 +1,7 @@
 export {default as alerts} from './alerts.json';
 export {default as announcements} from './announcements.json';
 export {default as auth} from './auth.json';
+export {default as billing} from './billing.json';
 export {default as common} from './common.json';
 export {default as doses} from './doses.json';
 export {default as facility} from './facility.json';

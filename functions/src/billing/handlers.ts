@@ -1,0 +1,12 @@
+import {copyInvoices} from './copyInvoices';
+import {saveBillingSettings} from './saveBillingSettings';
+import {saveInvoice} from './saveInvoice';
+import {issueInvoices, setInvoiceStatus} from './setInvoiceStatus';
+
+export const BILLING_HANDLERS = [
+  saveInvoice,
+  setInvoiceStatus,
+  issueInvoices,
+  copyInvoices,
+  saveBillingSettings,
+];

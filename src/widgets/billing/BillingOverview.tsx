@@ -1,0 +1,56 @@
+import Copy from 'lucide-react-native/icons/copy';
+import Plus from 'lucide-react-native/icons/plus';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
+
+import {useBillingSettings} from '../../features/api/billingApi';
+import {useAppNavigation} from '../../features/navigation/routes';
+import {spacing} from '../../shared/theme/metrics';
+import {Button} from '../../shared/ui/Button';
+import {Card} from '../../shared/ui/Card';
+import {Row} from '../../shared/ui/Layout';
+import {Notice} from '../../shared/ui/Notice';
+import {IssueAllButton} from './IssueAllButton';
+import {OutstandingTotal} from './OutstandingTotal';
+
+/** The outstanding total and the steps of a month's billing. */
+export const BillingOverview = () => {
+  const {t} = useTranslation(['billing', 'common']);
+  const navigation = useAppNavigation();
+  const settings = useBillingSettings();
+
+  return (
+    <>
+      {settings.data === null && (
+        <Notice
+          message={t('settings.missing')}
+          action={{label: t('common:add'), onPress: () => navigation.navigate('BillingSettings')}}
+        />
+      )}
+      <Card>
+        <OutstandingTotal />
+        <Row gap="small" isWrapping>
+          <Button
+            label={t('form.newTitle')}
+            variant="secondary"
+            icon={Plus}
+            style={styles.button}
+            onPress={() => navigation.navigate('EditInvoice')}
+          />
+          <Button
+            label={t('copy.title')}
+            variant="secondary"
+            icon={Copy}
+            style={styles.button}
+            onPress={() => navigation.navigate('CopyInvoices')}
+          />
+        </Row>
+        <IssueAllButton />
+      </Card>
+    </>
+  );
+};
+
+const styles = StyleSheet.create({
+  button: {flexGrow: 1, paddingHorizontal: spacing.gutter},
+});
