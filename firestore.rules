@@ -303,5 +303,40 @@ service cloud.firestore {
       allow read: if isAdmin(resource.data);
       allow get: if resource == null && isAdmin(request.auth.token);
     }
+
+    // --- Notifications
+
+    match /preferences/{memberId} {
+      function isValidPreferences(data) {
+        return data.keys().hasOnly([
+            'facilityId', 'memberId', 'alerts', 'doseReminders', 'messages', 'photos', 'announcements'
+          ])
+          && data.memberId == memberId
+          && data.get('alerts', true) is bool
+          && data.get('doseReminders', true) is bool
+          && data.get('messages', true) is bool
+          && data.get('photos', true) is bool
+          && data.get('announcements', true) is bool;
+      }
+
+      allow read: if isOwnedByCaller(resource.data);
+      allow create, update: if isOwnedByCaller(request.resource.data)
+        && isValidPreferences(request.resource.data);
+    }
+
+    match /deviceTokens/{deviceId} {
+      function isValidDevice(data) {
+        return data.keys().hasOnly(['facilityId', 'memberId', 'token', 'language'])
+          && data.token is string
+          && data.token.size() > 0
+          && data.token.size() <= 1000
+          && deviceId == data.memberId + '_' + data.token
+          && data.language in ['en', 'fr', 'ar'];
+      }
+
+      allow create, update: if isOwnedByCaller(request.resource.data)
+        && isValidDevice(request.resource.data);
+      allow delete: if isOwnedByCaller(resource.data);
+    }
   }
 }

@@ -1,5 +1,7 @@
-import {useEffect, useState} from 'react';
+import {useCallback, useEffect, useState} from 'react';
 
+import {getLocalDate, getLocalTime} from '../../domain/time/zone';
+import {DEMO_TIMEZONE} from '../demo/demoHome';
 import type {DevEnvironment} from './createDevEnvironment';
 import {DevButton} from './DevButton';
 import type {DevInbox, SentMail} from './devInbox';
@@ -10,17 +12,45 @@ const MAIL_SUBJECTS: Record<string, string> = {
 };
 const MAX_ITEM_COUNT = 8;
 
+/** Fetches everyone's mails, and the pushes that were sent to this device. */
+const fetchDeviceInbox = async (environment: DevEnvironment): Promise<DevInbox> => {
+  const {mails, pushes} = await environment.fetchInbox();
+  const token = await environment.notificationStandIns.loadToken();
+  return {mails, pushes: pushes.filter(push => push.token === token)};
+};
+
+const formatReminderTime = (time: Date): string =>
+  `${getLocalDate(time, DEMO_TIMEZONE)} ${getLocalTime(time, DEMO_TIMEZONE)}`;
+
 type InboxPanelProps = {environment: DevEnvironment; onOpenMail: (mail: SentMail) => void};
 
 export const InboxPanel = ({environment, onOpenMail}: InboxPanelProps) => {
+  const {listReminders, tapLink} = environment.notificationStandIns;
+  const [nextReminder] = listReminders();
   const [inbox, setInbox] = useState<DevInbox | null>(null);
-  useEffect(() => {
-    environment.fetchInbox().then(setInbox);
+  const refreshInbox = useCallback(() => {
+    fetchDeviceInbox(environment).then(setInbox);
   }, [environment]);
+  useEffect(refreshInbox, [refreshInbox]);
 
   return (
     <>
-      <DevButton label="Refresh" onPress={() => environment.fetchInbox().then(setInbox)} />
+      <DevButton label="Refresh" onPress={refreshInbox} />
+      {nextReminder && (
+        <DevButton
+          label={`Next reminder, ${formatReminderTime(nextReminder.time)}: ${nextReminder.title}`}
+          isActive
+          onPress={() => tapLink(nextReminder.link)}
+        />
+      )}
+      {inbox?.pushes.slice(0, MAX_ITEM_COUNT).map((push, index) => (
+        <DevButton
+          key={index}
+          label={`Push: ${push.notification.title}`}
+          isActive
+          onPress={() => tapLink(push.data.link)}
+        />
+      ))}
       {inbox?.mails.slice(0, MAX_ITEM_COUNT).map(mail => (
         <DevButton
           key={mail.oobLink}

@@ -9,12 +9,17 @@ import {createObservable, type Observable} from '../../src/shared/state/observab
 import {createHttpMediaStore} from '../media/httpMediaStore';
 import {API_KEY, LINK_DOMAIN, type Ports, PROJECT_ID, REGION} from '../settings';
 import type {DevInbox} from './devInbox';
+import {createNotificationStandIns, type NotificationStandIns} from './notificationStandIns';
 
 const CLOCK_POLL_INTERVAL_MS = 1000;
 
 /** The stand-ins that the browser and phone dev entries share, with the dev bar's controls. */
 export type DevEnvironment = {
-  services: Pick<Services, 'backend' | 'clock' | 'connectivity' | 'mediaStore'>;
+  services: Pick<
+    Services,
+    'backend' | 'clock' | 'connectivity' | 'mediaStore' | 'pushMessaging' | 'storage'
+  >;
+  notificationStandIns: NotificationStandIns;
   devServerOrigin: string;
   isOffline: Observable<boolean>;
   syncClock: () => Promise<void>;
@@ -22,14 +27,25 @@ export type DevEnvironment = {
   fetchInbox: () => Promise<DevInbox>;
 };
 
-type DevOptions = {host: string; ports: Ports; persistence: Persistence};
+type DevOptions = {
+  host: string;
+  ports: Ports;
+  persistence: Persistence;
+  storage: Services['storage'];
+};
 
 const realFetch = globalThis.fetch.bind(globalThis);
 
-export const createDevEnvironment = ({host, ports, persistence}: DevOptions): DevEnvironment => {
+export const createDevEnvironment = ({
+  host,
+  ports,
+  persistence,
+  storage,
+}: DevOptions): DevEnvironment => {
   const devServerOrigin = `http://${host}:${ports.devServer}`;
   const isOffline = createObservable(false);
   const clockOffsetMs = createObservable(0);
+  const notificationStandIns = createNotificationStandIns(storage);
 
   globalThis.fetch = (input, init) =>
     isOffline.get()
@@ -71,7 +87,10 @@ export const createDevEnvironment = ({host, ports, persistence}: DevOptions): De
       },
       connectivity: {isOnline: () => !isOffline.get(), subscribe: isOffline.subscribe},
       mediaStore: createHttpMediaStore(devServerOrigin, getMediaToken),
+      pushMessaging: notificationStandIns.pushMessaging,
+      storage,
     },
+    notificationStandIns,
     devServerOrigin,
     isOffline,
     syncClock,

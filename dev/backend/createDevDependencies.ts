@@ -8,6 +8,7 @@ import type {Dependencies} from '../../functions/src/dependencies';
 import {createSignInLinkSender} from '../../functions/src/members/signInLinkSender';
 import {API_KEY, LINK_DOMAIN, PROJECT_ID, REGION} from '../settings';
 import {applyEmulatorEnvironment, getOrigin} from './environment';
+import {inboxPushSender} from './inboxPushSender';
 import {sharedClock} from './sharedClock';
 
 export const createDevDependencies = (projectId: string = PROJECT_ID): Dependencies => {
@@ -18,6 +19,7 @@ export const createDevDependencies = (projectId: string = PROJECT_ID): Dependenc
     auth: getAuth(app),
     firestore: getFirestore(app),
     clock: sharedClock,
+    pushSender: inboxPushSender,
     sendSignInLink: createSignInLinkSender(() => ({
       apiOrigin: `${getOrigin('auth')}/identitytoolkit.googleapis.com`,
       apiKey: API_KEY,

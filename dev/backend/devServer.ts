@@ -3,7 +3,7 @@ import type {Server} from 'node:http';
 import cors from 'cors';
 import express from 'express';
 
-import type {DevInbox, SentMail} from '../app/devInbox';
+import type {DevInbox, SentMail, SentPush} from '../app/devInbox';
 import {createMediaRouter} from '../media/mediaRouter';
 import {LOOPBACK_HOST, PROJECT_ID} from '../settings';
 import {createDevDependencies} from './createDevDependencies';
@@ -26,8 +26,14 @@ export const startDevServer = (): Server => {
   app.get('/clock', (_request, response) => {
     response.json({offsetMs: getClockOffsetMs()});
   });
+
+  const pushes: SentPush[] = [];
+  app.post('/inbox/pushes', express.json({limit: '1mb'}), (request, response) => {
+    pushes.unshift(...(request.body as SentPush[]));
+    response.end();
+  });
   app.get('/inbox', async (_request, response) => {
-    const inbox: DevInbox = {mails: await listSentMails()};
+    const inbox: DevInbox = {mails: await listSentMails(), pushes};
     response.json(inbox);
   });
   return app.listen(PORTS.devServer, LOOPBACK_HOST);

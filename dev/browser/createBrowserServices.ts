@@ -8,12 +8,11 @@ import {PdfView} from './standIns/PdfView';
 import {permissions} from './standIns/permissions';
 import {photoLibrary} from './standIns/photoLibrary';
 import {documentPicker, imagePicker} from './standIns/pickers';
-import {createTabStorage} from './standIns/tabStorage';
 import {temporaryFiles} from './standIns/temporaryFiles';
 
 export const createBrowserServices = (environment: DevEnvironment): Services => ({
   ...environment.services,
-  storage: createTabStorage(),
+  notifications: environment.notificationStandIns.notifications,
   locale,
   layoutDirection,
   DateTimePicker,

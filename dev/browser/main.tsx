@@ -12,6 +12,7 @@ import type {SentMail} from '../app/devInbox';
 import {DEMO_LOGINS, DEMO_PASSWORD} from '../demo/logins';
 import {getPorts, LOOPBACK_HOST} from '../settings';
 import {createBrowserServices} from './createBrowserServices';
+import {createTabStorage} from './standIns/tabStorage';
 import {TAB_SETTINGS} from './tabSettings';
 import {setTextScale} from './textScale';
 
@@ -20,6 +21,7 @@ const environment = createDevEnvironment({
   host: LOOPBACK_HOST,
   ports: getPorts(import.meta.env.LAYLAK_PORT_OFFSET),
   persistence: browserSessionPersistence,
+  storage: createTabStorage(),
 });
 const {isOffline} = environment;
 

@@ -57,7 +57,7 @@ const recordReceipt = async (
   const id = getReadReceiptId(fields.announcementId, fields.memberId);
   const receipt = {...fields, facilityId};
   // Counting first completes the demo home without waiting for the emulated trigger.
-  await countAnnouncementRead.run({...receipt, id}, dependencies, {});
+  await countAnnouncementRead.run({...receipt, id}, dependencies);
   await dependencies.firestore.collection(ANNOUNCEMENT_READS.path).doc(id).set(receipt);
 };
 

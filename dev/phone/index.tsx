@@ -8,6 +8,7 @@ import {name as appName} from '../../app.json';
 import {App} from '../../src/app/App';
 import {authPersistence} from '../../src/shared/native/authPersistence';
 import {createPhoneServices} from '../../src/shared/native/createPhoneServices';
+import {deviceStorage} from '../../src/shared/native/deviceStorage';
 import {colors} from '../../src/shared/theme/colors';
 import {createDevEnvironment} from '../app/createDevEnvironment';
 import {DevBar} from '../app/DevBar';
@@ -22,6 +23,7 @@ const environment = createDevEnvironment({
   host,
   ports: getPorts(undefined),
   persistence: authPersistence,
+  storage: deviceStorage,
 });
 const services = {...createPhoneServices(environment.services.backend), ...environment.services};
 

@@ -15,3 +15,7 @@ export const emailSchema = z.object({email: emailField});
 export const signInSchema = emailSchema.extend({password: z.string().min(1)});
 
 export const signUpSchema = emailSchema.extend({password: newPasswordField});
+
+export const reauthenticationSchema = z.object({currentPassword: z.string().min(1)});
+
+export const passwordChangeSchema = reauthenticationSchema.extend({password: newPasswordField});

@@ -1,5 +1,8 @@
 import type {Collection, StoredDocument} from './collection';
 
+/** Firestore's limit on the values of an `in` filter. */
+export const MAX_IN_FILTER_SIZE = 30;
+
 export type FilterOperator = '==' | '<' | '<=' | '>' | '>=' | 'in' | 'array-contains';
 
 export type QueryFilter = readonly [field: string, operator: FilterOperator, value: unknown];

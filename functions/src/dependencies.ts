@@ -1,5 +1,6 @@
 import type {Auth} from 'firebase-admin/auth';
 import type {Firestore} from 'firebase-admin/firestore';
+import type {Messaging} from 'firebase-admin/messaging';
 import type {Expression} from 'firebase-functions/params';
 
 import type {SignInLinkSender} from './members/signInLinkSender';
@@ -11,4 +12,5 @@ export type Dependencies = {
   firestore: Firestore;
   clock: {getNow: () => Date};
   sendSignInLink: SignInLinkSender;
+  pushSender: Pick<Messaging, 'sendEach'>;
 };

@@ -1,3 +1,4 @@
+import {ACCOUNT_HANDLERS} from './account/handlers';
 import {ANNOUNCEMENT_HANDLERS} from './announcements/handlers';
 import {BILLING_HANDLERS} from './billing/handlers';
 import type {Handler} from './calls/handler';
@@ -12,6 +13,7 @@ import {RESIDENT_HANDLERS} from './residents/handlers';
 
 export const HANDLERS: Handler[] = [
   submitEntries,
+  ...ACCOUNT_HANDLERS,
   ...ANNOUNCEMENT_HANDLERS,
   ...BILLING_HANDLERS,
   ...FACILITY_HANDLERS,

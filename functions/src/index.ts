@@ -1,6 +1,7 @@
 import {initializeApp} from 'firebase-admin/app';
 import {getAuth} from 'firebase-admin/auth';
 import {initializeFirestore} from 'firebase-admin/firestore';
+import {getMessaging} from 'firebase-admin/messaging';
 import {defineString} from 'firebase-functions/params';
 
 import {createFunctions} from './createFunctions';
@@ -18,6 +19,7 @@ module.exports = createFunctions({
   auth: getAuth(app),
   firestore: initializeFirestore(app),
   clock: {getNow: () => new Date()},
+  pushSender: getMessaging(app),
   sendSignInLink: createSignInLinkSender(() => ({
     apiOrigin: 'https://identitytoolkit.googleapis.com',
     apiKey: apiKey.value(),

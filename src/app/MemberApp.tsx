@@ -1,6 +1,7 @@
 import {SyncBannerLayout} from '../widgets/outbox/SyncBannerLayout';
 import {MemberNavigator} from './navigators/MemberNavigator';
 import {NavigationRoot} from './navigators/NavigationRoot';
+import {NotificationHandler} from './NotificationHandler';
 import {LINKING} from './routes/linking';
 
 /** Everything that runs while an active member is signed in. */
@@ -9,5 +10,6 @@ export const MemberApp = () => (
     <SyncBannerLayout>
       <MemberNavigator />
     </SyncBannerLayout>
+    <NotificationHandler />
   </NavigationRoot>
 );

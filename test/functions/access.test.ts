@@ -9,8 +9,14 @@ import {setUpTestServer} from '../support/testServer';
 // succeeds. `namesNoDocument` marks an input without ids: it can only act on the caller's own home.
 const EXPECTATIONS = loadTables('test/functions/expectations');
 
-// These need an account but no role. members.test.ts tests who may make them.
-const ACCOUNT_CALL_NAMES = ['acceptInvite', 'createFacility', 'listInvites', 'syncClaims'];
+// These need an account but no role. members.test.ts and account.test.ts test who may make them.
+const ACCOUNT_CALL_NAMES = [
+  'acceptInvite',
+  'createFacility',
+  'deleteAccount',
+  'listInvites',
+  'syncClaims',
+];
 
 const PERMISSION_DENIED = {code: 'permission-denied'};
 

@@ -17,6 +17,9 @@ export type Caller = Partial<MemberClaims> & {
   uid: string;
   email?: string;
   email_verified?: boolean;
+  /** When the token was issued, and when the user last authenticated, in epoch seconds. */
+  iat?: number;
+  auth_time?: number;
 };
 
 export type Handler = {

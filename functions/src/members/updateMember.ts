@@ -3,18 +3,19 @@ import {updateMemberCall} from '../../../domain/members/calls';
 import {type Member, MEMBERS} from '../../../domain/members/member';
 import {queryActiveAdmins} from '../../../domain/members/queries';
 import {handleMemberCall} from '../calls/handler';
+import type {ChangeSet} from '../store/changeSet';
 import {incrementCounter} from '../store/counters';
-import {type FacilityOperation, requireDocument} from '../store/operation';
+import {requireDocument} from '../store/operation';
 import {resolveResidentLinks} from './resolveResidentLinks';
 import {writeMember} from './writeMember';
 
 /** Call it after staging a member change. It refuses a change that leaves no active admin. */
-export const requireRemainingAdmin = async ({
-  changes,
-  facility,
-}: FacilityOperation): Promise<void> => {
-  await incrementCounter(changes, `admins_${facility.id}`);
-  const admins = await changes.list(queryActiveAdmins({facilityId: facility.id}));
+export const requireRemainingAdmin = async (
+  changes: ChangeSet,
+  facilityId: string,
+): Promise<void> => {
+  await incrementCounter(changes, `admins_${facilityId}`);
+  const admins = await changes.list(queryActiveAdmins({facilityId}));
   if (admins.length === 0) {
     throw new Refusal('failed-precondition', 'lastAdmin');
   }
@@ -39,7 +40,7 @@ export const updateMember = handleMemberCall(updateMemberCall, async (input, con
   };
   await writeMember(context, updated);
   if (current.role === 'admin') {
-    await requireRemainingAdmin(context);
+    await requireRemainingAdmin(context.changes, current.facilityId);
   }
   return {};
 });

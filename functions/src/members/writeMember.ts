@@ -1,6 +1,7 @@
 import {buildMemberCard, type Member, MEMBER_CARDS, MEMBERS} from '../../../domain/members/member';
 import type {Dependencies} from '../dependencies';
 import {syncConversationMembers} from '../messages/syncConversationMembers';
+import {removeDeviceTokens} from '../notifications/removeDeviceTokens';
 import type {Operation} from '../store/operation';
 import {writeClaims} from './syncClaims';
 
@@ -16,5 +17,8 @@ export const writeMember = async (
   }
   context.changes.save(MEMBER_CARDS, buildMemberCard(member));
   await syncConversationMembers(context.changes, previous, member);
+  if (member.status === 'deactivated') {
+    await removeDeviceTokens(context.changes, member);
+  }
   context.runAfterCommit(() => writeClaims(context.dependencies, member));
 };

@@ -12,11 +12,7 @@ export type Trigger<T extends StoredDocument = StoredDocument> = {
   collection: Collection<T>;
   /** Repeats a failed run until it succeeds. */
   isRetried?: boolean;
-  run(
-    document: T,
-    dependencies: Dependencies,
-    pathParameters: Record<string, string>,
-  ): Promise<void>;
+  run(document: T, dependencies: Dependencies): Promise<void>;
 };
 
 export const createTrigger = (trigger: Trigger, dependencies: Dependencies): unknown =>
@@ -26,12 +22,12 @@ export const createTrigger = (trigger: Trigger, dependencies: Dependencies): unk
       region: dependencies.region,
       retry: trigger.isRetried ?? false,
     },
-    async ({data: snapshot, params}) => {
+    async ({data: snapshot}) => {
       if (!snapshot) {
         return;
       }
       try {
-        await trigger.run(decodeDocument(snapshot.id, snapshot.data()), dependencies, params);
+        await trigger.run(decodeDocument(snapshot.id, snapshot.data()), dependencies);
       } catch (error) {
         logFailure(trigger.name, error);
         throw new Error(`${trigger.name} failed`);

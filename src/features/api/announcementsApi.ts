@@ -19,7 +19,7 @@ import {
   READERSHIPS,
   UNREAD_WINDOW_DAYS,
 } from '../../../domain/announcements/readership';
-import type {Query} from '../../../domain/store/query';
+import {MAX_IN_FILTER_SIZE, type Query} from '../../../domain/store/query';
 import {addDays} from '../../../domain/time/localDate';
 import {getStartOfDay} from '../../../domain/time/zone';
 import type {Backend} from '../../shared/ports/services';
@@ -34,9 +34,6 @@ import {
 } from './live/useLive';
 
 const LATEST_COUNT = 5;
-
-/** Firestore's limit on the values of an `in` filter. */
-const MAX_IN_FILTER_SIZE = 30;
 
 const useAnnouncementsQuery = (): Query<Announcement> => {
   const {facilityId, role} = useMember();

@@ -9,6 +9,7 @@ import {EmptyState} from '../../shared/ui/EmptyState';
 import {BrandScreen, BrandTitle} from '../../shared/ui/screen/BrandScreen';
 import {InvitationCard} from '../../widgets/auth/InvitationCard';
 import {NewLinkButton} from '../../widgets/auth/NewLinkButton';
+import {DeleteAccountButton} from '../../widgets/settings/DeleteAccountButton';
 import {SignOutButton} from '../../widgets/settings/SignOutButton';
 
 type WaitingScreenProps = {email: string; onCreateHome: () => void};
@@ -47,6 +48,7 @@ export const WaitingScreen = ({email, onCreateHome}: WaitingScreenProps) => {
       )}
       <Button label={t('newHome')} variant="link" onPress={onCreateHome} />
       <SignOutButton />
+      <DeleteAccountButton />
     </BrandScreen>
   );
 };

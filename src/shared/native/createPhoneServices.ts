@@ -8,9 +8,11 @@ import {fileSharer, printer} from './fileExport';
 import {imagePicker} from './imagePicker';
 import {layoutDirection} from './layoutDirection';
 import {locale} from './locale';
+import {createNotifications} from './notifications';
 import {PdfView} from './PdfView';
 import {permissions} from './permissions';
 import {photoLibrary} from './photoLibrary';
+import {pushMessaging} from './pushMessaging';
 import {temporaryFiles} from './temporaryFiles';
 
 export const createPhoneServices = (backend: Backend): Omit<Services, 'mediaStore'> => ({
@@ -29,4 +31,6 @@ export const createPhoneServices = (backend: Backend): Omit<Services, 'mediaStor
   documentPicker,
   photoLibrary,
   permissions,
+  notifications: createNotifications(),
+  pushMessaging,
 });

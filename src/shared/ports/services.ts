@@ -13,10 +13,12 @@ import type {FileSharer, Printer} from './fileExport';
 import type {LayoutDirection} from './layoutDirection';
 import type {Locale} from './locale';
 import type {MediaStore} from './mediaStore';
+import type {Notifications} from './notifications';
 import type {PdfViewProps} from './pdfView';
 import type {Permissions} from './permissions';
 import type {PhotoLibrary} from './photoLibrary';
 import type {DocumentPicker, ImagePicker} from './pickers';
+import type {PushMessaging} from './pushMessaging';
 import type {TemporaryFiles} from './temporaryFiles';
 
 export type Backend = {
@@ -45,6 +47,8 @@ export type Services = {
   documentPicker: DocumentPicker;
   photoLibrary: PhotoLibrary;
   permissions: Permissions;
+  notifications: Notifications;
+  pushMessaging: PushMessaging;
 };
 
 export const ServicesContext = createContext<Services | null>(null);

@@ -1,34 +1,32 @@
 import {useTranslation} from 'react-i18next';
 
-import {useFormat} from '../../features/localisation/useFormat';
-import {useMember} from '../../features/session/useSession';
-import {Avatar} from '../../shared/ui/Avatar';
-import {CaptionedGroup, Card, RowsCard} from '../../shared/ui/Card';
-import {ListRow} from '../../shared/ui/ListRow';
+import {updateOwnProfileCall} from '../../../domain/account/calls';
+import {useCall} from '../../features/api/useCall';
+import {CaptionedGroup, Card} from '../../shared/ui/Card';
+import {DeleteAccountButton} from './DeleteAccountButton';
 import {LanguagePicker} from './LanguagePicker';
+import {NotificationAccessNotice} from './NotificationAccessNotice';
+import {NotificationSettings} from './NotificationSettings';
+import {ProfileCard} from './ProfileCard';
 import {SignOutButton} from './SignOutButton';
 
 export const AccountSettings = () => {
   const {t} = useTranslation();
-  const {joinParts} = useFormat();
-  const member = useMember();
+  // A failure is not shown: screens and pushes follow the device's language, not the profile's.
+  const updateOwnProfile = useCall(updateOwnProfileCall);
 
   return (
     <>
-      <RowsCard>
-        <ListRow
-          title={member.displayName}
-          titleVariant="name"
-          subtitle={joinParts(t(`roles.${member.role}`), member.email)}
-          leading={<Avatar name={member.displayName} size={56} />}
-        />
-      </RowsCard>
+      <ProfileCard />
       <CaptionedGroup caption={t('language')}>
         <Card>
-          <LanguagePicker />
+          <LanguagePicker onChange={language => updateOwnProfile.mutate({language})} />
         </Card>
       </CaptionedGroup>
+      <NotificationAccessNotice />
+      <NotificationSettings />
       <SignOutButton />
+      <DeleteAccountButton />
     </>
   );
 };

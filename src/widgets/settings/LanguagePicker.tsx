@@ -1,6 +1,6 @@
 import {useTranslation} from 'react-i18next';
 
-import {LANGUAGES} from '../../../domain/text/language';
+import {type Language, LANGUAGES} from '../../../domain/text/language';
 import {LANGUAGE_NAMES, useChangeLanguage} from '../../features/localisation/languagePreference';
 import {useLanguage} from '../../shared/hooks/useLanguage';
 import {buildOptions} from '../../shared/ui/option';
@@ -8,16 +8,24 @@ import {SegmentedControl} from '../../shared/ui/SegmentedControl';
 
 export const LANGUAGE_OPTIONS = buildOptions(LANGUAGES, language => LANGUAGE_NAMES[language]);
 
-export const LanguagePicker = () => {
+type LanguagePickerProps = {onChange?: (language: Language) => void};
+
+export const LanguagePicker = ({onChange}: LanguagePickerProps) => {
   const {t} = useTranslation();
   const language = useLanguage();
   const changeLanguage = useChangeLanguage();
+
+  const handleChange = (chosen: Language) => {
+    changeLanguage(chosen);
+    onChange?.(chosen);
+  };
+
   return (
     <SegmentedControl
       label={t('language')}
       options={LANGUAGE_OPTIONS}
       value={language}
-      onChange={changeLanguage}
+      onChange={handleChange}
     />
   );
 };

@@ -1,31 +1,35 @@
+import {useMutation} from '@tanstack/react-query';
+import {noop} from 'es-toolkit';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import {signOut} from '../../features/api/authApi';
-import {type AppState, useAppSelector} from '../../features/redux/store';
+import {removeServerRegistration} from '../../features/notifications/deviceRegistration';
+import {useOwnUnsentCount} from '../../features/outbox/useOwnUnsentCount';
 import {useServices} from '../../shared/ports/services';
 import {Button} from '../../shared/ui/Button';
 import {ConfirmDialog} from '../../shared/ui/overlay/ConfirmDialog';
 
-const countOwnUnsentEntries = ({session, outbox}: AppState): number => {
-  const memberId = session.status === 'ready' ? session.member.id : null;
-  return outbox.records.filter(record => record.status !== 'sent' && record.memberId === memberId)
-    .length;
-};
-
 export const SignOutButton = () => {
   const {t} = useTranslation('auth');
-  const {backend} = useServices();
-  const unsentCount = useAppSelector(countOwnUnsentEntries);
+  const services = useServices();
+  const unsentCount = useOwnUnsentCount();
   const [isConfirming, setIsConfirming] = useState(false);
+  const {mutate, isPending} = useMutation({
+    mutationFn: async () => {
+      await removeServerRegistration(services).catch(noop);
+      await signOut(services.backend);
+    },
+  });
 
-  const handleSignOut = () => signOut(backend);
+  const handleSignOut = () => mutate();
 
   return (
     <>
       <Button
         label={t('signOut.label')}
         variant="danger"
+        isBusy={isPending}
         onPress={unsentCount > 0 ? () => setIsConfirming(true) : handleSignOut}
       />
       {isConfirming && (
@@ -34,6 +38,7 @@ export const SignOutButton = () => {
           message={t('signOut.unsentMessage')}
           confirmLabel={t('signOut.confirm')}
           isDestructive
+          isBusy={isPending}
           onConfirm={handleSignOut}
           onCancel={() => setIsConfirming(false)}
         />

@@ -8,12 +8,17 @@ import {Column} from '../Layout';
 import {ErrorNotice} from '../Notice';
 import type {AppForm} from './useAppForm';
 
-type SubmitButtonProps<Values extends FieldValues> = {form: AppForm<Values>; label: string};
+type SubmitButtonProps<Values extends FieldValues> = {
+  form: AppForm<Values>;
+  label: string;
+  isDestructive?: boolean;
+};
 
 /** The form's main button, below any error that belongs to no single field. */
 export const SubmitButton = <Values extends FieldValues>({
   form,
   label,
+  isDestructive,
 }: SubmitButtonProps<Values>) => {
   const {t} = useTranslation();
   const getReasonText = useReasonText();
@@ -28,7 +33,12 @@ export const SubmitButton = <Values extends FieldValues>({
           {t('checkFields')}
         </AppText>
       )}
-      <Button label={label} isBusy={isSubmitting} onPress={form.submit} />
+      <Button
+        label={label}
+        variant={isDestructive ? 'danger' : 'primary'}
+        isBusy={isSubmitting}
+        onPress={form.submit}
+      />
     </Column>
   );
 };
