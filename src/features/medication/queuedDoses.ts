@@ -1,11 +1,13 @@
 import type {DoseEntry, DoseEvent} from '../../../domain/doses/dose';
-import {addEntries} from '../../../domain/doses/doseState';
+import {addEntries, buildServerHold, isHeldByAbsence} from '../../../domain/doses/doseState';
+import type {Resident} from '../../../domain/residents/resident';
+import {useNow} from '../../shared/hooks/useNow';
 import type {OutboxRecord} from '../outbox/outboxRecord';
 import {useOutboxRecords} from '../outbox/useOutbox';
 
-const listQueuedEntries = (doseId: string, records: OutboxRecord[]): DoseEntry[] =>
+const listQueuedEntries = (dose: DoseEvent, records: OutboxRecord[]): DoseEntry[] =>
   records.flatMap(({entry, status, sentAt, memberId, memberName}) => {
-    if (entry.kind !== 'dose' || entry.doseEventId !== doseId || status === 'rejected') {
+    if (entry.kind !== 'dose' || entry.doseEventId !== dose.id || status === 'rejected') {
       return [];
     }
     return {
@@ -16,29 +18,30 @@ const listQueuedEntries = (doseId: string, records: OutboxRecord[]): DoseEntry[]
       memberId,
       memberName,
       firstRecordedByName: null,
-      reason: entry.reason ?? null,
+      reason: entry.reason || null,
       corrects: entry.corrects ?? null,
-      prescriptionVersion: entry.prescriptionVersion ?? 1,
+      prescriptionVersion: entry.prescriptionVersion ?? dose.prescriptionVersion,
       flags: [],
     };
   });
 
 /** Applies this device's queued entries, whoever made them, by the same rule as the server. */
-export const applyQueuedEntries = (
-  doses: readonly DoseEvent[],
-  records: OutboxRecord[],
-): DoseEvent[] =>
+export const applyQueuedEntries = (doses: readonly DoseEvent[], records: OutboxRecord[]): DoseEvent[] =>
   doses.map(dose => {
-    const entries = listQueuedEntries(dose.id, records);
+    const entries = listQueuedEntries(dose, records);
     return entries.length > 0 ? addEntries(dose, entries) : dose;
   });
 
-/** Subscribes to one resident's records only, so that a tap re-renders no other card. */
-export const useDosesWithQueue = (residentId: string, doses: readonly DoseEvent[]): DoseEvent[] =>
-  applyQueuedEntries(
-    doses,
-    useOutboxRecords(record => record.residentId === residentId),
+/**
+ * A resident's doses as they stand now: with queued entries, and with the holds of an absence that
+ * the server has yet to write. It reads this resident's records only, so a tap re-renders one card.
+ */
+export const useCurrentDoses = (resident: Resident, doses: readonly DoseEvent[]): DoseEvent[] => {
+  const now = useNow();
+  const records = useOutboxRecords(record => record.residentId === resident.id);
+  return applyQueuedEntries(doses, records).map(dose =>
+    isHeldByAbsence(dose, resident.awaySince, now) ? addEntries(dose, [buildServerHold(dose, 'away', now)]) : dose,
   );
+};
 
-export const hasPendingEntry = (dose: DoseEvent): boolean =>
-  dose.entries.some(entry => entry.receivedAt === null);
+export const hasPendingEntry = (dose: DoseEvent): boolean => dose.entries.some(entry => entry.receivedAt === null);

@@ -1,3 +1,4 @@
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import Pill from 'lucide-react-native/icons/pill';
 import {useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -5,15 +6,20 @@ import {useTranslation} from 'react-i18next';
 import {type Slot, SLOTS} from '../../../domain/facility/slots';
 import {getRoundAt, isSameRound, type Round} from '../../../domain/round/round';
 import {useRound} from '../../features/medication/useRound';
+import {useAppNavigation} from '../../features/navigation/routes';
 import {useFacility} from '../../features/session/useSession';
 import {useNow} from '../../shared/hooks/useNow';
+import {Button, IconButton} from '../../shared/ui/Button';
 import {EmptyState} from '../../shared/ui/EmptyState';
+import {Row} from '../../shared/ui/Layout';
 import {buildOptions} from '../../shared/ui/option';
 import {DataList} from '../../shared/ui/screen/DataList';
 import {Screen} from '../../shared/ui/screen/Screen';
 import {SegmentedControl} from '../../shared/ui/SegmentedControl';
 import {ResidentDosesCard} from '../../widgets/medication/ResidentDosesCard';
 import {RoundProgress} from '../../widgets/medication/RoundProgress';
+import {StaleRoundNotice} from '../../widgets/medication/StaleRoundNotice';
+import {PrnEffectQuestions} from '../../widgets/prn/PrnEffectQuestions';
 import {ALL_UNITS, UnitFilter} from '../../widgets/residents/UnitFilter';
 
 /** Follows the clock. A slot that the nurse picks holds until the current round changes. */
@@ -31,12 +37,15 @@ const useSelectedRound = (): [Round, (slot: Slot) => void] => {
 
 export const RoundScreen = () => {
   const {t} = useTranslation(['doses', 'common']);
+  const navigation = useAppNavigation();
   const [round, selectSlot] = useSelectedRound();
   const [unit, setUnit] = useState(ALL_UNITS);
   const groups = useRound(round, unit);
 
   return (
-    <Screen title={t('round.title')}>
+    <Screen title={t('round.title')} action={<Row gap="tiny">
+<Button label={t('prn.title')} variant="secondary" onPress={() => navigation.navigate('Prn')} />
+<IconButton label={t('week.title')} icon={CalendarDays} color="blue" onPress={() => navigation.navigate('Week')} /></Row>}>
       <DataList
         source={groups}
         header={
@@ -51,7 +60,7 @@ export const RoundScreen = () => {
             {groups.data && groups.data.length > 0 && (
               <RoundProgress groups={groups.data} unit={unit} />
             )}
-          </>
+<StaleRoundNotice staleSince={groups.data ? groups.staleSince : null} /><PrnEffectQuestions /></>
         }
         renderItem={({resident, doses}) => (
           <ResidentDosesCard resident={resident} doses={doses} round={round} />

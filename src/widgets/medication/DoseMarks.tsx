@@ -1,3 +1,4 @@
+import BookLock from 'lucide-react-native/icons/book-lock';
 import PencilLine from 'lucide-react-native/icons/pencil-line';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import {useTranslation} from 'react-i18next';
@@ -6,6 +7,7 @@ import type {DoseEvent} from '../../../domain/doses/dose';
 import {getDisplayState} from '../../../domain/doses/doseTiming';
 import {findEntryConflict} from '../../../domain/doses/entryChecks';
 import {useNow} from '../../shared/hooks/useNow';
+import {AppText} from '../../shared/ui/AppText';
 import {Badge} from '../../shared/ui/Badge';
 import {Row} from '../../shared/ui/Layout';
 import {DoseStateBadge} from './DoseStateBadge';
@@ -14,14 +16,15 @@ type DoseMarksProps = {dose: DoseEvent};
 
 /** What the nurse must notice about a dose, besides its state. */
 export const DoseMarks = ({dose}: DoseMarksProps) => {
-  const {t} = useTranslation('doses');
+  const {t} = useTranslation(['doses', 'prescriptions']);
   const isLate = getDisplayState(dose, useNow()) === 'late';
   const isUnrecorded = dose.recordedAt === null;
+  const hasWarning = isUnrecorded && dose.warnings.length > 0;
 
   return (
     <Row gap="tiny" isWrapping>
       {isLate && <DoseStateBadge state="late" />}
-      {isUnrecorded && dose.warnings.length > 0 && (
+      {hasWarning && (
         <Badge label={t('marks.warning')} tone="red" icon={TriangleAlert} />
       )}
       {isUnrecorded && dose.orderChange && (
@@ -30,6 +33,8 @@ export const DoseMarks = ({dose}: DoseMarksProps) => {
       {findEntryConflict(dose) && (
         <Badge label={t('marks.conflict')} tone="red" icon={TriangleAlert} />
       )}
+{dose.unitsPerDose !== null && <Badge label={t('marks.controlled')} tone="teal" icon={BookLock} />}
+{hasWarning && dose.overrideReason ? <AppText variant="caption" color="amber">{t('prescriptions:warnings.override', {reason: dose.overrideReason})}</AppText> : null}
     </Row>
   );
 };

@@ -3,7 +3,7 @@ import {useState} from 'react';
 import type {DoseEvent} from '../../../domain/doses/dose';
 import type {Resident} from '../../../domain/residents/resident';
 import {listBulkDoses, type Round, sortDoses} from '../../../domain/round/round';
-import {useDosesWithQueue} from '../../features/medication/queuedDoses';
+import {useCurrentDoses} from '../../features/medication/queuedDoses';
 import {useHasRight} from '../../features/session/useSession';
 import {useNow} from '../../shared/hooks/useNow';
 import {DoseRow} from './DoseRow';
@@ -20,7 +20,7 @@ type DoseRowsProps = {
 /** One resident's doses with this device's queued entries applied, and the sheet of each. */
 export const DoseRows = ({resident, doses: storedDoses, round}: DoseRowsProps) => {
   const now = useNow();
-  const doses = sortDoses(useDosesWithQueue(resident.id, storedDoses));
+  const doses = sortDoses(useCurrentDoses(resident, storedDoses));
   const canRecord = useHasRight('recordDoses') && resident.status === 'active';
   const canGiveQuickly = canRecord && resident.awaySince === null;
   const [openDoseId, setOpenDoseId] = useState<string | null>(null);

@@ -9,11 +9,14 @@ import {useFormat} from '../../features/localisation/useFormat';
 import {useMember} from '../../features/session/useSession';
 import {useNow} from '../../shared/hooks/useNow';
 import {AppText} from '../../shared/ui/AppText';
+import {Column} from '../../shared/ui/Layout';
 import {Notice} from '../../shared/ui/Notice';
 import {Sheet} from '../../shared/ui/overlay/Sheet';
+import {OrderWarningNotices} from '../prescriptions/OrderWarningNotices';
 import {ResidentIdentity} from '../residents/ResidentIdentity';
 import {DoseEntryForm} from './DoseEntryForm';
 import {DoseHistory} from './DoseHistory';
+import {LastGivenText} from './LastGivenText';
 import {useDoseText} from './useDoseText';
 
 type DoseSheetProps = {
@@ -40,10 +43,11 @@ export const DoseSheet = ({resident, dose, canRecord, onClose}: DoseSheetProps) 
 
   return (
     <Sheet title={formatName(dose)} onClose={onClose}>
-      <AppText color="muted">
+      <Column gap="none"><AppText color="muted">
         {joinParts(formatDirections(dose), t('dueAt', {time: formatDayTime(dose.scheduledAt)}))}
-      </AppText>
+      </AppText><LastGivenText prescriptionId={dose.prescriptionId} /></Column>
       <ResidentIdentity resident={resident} />
+<OrderWarningNotices warnings={dose.warnings} overrideReason={dose.overrideReason} />
       {dose.orderChange === 'superseded' && <Notice tone="amber" message={t('supersededNotice')} />}
       <DoseHistory
         entries={dose.entries}

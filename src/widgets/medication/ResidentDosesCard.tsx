@@ -6,6 +6,7 @@ import type {ResidentDoses} from '../../features/medication/groupDoses';
 import {useAppNavigation} from '../../features/navigation/routes';
 import {Card} from '../../shared/ui/Card';
 import {ResidentIdentity} from '../residents/ResidentIdentity';
+import {AwayNotice} from './AwayControls';
 import {DoseRows} from './DoseRows';
 
 type ResidentDosesCardProps = Omit<ResidentDoses, 'id'> & {round?: Round};
@@ -25,6 +26,7 @@ export const ResidentDosesCard = memo(({resident, doses, round}: ResidentDosesCa
           navigation.navigate('Resident', {residentId: resident.id, tab: 'medications'})
         }
       />
+<AwayNotice resident={resident} />
       {/* The list recycles cards. The key keeps an open sheet from passing to another resident. */}
       <DoseRows key={resident.id} resident={resident} doses={doses} round={round} />
     </Card>

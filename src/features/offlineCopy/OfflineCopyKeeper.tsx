@@ -1,0 +1,74 @@
+import {noop} from 'es-toolkit';
+import {useEffect, useEffectEvent, useRef, useState} from 'react';
+
+import {useNow} from '../../shared/hooks/useNow';
+import {useRequiredContext} from '../../shared/hooks/useRequiredContext';
+import {useServices} from '../../shared/ports/services';
+import {useToast} from '../../shared/ui/overlay/Toast';
+import {getTargetKey} from '../api/live/listen';
+import {LiveStoreContext} from '../api/live/liveStore';
+import {useLiveStates, useSubscriptions} from '../api/live/useLive';
+import {useFacility} from '../session/useSession';
+import {OfflineCopyStore} from './offlineCopyStore';
+import {listOfflineTargets} from './offlineTargets';
+
+const SAVE_DELAY_MS = 400;
+
+/** Restores the offline copy at start, and keeps it current. It renders nothing. */
+export const OfflineCopyKeeper = () => {
+  const {storage, clock} = useServices();
+  const {showError} = useToast();
+  const liveStore = useRequiredContext(LiveStoreContext, 'LiveStoreContext');
+  const [copyStore] = useState(() => new OfflineCopyStore(storage));
+  const [isRestored, setIsRestored] = useState(false);
+  const saveTimerRef = useRef<ReturnType<typeof setTimeout>>(undefined);
+  const hasReportedFailureRef = useRef(false);
+
+  const targets = listOfflineTargets(useFacility(), useNow());
+  const states = useLiveStates(targets);
+  // Targets load one after another, so that tomorrow's rounds never delay the open screen.
+  const loadingIndex = states.findIndex(state => state?.documents === undefined);
+  useSubscriptions(loadingIndex === -1 ? targets : targets.slice(0, loadingIndex + 1));
+
+  useEffect(() => {
+    let isMounted = true;
+    const restoreCopy = async () => {
+      const results = await copyStore.load();
+      if (isMounted) {
+        results.forEach(result => liveStore.restoreResult(result.targetKey, result.documents, result.currentAt));
+      }
+    };
+    // An unreadable copy is replaced by the next save.
+    restoreCopy().catch(noop).finally(() => setIsRestored(true));
+    return () => {
+      isMounted = false;
+      clearTimeout(saveTimerRef.current);
+    };
+  }, [copyStore, liveStore]);
+
+  const saveCopy = useEffectEvent(async () => {
+    saveTimerRef.current = undefined;
+    const results = targets.flatMap((target, index) => {
+      const {documents, staleSince} = states[index] ?? {};
+      return documents ? {targetKey: getTargetKey(target), documents, currentAt: staleSince ?? clock.getNow()} : [];
+    });
+    try {
+      await copyStore.save(results);
+      hasReportedFailureRef.current = false;
+    } catch {
+      if (!hasReportedFailureRef.current) {
+        hasReportedFailureRef.current = true;
+        showError('offlineCopyFailed');
+      }
+    }
+  });
+
+  // Runs after every render, since each one follows new data or a new minute.
+  useEffect(() => {
+    if (isRestored) {
+      saveTimerRef.current ??= setTimeout(saveCopy, SAVE_DELAY_MS);
+    }
+  });
+
+  return null;
+};

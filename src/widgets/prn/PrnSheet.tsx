@@ -1,0 +1,44 @@
+import {sortBy} from 'es-toolkit';
+import {useTranslation} from 'react-i18next';
+
+import type {Prescription} from '../../../domain/prescriptions/prescription';
+import type {PrnEntry} from '../../../domain/prn/prnEntry';
+import type {PrnStatus} from '../../../domain/prn/prnLimits';
+import type {Resident} from '../../../domain/residents/resident';
+import {useFormat} from '../../features/localisation/useFormat';
+import {useHasRight} from '../../features/session/useSession';
+import {AppText} from '../../shared/ui/AppText';
+import {Notice} from '../../shared/ui/Notice';
+import {Sheet} from '../../shared/ui/overlay/Sheet';
+import {useDoseText} from '../medication/useDoseText';
+import {OrderWarningNotices} from '../prescriptions/OrderWarningNotices';
+import {useOrderText} from '../prescriptions/useOrderText';
+import {ResidentIdentity} from '../residents/ResidentIdentity';
+import {PrnEntryForm} from './PrnEntryForm';
+import {PrnEntryRow} from './PrnEntryRow';
+import {usePrnText} from './usePrnText';
+
+type PrnSheetProps = {resident: Resident; order: Prescription; entries: PrnEntry[]; status: PrnStatus | undefined; onClose: () => void};
+
+export const PrnSheet = ({resident, order, entries, status, onClose}: PrnSheetProps) => {
+  const {t} = useTranslation('doses');
+  const {joinParts} = useFormat();
+  const {formatName, formatDirections} = useDoseText();
+  const {formatPrnLimits} = useOrderText();
+  const {formatUsage, formatNextAllowed} = usePrnText();
+  const canRecord = useHasRight('recordDoses');
+  const block = status?.block;
+
+  return (
+    <Sheet title={formatName(order)} onClose={onClose}>
+      <AppText color="muted">{joinParts(formatDirections(order), formatPrnLimits(order))}</AppText>
+      <ResidentIdentity resident={resident} />
+      <OrderWarningNotices warnings={order.warnings} overrideReason={order.overrideReason} />
+      <Notice tone={status ? 'blue' : 'amber'} message={formatUsage(status)} />
+      {block && <Notice tone="red" message={joinParts(t(`prn.limits.${block.limit}`), formatNextAllowed(block.nextAllowedAt))} />}
+      {canRecord && <PrnEntryForm order={order} isPastLimit={Boolean(block)} onRecorded={onClose} />}
+      {entries.length > 0 && <AppText variant="caption">{t('history.title')}</AppText>}
+      {sortBy(entries, [entry => -entry.at.getTime()]).map(entry => <PrnEntryRow key={entry.id} entry={entry} />)}
+    </Sheet>
+  );
+};
