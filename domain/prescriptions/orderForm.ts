@@ -33,7 +33,9 @@ export type OrderFormValues = Medicine &
     overrideReason: string;
   };
 
-export const getFrequency = (order: Pick<Prescription, 'prn' | 'doseCount' | 'weekdays' | 'everyDays'>): Frequency => {
+export const getFrequency = (
+  order: Pick<Prescription, 'prn' | 'doseCount' | 'weekdays' | 'everyDays'>,
+): Frequency => {
   if (order.prn) {
     return 'prn';
   }
@@ -47,9 +49,29 @@ export const getFrequency = (order: Pick<Prescription, 'prn' | 'doseCount' | 'we
 };
 
 export const buildEmptyOrderForm = (residentId: string, today: LocalDate): OrderFormValues => ({
-  residentId, drug: '', strength: '', dose: '', route: 'oral', instructions: '', confirmedAmounts: [], isControlled: false, unitsPerDose: '',
-  frequency: 'daily', slots: [], customTimes: [], weekdays: [], everyDays: '', firstDoseNow: false, startDate: today,
-  duration: 'ongoing', endDate: '', doseCount: '', indication: '', minIntervalHours: '', maxPerDay: '', overrideReason: '',
+  residentId,
+  drug: '',
+  strength: '',
+  dose: '',
+  route: 'oral',
+  instructions: '',
+  confirmedAmounts: [],
+  isControlled: false,
+  unitsPerDose: '',
+  frequency: 'daily',
+  slots: [],
+  customTimes: [],
+  weekdays: [],
+  everyDays: '',
+  firstDoseNow: false,
+  startDate: today,
+  duration: 'ongoing',
+  endDate: '',
+  doseCount: '',
+  indication: '',
+  minIntervalHours: '',
+  maxPerDay: '',
+  overrideReason: '',
 });
 
 const formatOptionalNumber = (value: number | null): string => String(value ?? '');
@@ -76,7 +98,8 @@ export const buildOrderForm = (order: Prescription): OrderFormValues => ({
 });
 
 /** Returns null for a field that does not apply, and NaN, which no schema accepts, for bad text. */
-const readNumberIf = (isApplicable: boolean, text: string): number | null => (isApplicable ? (parseNumber(text) ?? NaN) : null);
+const readNumberIf = (isApplicable: boolean, text: string): number | null =>
+  isApplicable ? (parseNumber(text) ?? NaN) : null;
 
 export const convertOrderForm = (values: OrderFormValues): OrderInput => {
   const {frequency, duration, isControlled, ...fields} = values;
@@ -109,7 +132,11 @@ export const orderFormSchema = z.custom<OrderFormValues>().superRefine((values, 
   const issues = orderInputSchema.safeParse(convertOrderForm(values)).error?.issues ?? [];
   for (const {path, message} of issues) {
     const field = path[0] as keyof OrderFormValues;
-    refinement.addIssue({code: 'custom', path: [field], message: values[field] === '' ? 'required' : message});
+    refinement.addIssue({
+      code: 'custom',
+      path: [field],
+      message: values[field] === '' ? 'required' : message,
+    });
   }
   if (values.frequency === 'prn' && values.indication.trim() === '') {
     refinement.addIssue({code: 'custom', path: ['indication'], message: 'required'});

@@ -4,10 +4,21 @@ import type {Round} from './round';
 
 export const WEEK_DAY_COUNT = 7;
 
-export const STATES_BY_URGENCY: readonly DisplayState[] = ['missed', 'late', 'due', 'refused', 'held', 'given'];
+export const STATES_BY_URGENCY: readonly DisplayState[] = [
+  'missed',
+  'late',
+  'due',
+  'refused',
+  'held',
+  'given',
+];
 
 /** Returns the most urgent state among a resident's doses of one round, if they have any. */
-export const getCellState = (days: SummaryDays, {localDate, slot}: Round, now: Date): DisplayState | undefined => {
+export const getCellState = (
+  days: SummaryDays,
+  {localDate, slot}: Round,
+  now: Date,
+): DisplayState | undefined => {
   const states = listSummarizedDoses(days, localDate)
     .filter(dose => dose.round === slot)
     .map(dose => getDisplayState(dose, now));

@@ -16,6 +16,7 @@ const PATTERNS = {
   dayMonth: 'D MMM',
   weekdayDayMonth: 'dddd D MMMM',
   weekdayDay: 'ddd D',
+  stackedWeekdayDay: 'dd[\n]D',
   weekday: 'dddd',
   shortWeekday: 'ddd',
   monthYear: 'MMMM YYYY',

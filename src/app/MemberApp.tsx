@@ -1,3 +1,4 @@
+import {OfflineCopyKeeper} from '../features/offlineCopy/OfflineCopyKeeper';
 import {SyncBannerLayout} from '../widgets/outbox/SyncBannerLayout';
 import {MemberNavigator} from './navigators/MemberNavigator';
 import {NavigationRoot} from './navigators/NavigationRoot';
@@ -10,6 +11,7 @@ export const MemberApp = () => (
     <SyncBannerLayout>
       <MemberNavigator />
     </SyncBannerLayout>
+    <OfflineCopyKeeper />
     <NotificationHandler />
   </NavigationRoot>
 );

@@ -3,6 +3,7 @@ import {saveResidentCall} from '../../../domain/residents/calls';
 import {getLocalDate} from '../../../domain/time/zone';
 import {handleMemberCall, requireRight} from '../calls/handler';
 import {openDoseChart} from '../doses/doseChart';
+import {recheckAllergies} from '../prescriptions/recheckAllergies';
 import {admitResident} from './admitResident';
 import {requireActiveResident} from './requireActiveResident';
 import {writeResident} from './writeResident';
@@ -19,7 +20,8 @@ export const saveResident = handleMemberCall(saveResidentCall, async (input, con
     return {residentId: admitted.id, revision: admitted.revision};
   }
 
-  const {resident: current} = await openDoseChart(context, residentId);
+  const chart = await openDoseChart(context, residentId);
+  const current = chart.resident;
   requireActiveResident(current);
   if (revision !== current.revision) {
     throw new Refusal('aborted', 'staleRevision');
@@ -30,5 +32,6 @@ export const saveResident = handleMemberCall(saveResidentCall, async (input, con
     allergiesAsked: merged.allergiesAsked || merged.allergies.length > 0,
     revision: current.revision + 1,
   });
+  await recheckAllergies({...chart, resident: saved});
   return {residentId, revision: saved.revision};
 });

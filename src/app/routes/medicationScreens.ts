@@ -15,8 +15,16 @@ export const MEDICATION_SCREENS: ScreenTable<MedicationRoutes> = {
   Week: {component: WeekScreen, path: 'week', right: 'readClinicalRecord'},
   Prn: {component: PrnScreen, path: 'as-needed', right: 'recordDoses'},
   Prescribe: {component: PrescribeScreen, path: 'prescribe/:residentId', right: 'prescribe'},
-  Prescription: {component: PrescriptionScreen, path: 'prescriptions/:prescriptionId', right: 'readClinicalRecord'},
-  Register: {component: RegisterScreen, path: 'register/:prescriptionId', right: 'readClinicalRecord'},
+  Prescription: {
+    component: PrescriptionScreen,
+    path: 'prescriptions/:prescriptionId',
+    right: 'readClinicalRecord',
+  },
+  Register: {
+    component: RegisterScreen,
+    path: 'register/:prescriptionId',
+    right: 'readClinicalRecord',
+  },
   DoseTimes: {component: DoseTimesScreen, path: 'dose-times', right: 'manageFacility'},
   Alerts: {component: AlertsScreen, path: 'alerts', right: 'readClinicalRecord'},
   Outbox: {component: OutboxScreen, path: 'outbox', right: 'useApp'},

@@ -1,4 +1,5 @@
 import type {LucideIcon} from 'lucide-react-native';
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import CircleUser from 'lucide-react-native/icons/circle-user';
 import House from 'lucide-react-native/icons/house';
 import ImageIcon from 'lucide-react-native/icons/image';
@@ -13,6 +14,7 @@ import type {TabRoutes} from '../../features/navigation/routes';
 import {BillingScreen} from '../../screens/billing/BillingScreen';
 import {HomeScreen} from '../../screens/home/HomeScreen';
 import {RoundScreen} from '../../screens/medication/RoundScreen';
+import {WeekScreen} from '../../screens/medication/WeekScreen';
 import {FamilyPhotosScreen} from '../../screens/photos/FamilyPhotosScreen';
 import {ResidentsScreen} from '../../screens/residents/ResidentsScreen';
 import {ManageScreen} from '../../screens/settings/ManageScreen';
@@ -29,6 +31,7 @@ type TabScreen = {
 export const TAB_SCREENS: Record<keyof TabRoutes, TabScreen> = {
   Home: {component: HomeScreen, icon: House, path: ''},
   Round: {component: RoundScreen, icon: Pill, path: 'round'},
+  Schedule: {component: WeekScreen, icon: CalendarDays, path: 'schedule'},
   Residents: {component: ResidentsScreen, icon: Users, path: 'residents'},
   Photos: {component: FamilyPhotosScreen, icon: ImageIcon, path: 'photos'},
   Billing: {component: BillingScreen, icon: ReceiptText, path: 'billing'},
@@ -40,7 +43,7 @@ export const TABS_BY_ROLE: Record<Role, (keyof TabRoutes)[]> = {
   admin: ['Home', 'Residents', 'Billing', 'Manage'],
   doctor: ['Home', 'Residents', 'Round', 'Me'],
   nurse: ['Home', 'Round', 'Residents', 'Me'],
-  care: ['Home', 'Residents', 'Me'],
+  care: ['Home', 'Schedule', 'Residents', 'Me'],
   general: ['Home', 'Residents', 'Me'],
   family: ['Home', 'Photos', 'Billing', 'Me'],
 };

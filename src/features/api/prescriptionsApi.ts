@@ -1,14 +1,30 @@
 import {queryLastGivenDose} from '../../../domain/doses/queries';
 import {listGivenDoses} from '../../../domain/prescriptions/givenDoses';
 import type {GivenDose} from '../../../domain/prescriptions/orderChecks';
-import {type Prescription, PRESCRIPTIONS, type PrescriptionVersion} from '../../../domain/prescriptions/prescription';
-import {queryActivePrescriptions, queryActivePrnOrders, queryPrescriptionVersions, queryStoppedPrescriptions} from '../../../domain/prescriptions/queries';
+import {
+  type Prescription,
+  PRESCRIPTIONS,
+  type PrescriptionVersion,
+} from '../../../domain/prescriptions/prescription';
+import {
+  queryActivePrescriptions,
+  queryActivePrnOrders,
+  queryPrescriptionVersions,
+  queryStoppedPrescriptions,
+} from '../../../domain/prescriptions/queries';
 import type {PrnEntry} from '../../../domain/prn/prnEntry';
 import {listPrnHistoryDates} from '../../../domain/prn/prnLimits';
 import {queryLastPrnEntry, queryPrnEntriesOfDate} from '../../../domain/prn/queries';
 import {combineSources, type Loadable} from '../../shared/ui/DataView';
 import {useMember, useToday} from '../session/useSession';
-import {type LiveData, type LivePages, useLiveDocument, useLivePages, useLiveQuery, useLiveTargets} from './live/useLive';
+import {
+  type LiveData,
+  type LivePages,
+  useLiveDocument,
+  useLivePages,
+  useLiveQuery,
+  useLiveTargets,
+} from './live/useLive';
 
 const STOPPED_PAGE_SIZE = 5;
 
@@ -22,7 +38,8 @@ export const useStoppedPrescriptions = (residentId: string): LivePages<Prescript
   return useLivePages(queryStoppedPrescriptions({facilityId, residentId}), STOPPED_PAGE_SIZE);
 };
 
-export const usePrescription = (prescriptionId: string | null): LiveData<Prescription | null> => useLiveDocument(PRESCRIPTIONS, prescriptionId);
+export const usePrescription = (prescriptionId: string | null): LiveData<Prescription | null> =>
+  useLiveDocument(PRESCRIPTIONS, prescriptionId);
 
 /** Newest first. */
 export const usePrescriptionVersions = (prescriptionId: string): LivePages<PrescriptionVersion> => {
@@ -30,12 +47,17 @@ export const usePrescriptionVersions = (prescriptionId: string): LivePages<Presc
   return useLivePages(queryPrescriptionVersions({facilityId, prescriptionId}));
 };
 
-export const useActivePrnOrders = (): LiveData<Prescription[]> => useLiveQuery(queryActivePrnOrders(useMember()));
+export const useActivePrnOrders = (): LiveData<Prescription[]> =>
+  useLiveQuery(queryActivePrnOrders(useMember()));
 
 /** The facility's PRN doses that can still count toward a limit. */
 export const useRecentPrnEntries = (): LiveData<PrnEntry[]> => {
   const {facilityId} = useMember();
-  return useLiveTargets(listPrnHistoryDates(useToday()).map(localDate => queryPrnEntriesOfDate({facilityId, localDate})));
+  return useLiveTargets(
+    listPrnHistoryDates(useToday()).map(localDate =>
+      queryPrnEntriesOfDate({facilityId, localDate}),
+    ),
+  );
 };
 
 /** The last given dose of each order, scheduled or PRN. */
@@ -44,5 +66,8 @@ export const useLastGivenDoses = (prescriptionIds: string[]): Loadable<GivenDose
   const scopes = prescriptionIds.map(prescriptionId => ({facilityId, prescriptionId}));
   const doses = useLiveTargets(scopes.map(queryLastGivenDose));
   const prnEntries = useLiveTargets(scopes.map(queryLastPrnEntry));
-  return combineSources(doses.data && prnEntries.data && listGivenDoses(doses.data, prnEntries.data), [doses, prnEntries]);
+  return combineSources(
+    doses.data && prnEntries.data && listGivenDoses(doses.data, prnEntries.data),
+    [doses, prnEntries],
+  );
 };

@@ -26,7 +26,10 @@ const listQueuedEntries = (dose: DoseEvent, records: OutboxRecord[]): DoseEntry[
   });
 
 /** Applies this device's queued entries, whoever made them, by the same rule as the server. */
-export const applyQueuedEntries = (doses: readonly DoseEvent[], records: OutboxRecord[]): DoseEvent[] =>
+export const applyQueuedEntries = (
+  doses: readonly DoseEvent[],
+  records: OutboxRecord[],
+): DoseEvent[] =>
   doses.map(dose => {
     const entries = listQueuedEntries(dose, records);
     return entries.length > 0 ? addEntries(dose, entries) : dose;
@@ -40,8 +43,11 @@ export const useCurrentDoses = (resident: Resident, doses: readonly DoseEvent[])
   const now = useNow();
   const records = useOutboxRecords(record => record.residentId === resident.id);
   return applyQueuedEntries(doses, records).map(dose =>
-    isHeldByAbsence(dose, resident.awaySince, now) ? addEntries(dose, [buildServerHold(dose, 'away', now)]) : dose,
+    isHeldByAbsence(dose, resident.awaySince, now)
+      ? addEntries(dose, [buildServerHold(dose, 'away', now)])
+      : dose,
   );
 };
 
-export const hasPendingEntry = (dose: DoseEvent): boolean => dose.entries.some(entry => entry.receivedAt === null);
+export const hasPendingEntry = (dose: DoseEvent): boolean =>
+  dose.entries.some(entry => entry.receivedAt === null);

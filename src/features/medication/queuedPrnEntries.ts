@@ -9,10 +9,20 @@ import type {OutboxRecord} from '../outbox/outboxRecord';
 import {useOutboxRecords} from '../outbox/useOutbox';
 import {useFacility} from '../session/useSession';
 
-const listQueuedEntries = (records: OutboxRecord[], orders: Prescription[], timezone: string): PrnEntry[] =>
+const listQueuedEntries = (
+  records: OutboxRecord[],
+  orders: Prescription[],
+  timezone: string,
+): PrnEntry[] =>
   records.flatMap(({entry, sentAt, memberId, memberName}) => {
     const order = entry.kind === 'prn' && orders.find(({id}) => id === entry.prescriptionId);
-    const recording = {at: new Date(entry.at), receivedAt: sentAt ? new Date(sentAt) : null, memberId, memberName, firstRecordedByName: null};
+    const recording = {
+      at: new Date(entry.at),
+      receivedAt: sentAt ? new Date(sentAt) : null,
+      memberId,
+      memberName,
+      firstRecordedByName: null,
+    };
     return order ? buildPrnEntry(entry, order, recording, timezone) : [];
   });
 
@@ -31,8 +41,19 @@ export const usePrnEntriesWithQueue = (): Loadable<PrnEntry[]> => {
   const {timezone} = useFacility();
   const orders = useActivePrnOrders();
   const stored = useRecentPrnEntries();
-  const records = useOutboxRecords(({entry, status}) => entry.kind.startsWith('prn') && status !== 'rejected');
+  const records = useOutboxRecords(
+    ({entry, status}) => entry.kind.startsWith('prn') && status !== 'rejected',
+  );
 
-  const merged = orders.data && stored.data && uniqBy([...stored.data, ...listQueuedEntries(records, orders.data, timezone)], entry => entry.id);
-  return combineSources(merged?.map(entry => records.reduce(applyFollowUp, entry)), [orders, stored]);
+  const merged =
+    orders.data &&
+    stored.data &&
+    uniqBy(
+      [...stored.data, ...listQueuedEntries(records, orders.data, timezone)],
+      entry => entry.id,
+    );
+  return combineSources(
+    merged?.map(entry => records.reduce(applyFollowUp, entry)),
+    [orders, stored],
+  );
 };

@@ -11,10 +11,18 @@ import {useLiveQuery} from '../api/live/useLive';
 import {useLastGivenDoses} from '../api/prescriptionsApi';
 import {useFacility, useToday} from '../session/useSession';
 
-export type OrderPreview = {occurrences: Occurrence[]; lastDoseAt: Date | null; warnings: OrderWarning[]};
+export type OrderPreview = {
+  occurrences: Occurrence[];
+  lastDoseAt: Date | null;
+  warnings: OrderWarning[];
+};
 
 /** Runs the server's planning and safety checks on an order that is not saved yet. */
-export const useOrderPreview = (order: Order, prescriptionId: string | null, resident: Resident): Loadable<OrderPreview> => {
+export const useOrderPreview = (
+  order: Order,
+  prescriptionId: string | null,
+  resident: Resident,
+): Loadable<OrderPreview> => {
   const facility = useFacility();
   const now = useNow();
   const today = useToday();
@@ -24,14 +32,25 @@ export const useOrderPreview = (order: Order, prescriptionId: string | null, res
   const relatedOrders = listRelatedOrders(order.drug, prescriptions.data ?? []);
   const givenDoses = useLastGivenDoses(relatedOrders.map(({id}) => id));
   const fromDate = getReplanningStartDate(order, today);
-  const storedDoses = useLiveQuery(prescriptionId ? queryPrescriptionDoses({facilityId, prescriptionId, fromDate}) : null);
+  const storedDoses = useLiveQuery(
+    prescriptionId ? queryPrescriptionDoses({facilityId, prescriptionId, fromDate}) : null,
+  );
 
   const buildPreview = (): OrderPreview | undefined => {
     if (!prescriptions.data || !givenDoses.data || !storedDoses.data) {
       return undefined;
     }
     const {occurrences, lastDoseAt} = replanDoses(order, storedDoses.data, facility, now);
-    const warnings = checkOrder({order, prescriptionId, occurrences, allergies: resident.allergies, relatedOrders, givenDoses: givenDoses.data, facility, now});
+    const warnings = checkOrder({
+      order,
+      prescriptionId,
+      occurrences,
+      allergies: resident.allergies,
+      relatedOrders,
+      givenDoses: givenDoses.data,
+      facility,
+      now,
+    });
     return {occurrences, lastDoseAt, warnings};
   };
 

@@ -16,6 +16,7 @@ import type {ResidentRoutes} from './residentRoutes';
 export type TabRoutes = {
   Home: undefined;
   Round: undefined;
+  Schedule: undefined;
   Residents: undefined;
   Photos: {residentId?: string} | undefined;
   Billing: undefined;

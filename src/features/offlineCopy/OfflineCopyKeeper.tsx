@@ -8,14 +8,13 @@ import {useToast} from '../../shared/ui/overlay/Toast';
 import {getTargetKey} from '../api/live/listen';
 import {LiveStoreContext} from '../api/live/liveStore';
 import {useLiveStates, useSubscriptions} from '../api/live/useLive';
-import {useFacility} from '../session/useSession';
+import {useFacility, useHasRight} from '../session/useSession';
 import {OfflineCopyStore} from './offlineCopyStore';
 import {listOfflineTargets} from './offlineTargets';
 
 const SAVE_DELAY_MS = 400;
 
-/** Restores the offline copy at start, and keeps it current. It renders nothing. */
-export const OfflineCopyKeeper = () => {
+const ActiveKeeper = () => {
   const {storage, clock} = useServices();
   const {showError} = useToast();
   const liveStore = useRequiredContext(LiveStoreContext, 'LiveStoreContext');
@@ -35,11 +34,15 @@ export const OfflineCopyKeeper = () => {
     const restoreCopy = async () => {
       const results = await copyStore.load();
       if (isMounted) {
-        results.forEach(result => liveStore.restoreResult(result.targetKey, result.documents, result.currentAt));
+        results.forEach(result =>
+          liveStore.restoreResult(result.targetKey, result.documents, result.currentAt),
+        );
       }
     };
     // An unreadable copy is replaced by the next save.
-    restoreCopy().catch(noop).finally(() => setIsRestored(true));
+    restoreCopy()
+      .catch(noop)
+      .finally(() => setIsRestored(true));
     return () => {
       isMounted = false;
       clearTimeout(saveTimerRef.current);
@@ -50,7 +53,9 @@ export const OfflineCopyKeeper = () => {
     saveTimerRef.current = undefined;
     const results = targets.flatMap((target, index) => {
       const {documents, staleSince} = states[index] ?? {};
-      return documents ? {targetKey: getTargetKey(target), documents, currentAt: staleSince ?? clock.getNow()} : [];
+      return documents
+        ? {targetKey: getTargetKey(target), documents, currentAt: staleSince ?? clock.getNow()}
+        : [];
     });
     try {
       await copyStore.save(results);
@@ -72,3 +77,6 @@ export const OfflineCopyKeeper = () => {
 
   return null;
 };
+
+/** For members who record doses: restores the offline copy at start and keeps it current. */
+export const OfflineCopyKeeper = () => useHasRight('recordDoses') && <ActiveKeeper />;

@@ -32,7 +32,10 @@ export class OfflineCopyStore {
     // A partial round would read as a complete one, so a result with a missing chunk is dropped.
     return index
       .filter(({chunkKeys}) => chunkKeys.every(key => this.savedChunks.has(key)))
-      .map(({chunkKeys, ...result}) => ({...result, documents: chunkKeys.flatMap(key => this.savedChunks.get(key) ?? [])}));
+      .map(({chunkKeys, ...result}) => ({
+        ...result,
+        documents: chunkKeys.flatMap(key => this.savedChunks.get(key) ?? []),
+      }));
   }
 
   /** Replaces the stored copy with `results`, writing only the chunks that changed. */

@@ -3,7 +3,7 @@ import {noop, sortBy, uniqBy} from 'es-toolkit';
 import {Refusal} from '../../../domain/calls/refusal';
 import type {EntryResult} from '../../../domain/entries/calls';
 import type {EntryInput} from '../../../domain/entries/entryInput';
-import {getElapsedMs, MINUTE_MS, SECOND_MS} from '../../../domain/time/duration';
+import {getElapsedMs, HOUR_MS, SECOND_MS} from '../../../domain/time/duration';
 import type {Clock} from '../../shared/ports/clock';
 import type {Connectivity} from '../../shared/ports/connectivity';
 import type {DeviceStorage} from '../../shared/ports/deviceStorage';
@@ -20,7 +20,9 @@ import {readRecords, removeRecords, writeRecords} from './outboxStorage';
 const BATCH_SIZE = 100;
 const FIRST_RETRY_DELAY_MS = SECOND_MS;
 const MAX_RETRY_DELAY_MS = 30 * SECOND_MS;
-const SENT_RETENTION_MS = 15 * MINUTE_MS;
+
+/** Outlasts a dose's time on the round, in case the listener never delivers the saved state. */
+const SENT_RETENTION_MS = 8 * HOUR_MS;
 
 export type OutboxDependencies = {
   storage: DeviceStorage;

@@ -17,7 +17,7 @@ export type OutboxRecord = OutboxItem &
     /** Orders the queue. The device's clock can move backwards, so `createdAt` cannot. */
     sequence: number;
     createdAt: string;
-    /** A sent record is kept briefly, until listeners and the offline copy have caught up. */
+    /** A sent record is kept for some hours, until listeners and the offline copy have caught up. */
     status: 'pending' | 'sent' | 'rejected';
     sentAt?: string;
     rejectionReason?: string;

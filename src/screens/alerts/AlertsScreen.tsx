@@ -20,7 +20,9 @@ export const AlertsScreen = () => {
             <AlertRow key={alert.id} alert={alert} />
           </RowsCard>
         )}
-        empty={<EmptyState icon={CircleCheck} title={t('empty.title')} message={t('empty.message')} />}
+        empty={
+          <EmptyState icon={CircleCheck} title={t('empty.title')} message={t('empty.message')} />
+        }
       />
     </Screen>
   );

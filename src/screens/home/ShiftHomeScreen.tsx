@@ -6,8 +6,11 @@ import {useAppNavigation} from '../../features/navigation/routes';
 import {useHasRight} from '../../features/session/useSession';
 import {Button} from '../../shared/ui/Button';
 import {LoadStatus} from '../../shared/ui/DataView';
+import {OpenAlertsGroup} from '../../widgets/alerts/OpenAlertsGroup';
 import {DosesTodayPanel} from '../../widgets/home/DosesTodayPanel';
 import {HomeLayout} from '../../widgets/home/HomeLayout';
+import {PrnEffectQuestions} from '../../widgets/prn/PrnEffectQuestions';
+import {WitnessRequests} from '../../widgets/stock/WitnessRequests';
 
 /** The home of nurses and care staff. */
 export const ShiftHomeScreen = () => {
@@ -26,6 +29,9 @@ export const ShiftHomeScreen = () => {
         />
       )}
       {summaries.hasError && <LoadStatus source={summaries} />}
+      <OpenAlertsGroup />
+      <WitnessRequests />
+      {canRecordDoses && <PrnEffectQuestions />}
     </HomeLayout>
   );
 };

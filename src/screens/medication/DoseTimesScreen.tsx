@@ -32,7 +32,9 @@ export const DoseTimesScreen = ({navigation}: AppScreenProps<'DoseTimes'>) => {
     <FormScreen title={t('doseTimes')} form={form} submitLabel={t('common:save')}>
       <Card>
         {SLOTS.map(slot => (
-          <FormField key={slot} form={form} name={`slotTimes.${slot}`}>{field => <SlotTimeField {...field} slot={slot} />}</FormField>
+          <FormField key={slot} form={form} name={`slotTimes.${slot}`}>
+            {field => <SlotTimeField {...field} slot={slot} />}
+          </FormField>
         ))}
       </Card>
       <Notice message={t('doseTimesNotice')} />

@@ -25,9 +25,15 @@ export const PrnScreen = () => {
   const orders = useActivePrnOrders();
   const [searchText, setSearchText] = useState('');
 
-  const ordersByResidentId = groupBy(orders.data?.filter(order => isDoseDay(order, today)) ?? [], order => order.residentId);
-  const withOrders = orders.data && residents.data?.filter(resident => resident.id in ordersByResidentId);
-  const matches = withOrders && filterBySearch(withOrders, searchText, resident => `${resident.fullName} ${resident.room}`);
+  const ordersByResidentId = groupBy(
+    orders.data?.filter(order => isDoseDay(order, today)) ?? [],
+    order => order.residentId,
+  );
+  const withOrders =
+    orders.data && residents.data?.filter(resident => resident.id in ordersByResidentId);
+  const matches =
+    withOrders &&
+    filterBySearch(withOrders, searchText, resident => `${resident.fullName} ${resident.room}`);
 
   return (
     <Screen title={t('prn.title')}>
@@ -38,10 +44,18 @@ export const PrnScreen = () => {
         renderItem={resident => (
           <Card>
             <ResidentIdentity resident={resident} />
-            {ordersByResidentId[resident.id]?.map(order => <PrnOrderRow key={order.id} resident={resident} order={order} />)}
+            {ordersByResidentId[resident.id]?.map(order => (
+              <PrnOrderRow key={order.id} resident={resident} order={order} />
+            ))}
           </Card>
         )}
-        empty={searchText ? <NoMatches /> : <EmptyState icon={Pill} title={t('prn.emptyTitle')} message={t('prn.emptyMessage')} />}
+        empty={
+          searchText ? (
+            <NoMatches />
+          ) : (
+            <EmptyState icon={Pill} title={t('prn.emptyTitle')} message={t('prn.emptyMessage')} />
+          )
+        }
       />
     </Screen>
   );

@@ -43,9 +43,24 @@ export const RoundScreen = () => {
   const groups = useRound(round, unit);
 
   return (
-    <Screen title={t('round.title')} action={<Row gap="tiny">
-<Button label={t('prn.title')} variant="secondary" onPress={() => navigation.navigate('Prn')} />
-<IconButton label={t('week.title')} icon={CalendarDays} color="blue" onPress={() => navigation.navigate('Week')} /></Row>}>
+    <Screen
+      title={t('round.title')}
+      action={
+        <Row gap="tiny">
+          <Button
+            label={t('prn.title')}
+            variant="secondary"
+            onPress={() => navigation.navigate('Prn')}
+          />
+          <IconButton
+            label={t('week.title')}
+            icon={CalendarDays}
+            color="blue"
+            onPress={() => navigation.navigate('Week')}
+          />
+        </Row>
+      }
+    >
       <DataList
         source={groups}
         header={
@@ -60,7 +75,9 @@ export const RoundScreen = () => {
             {groups.data && groups.data.length > 0 && (
               <RoundProgress groups={groups.data} unit={unit} />
             )}
-<StaleRoundNotice staleSince={groups.data ? groups.staleSince : null} /><PrnEffectQuestions /></>
+            <StaleRoundNotice staleSince={groups.data ? groups.staleSince : null} />
+            <PrnEffectQuestions />
+          </>
         }
         renderItem={({resident, doses}) => (
           <ResidentDosesCard resident={resident} doses={doses} round={round} />

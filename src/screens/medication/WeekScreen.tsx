@@ -38,25 +38,60 @@ export const WeekScreen = () => {
   const firstDate = chosenDate ?? today;
   const dates = listDates(firstDate, WEEK_DAY_COUNT);
   const summaryById = keyBy(summaries.data ?? [], summary => summary.id);
-  const rows = summaries.data && residents.data?.filter(({id}) => !onlyResidentId || id === onlyResidentId);
+  const rows =
+    summaries.data && residents.data?.filter(({id}) => !onlyResidentId || id === onlyResidentId);
   const openResident = rows?.find(({id}) => id === openCell?.residentId);
 
   return (
-    <Screen title={t('week.title')} width="full" action={<WeekPager firstDate={firstDate} onChange={date => setChosenDate(date === today ? undefined : date)} />}>
+    <Screen
+      title={t('week.title')}
+      width="full"
+      action={
+        <WeekPager
+          firstDate={firstDate}
+          onChange={date => setChosenDate(date === today ? undefined : date)}
+        />
+      }
+    >
       <WeekHeader dates={dates} />
       <DataList
         source={combineSources(rows, [residents, summaries])}
-        renderItem={resident => <WeekRow resident={resident} days={summaryById[resident.id]?.days ?? {}} dates={dates} onOpen={round => setOpenCell({residentId: resident.id, round})} />}
+        renderItem={resident => (
+          <WeekRow
+            resident={resident}
+            days={summaryById[resident.id]?.days ?? {}}
+            dates={dates}
+            onOpen={round => setOpenCell({residentId: resident.id, round})}
+          />
+        )}
         footer={
           <>
-            {dates.some(date => date > addDays(today, HORIZON_DAYS)) && <Notice message={t('week.horizon')} />}
-            {onlyResidentId ? <Button label={t('week.showAll')} variant="secondary" onPress={() => setOnlyResidentId(undefined)} /> : null}
-            <Row gap="small" isWrapping>{STATES_BY_URGENCY.map(state => <DoseStateBadge key={state} state={state} />)}</Row>
+            {dates.some(date => date > addDays(today, HORIZON_DAYS)) && (
+              <Notice message={t('week.horizon')} />
+            )}
+            {onlyResidentId ? (
+              <Button
+                label={t('week.showAll')}
+                variant="secondary"
+                onPress={() => setOnlyResidentId(undefined)}
+              />
+            ) : null}
+            <Row gap="small" isWrapping>
+              {STATES_BY_URGENCY.map(state => (
+                <DoseStateBadge key={state} state={state} />
+              ))}
+            </Row>
           </>
         }
         empty={<NoResidents />}
       />
-      {openCell && openResident && <WeekCellSheet resident={openResident} round={openCell.round} onClose={() => setOpenCell(null)} />}
+      {openCell && openResident && (
+        <WeekCellSheet
+          resident={openResident}
+          round={openCell.round}
+          onClose={() => setOpenCell(null)}
+        />
+      )}
     </Screen>
   );
 };

@@ -32,17 +32,27 @@ export const PrescribeScreen = ({route, navigation}: AppScreenProps<'Prescribe'>
     return (
       <ScrollScreen title={title} width="form">
         <EmptyState icon={CircleCheck} title={t('saved.title')} message={t('saved.message')}>
-          {firstDoseDate ? <Button label={t('saved.seeSchedule')} onPress={() => navigation.replace('Week', {residentId, firstDate: firstDoseDate})} /> : null}
+          {firstDoseDate ? (
+            <Button
+              label={t('saved.seeSchedule')}
+              onPress={() => navigation.replace('Week', {residentId, firstDate: firstDoseDate})}
+            />
+          ) : null}
           <Button label={t('common:done')} variant="secondary" onPress={navigation.goBack} />
         </EmptyState>
       </ScrollScreen>
     );
   }
 
-  const loaded = resident.data && current.data !== undefined ? {resident: resident.data, current: current.data} : undefined;
+  const loaded =
+    resident.data && current.data !== undefined
+      ? {resident: resident.data, current: current.data}
+      : undefined;
   return (
     <Screen title={title} width="form">
-      <DataView source={combineSources(loaded, [resident, current])}>{data => <OrderForm {...data} onSaved={handleSaved} />}</DataView>
+      <DataView source={combineSources(loaded, [resident, current])}>
+        {data => <OrderForm {...data} onSaved={handleSaved} />}
+      </DataView>
     </Screen>
   );
 };

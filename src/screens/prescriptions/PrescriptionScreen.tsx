@@ -30,18 +30,44 @@ export const PrescriptionScreen = ({route, navigation}: AppScreenProps<'Prescrip
         <>
           <OrderResident residentId={prescription.residentId} />
           <OrderSummaryCard order={prescription}>
-            {prescription.status !== 'active' && <Notice tone="muted" message={t('errors.prescriptionStopped')} />}
-            <OrderWarningNotices warnings={prescription.warnings} overrideReason={prescription.overrideReason} />
+            {prescription.status !== 'active' && (
+              <Notice tone="muted" message={t('errors.prescriptionStopped')} />
+            )}
+            <OrderWarningNotices
+              warnings={prescription.warnings}
+              overrideReason={prescription.overrideReason}
+            />
             {canPrescribe && prescription.status === 'active' && (
               <>
-                <Button label={t('common:edit')} onPress={() => navigation.navigate('Prescribe', {residentId: prescription.residentId, prescriptionId})} />
-                <Button label={t('stop.label')} variant="danger" onPress={() => setIsStopping(true)} />
+                <Button
+                  label={t('common:edit')}
+                  onPress={() =>
+                    navigation.navigate('Prescribe', {
+                      residentId: prescription.residentId,
+                      prescriptionId,
+                    })
+                  }
+                />
+                <Button
+                  label={t('stop.label')}
+                  variant="danger"
+                  onPress={() => setIsStopping(true)}
+                />
               </>
             )}
-            {prescription.unitsPerDose !== null && <Button label={t('stock:title')} variant="secondary" icon={BookLock} onPress={() => navigation.navigate('Register', {prescriptionId})} />}
+            {prescription.unitsPerDose !== null && (
+              <Button
+                label={t('stock:title')}
+                variant="secondary"
+                icon={BookLock}
+                onPress={() => navigation.navigate('Register', {prescriptionId})}
+              />
+            )}
           </OrderSummaryCard>
           <VersionHistory prescription={prescription} />
-          {isStopping && <StopOrderSheet prescription={prescription} onClose={() => setIsStopping(false)} />}
+          {isStopping && (
+            <StopOrderSheet prescription={prescription} onClose={() => setIsStopping(false)} />
+          )}
         </>
       )}
     </ScrollScreen>

@@ -1,3 +1,4 @@
+import Clock from 'lucide-react-native/icons/clock';
 import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import {useTranslation} from 'react-i18next';
@@ -26,6 +27,11 @@ export const ManageScreen = () => {
           title={t('title', {ns: 'residentImport'})}
           leading={<IconDisc icon={FileSpreadsheet} tone="teal" />}
           onPress={() => navigation.navigate('ImportResidents')}
+        />
+        <ListRow
+          title={t('doseTimes', {ns: 'facility'})}
+          leading={<IconDisc icon={Clock} tone="blue" />}
+          onPress={() => navigation.navigate('DoseTimes')}
         />
       </RowsCard>
       <MediaStoreNotice />

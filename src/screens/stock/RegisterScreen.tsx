@@ -28,7 +28,10 @@ export const RegisterScreen = ({route}: AppScreenProps<'Register'>) => {
         renderItem={line => (
           <RowsCard>
             <ListRow
-              title={joinParts(t(`lines.${line.movement}`, {quantity: line.quantity}), t('balanceAfter', {balance: line.balanceAfter}))}
+              title={joinParts(
+                t(`lines.${line.movement}`, {quantity: line.quantity}),
+                t('balanceAfter', {balance: line.balanceAfter}),
+              )}
               subtitle={joinParts(formatDayTime(line.at), line.memberName, line.note)}
               trailing={<WitnessControl key={line.id} stockEntry={line} />}
             />

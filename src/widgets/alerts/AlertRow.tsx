@@ -16,7 +16,12 @@ export const AlertRow = ({alert}: AlertRowProps) => {
 
   return (
     <>
-      <ListRow title={text.title} subtitle={joinParts(alert.residentName, text.details)} leading={<IconDisc icon={text.icon} tone={text.tone} />} onPress={() => setIsOpen(true)} />
+      <ListRow
+        title={text.title}
+        subtitle={joinParts(alert.residentName, text.details)}
+        leading={<IconDisc icon={text.icon} tone={text.tone} />}
+        onPress={() => setIsOpen(true)}
+      />
       {isOpen && <AlertSheet alert={alert} text={text} onClose={() => setIsOpen(false)} />}
     </>
   );

@@ -48,14 +48,19 @@ export const AlertSheet = ({alert, text, onClose}: AlertSheetProps) => {
       <ListRow
         title={alert.residentName}
         titleVariant="name"
-        subtitle={joinParts(formatRoom(alert), t('raisedAt', {time: formatDayTime(alert.createdAt)}))}
+        subtitle={joinParts(
+          formatRoom(alert),
+          t('raisedAt', {time: formatDayTime(alert.createdAt)}),
+        )}
         leading={<Avatar name={alert.residentName} />}
         onPress={handleOpenRecord}
       />
       {text.details ? <Notice tone={text.tone} icon={text.icon} message={text.details} /> : null}
       {canClose && (
         <>
-          <FormField form={form} name="note">{field => <TextField {...field} label={t('note')} multiline />}</FormField>
+          <FormField form={form} name="note">
+            {field => <TextField {...field} label={t('note')} multiline />}
+          </FormField>
           <SubmitButton form={form} label={t('close')} />
         </>
       )}

@@ -23,9 +23,22 @@ export const OpenAlertsGroup = () => {
       <DataView source={source}>
         {alerts => (
           <RowsCard>
-            {alerts.length === 0 && <ListRow title={t('empty.title')} leading={<IconDisc icon={CircleCheck} tone="green" />} />}
-            {alerts.slice(0, SHOWN_ALERT_COUNT).map(alert => <AlertRow key={alert.id} alert={alert} />)}
-            {alerts.length > SHOWN_ALERT_COUNT && <Button label={t('seeAll', {alertCount: alerts.length})} variant="link" onPress={() => navigation.navigate('Alerts')} />}
+            {alerts.length === 0 && (
+              <ListRow
+                title={t('empty.title')}
+                leading={<IconDisc icon={CircleCheck} tone="green" />}
+              />
+            )}
+            {alerts.slice(0, SHOWN_ALERT_COUNT).map(alert => (
+              <AlertRow key={alert.id} alert={alert} />
+            ))}
+            {alerts.length > SHOWN_ALERT_COUNT && (
+              <Button
+                label={t('seeAll', {alertCount: alerts.length})}
+                variant="link"
+                onPress={() => navigation.navigate('Alerts')}
+              />
+            )}
           </RowsCard>
         )}
       </DataView>

@@ -24,7 +24,15 @@ type AwayProps = {resident: Resident};
 export const AwayNotice = ({resident: {awaySince}}: AwayProps) => {
   const {t} = useTranslation('doses');
   const {formatDayTime} = useFormat();
-  return awaySince && <Notice tone="muted" icon={DoorOpen} message={t('away.notice', {time: formatDayTime(awaySince)})} />;
+  return (
+    awaySince && (
+      <Notice
+        tone="muted"
+        icon={DoorOpen}
+        message={t('away.notice', {time: formatDayTime(awaySince)})}
+      />
+    )
+  );
 };
 
 const AwaySheet = ({resident, onClose}: AwayProps & {onClose: () => void}) => {
@@ -40,7 +48,13 @@ const AwaySheet = ({resident, onClose}: AwayProps & {onClose: () => void}) => {
     <Sheet title={resident.fullName} onClose={onClose}>
       <AppText color="muted">{t('away.message')}</AppText>
       <FormField form={form} name="reason">
-        {field => <ChoiceField {...field} label={t('form.reason')} options={buildOptions(ABSENCE_REASONS, reason => t(`away.reasons.${reason}`))} />}
+        {field => (
+          <ChoiceField
+            {...field}
+            label={t('form.reason')}
+            options={buildOptions(ABSENCE_REASONS, reason => t(`away.reasons.${reason}`))}
+          />
+        )}
       </FormField>
       <SubmitButton form={form} label={t('away.submit')} />
     </Sheet>
@@ -59,9 +73,20 @@ export const AwayButton = ({resident}: AwayProps) => {
   return (
     <>
       {resident.awaySince ? (
-        <ActionButton label={t('away.markBack')} variant="secondary" icon={DoorOpen} successMessage={t('away.back')} action={() => setResidentAway.mutateAsync({residentId: resident.id, isAway: false})} />
+        <ActionButton
+          label={t('away.markBack')}
+          variant="secondary"
+          icon={DoorOpen}
+          successMessage={t('away.back')}
+          action={() => setResidentAway.mutateAsync({residentId: resident.id, isAway: false})}
+        />
       ) : (
-        <Button label={t('away.markAway')} variant="secondary" icon={DoorOpen} onPress={() => setIsSheetOpen(true)} />
+        <Button
+          label={t('away.markAway')}
+          variant="secondary"
+          icon={DoorOpen}
+          onPress={() => setIsSheetOpen(true)}
+        />
       )}
       {isSheetOpen && <AwaySheet resident={resident} onClose={() => setIsSheetOpen(false)} />}
     </>

@@ -24,17 +24,21 @@ export const DoseMarks = ({dose}: DoseMarksProps) => {
   return (
     <Row gap="tiny" isWrapping>
       {isLate && <DoseStateBadge state="late" />}
-      {hasWarning && (
-        <Badge label={t('marks.warning')} tone="red" icon={TriangleAlert} />
-      )}
+      {hasWarning && <Badge label={t('marks.warning')} tone="red" icon={TriangleAlert} />}
       {isUnrecorded && dose.orderChange && (
         <Badge label={t(`marks.${dose.orderChange}`)} tone="violet" icon={PencilLine} />
       )}
       {findEntryConflict(dose) && (
         <Badge label={t('marks.conflict')} tone="red" icon={TriangleAlert} />
       )}
-{dose.unitsPerDose !== null && <Badge label={t('marks.controlled')} tone="teal" icon={BookLock} />}
-{hasWarning && dose.overrideReason ? <AppText variant="caption" color="amber">{t('prescriptions:warnings.override', {reason: dose.overrideReason})}</AppText> : null}
+      {dose.unitsPerDose !== null && (
+        <Badge label={t('marks.controlled')} tone="teal" icon={BookLock} />
+      )}
+      {hasWarning && dose.overrideReason ? (
+        <AppText variant="caption" color="amber">
+          {t('prescriptions:warnings.override', {reason: dose.overrideReason})}
+        </AppText>
+      ) : null}
     </Row>
   );
 };

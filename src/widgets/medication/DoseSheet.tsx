@@ -43,11 +43,14 @@ export const DoseSheet = ({resident, dose, canRecord, onClose}: DoseSheetProps) 
 
   return (
     <Sheet title={formatName(dose)} onClose={onClose}>
-      <Column gap="none"><AppText color="muted">
-        {joinParts(formatDirections(dose), t('dueAt', {time: formatDayTime(dose.scheduledAt)}))}
-      </AppText><LastGivenText prescriptionId={dose.prescriptionId} /></Column>
+      <Column gap="none">
+        <AppText color="muted">
+          {joinParts(formatDirections(dose), t('dueAt', {time: formatDayTime(dose.scheduledAt)}))}
+        </AppText>
+        <LastGivenText prescriptionId={dose.prescriptionId} />
+      </Column>
       <ResidentIdentity resident={resident} />
-<OrderWarningNotices warnings={dose.warnings} overrideReason={dose.overrideReason} />
+      <OrderWarningNotices warnings={dose.warnings} overrideReason={dose.overrideReason} />
       {dose.orderChange === 'superseded' && <Notice tone="amber" message={t('supersededNotice')} />}
       <DoseHistory
         entries={dose.entries}

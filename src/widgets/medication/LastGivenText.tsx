@@ -18,10 +18,15 @@ export const LastGivenText = ({prescriptionId}: LastGivenTextProps) => {
     .filter(entry => entry.kind === 'dose');
 
   const queuedTimes = queued
-    .filter(entry => entry.state === 'given' && parseDoseId(entry.doseEventId).prescriptionId === prescriptionId)
+    .filter(
+      entry =>
+        entry.state === 'given' && parseDoseId(entry.doseEventId).prescriptionId === prescriptionId,
+    )
     .filter(entry => !queued.some(other => other.corrects === entry.clientId))
     .map(entry => new Date(entry.correctedTime ?? entry.at));
-  const lastGivenAt = maxBy([...queuedTimes, ...(stored ?? []).map(dose => dose.at)], time => time.getTime());
+  const lastGivenAt = maxBy([...queuedTimes, ...(stored ?? []).map(dose => dose.at)], time =>
+    time.getTime(),
+  );
 
   if (lastGivenAt) {
     return <AppText color="muted">{t('lastGiven', {time: formatDayTime(lastGivenAt)})}</AppText>;

@@ -36,8 +36,19 @@ export const MedicationsTab = ({resident}: MedicationsTabProps) => {
     <>
       {resident.status === 'active' && (
         <Row gap="small" isWrapping>
-          {canPrescribe && <Button label={t('prescribe')} icon={Plus} onPress={() => navigation.navigate('Prescribe', {residentId})} />}
-          <Button label={t('doses:week.open')} variant="secondary" icon={CalendarDays} onPress={() => navigation.navigate('Week', {residentId})} />
+          {canPrescribe && (
+            <Button
+              label={t('prescribe')}
+              icon={Plus}
+              onPress={() => navigation.navigate('Prescribe', {residentId})}
+            />
+          )}
+          <Button
+            label={t('doses:week.open')}
+            variant="secondary"
+            icon={CalendarDays}
+            onPress={() => navigation.navigate('Week', {residentId})}
+          />
           <AwayButton resident={resident} />
         </Row>
       )}
@@ -45,7 +56,11 @@ export const MedicationsTab = ({resident}: MedicationsTabProps) => {
       <CaptionedGroup caption={t('active')}>
         <DataView source={active}>
           {prescriptions =>
-            prescriptions.length > 0 ? <PrescriptionRows prescriptions={sortBy(prescriptions, ['drug'])} /> : <EmptyState icon={Pill} title={t('empty.title')} message={t('empty.message')} />
+            prescriptions.length > 0 ? (
+              <PrescriptionRows prescriptions={sortBy(prescriptions, ['drug'])} />
+            ) : (
+              <EmptyState icon={Pill} title={t('empty.title')} message={t('empty.message')} />
+            )
           }
         </DataView>
       </CaptionedGroup>
@@ -53,9 +68,17 @@ export const MedicationsTab = ({resident}: MedicationsTabProps) => {
         <DataView source={todaysDoses}>
           {doses => (
             <Card>
-              {doses.length === 0 && <AppText color="muted" isCentered>{t('doses:today.empty')}</AppText>}
+              {doses.length === 0 && (
+                <AppText color="muted" isCentered>
+                  {t('doses:today.empty')}
+                </AppText>
+              )}
               <DoseRows resident={resident} doses={doses} />
-              {active.data?.filter(order => order.prn).map(order => <PrnOrderRow key={order.id} resident={resident} order={order} />)}
+              {active.data
+                ?.filter(order => order.prn)
+                .map(order => (
+                  <PrnOrderRow key={order.id} resident={resident} order={order} />
+                ))}
             </Card>
           )}
         </DataView>

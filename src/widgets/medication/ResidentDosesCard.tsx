@@ -26,7 +26,7 @@ export const ResidentDosesCard = memo(({resident, doses, round}: ResidentDosesCa
           navigation.navigate('Resident', {residentId: resident.id, tab: 'medications'})
         }
       />
-<AwayNotice resident={resident} />
+      <AwayNotice resident={resident} />
       {/* The list recycles cards. The key keeps an open sheet from passing to another resident. */}
       <DoseRows key={resident.id} resident={resident} doses={doses} round={round} />
     </Card>

@@ -17,5 +17,7 @@ export const StaleRoundNotice = ({staleSince}: StaleRoundNoticeProps) => {
     return null;
   }
   const age = staleSince ? t('round.lastSynced', {time: formatDayTime(staleSince)}) : '';
-  return <Notice tone="amber" icon={CloudOff} message={`${age} ${t('round.colleaguesHidden')}`.trim()} />;
+  return (
+    <Notice tone="amber" icon={CloudOff} message={`${age} ${t('round.colleaguesHidden')}`.trim()} />
+  );
 };

@@ -17,11 +17,16 @@ type AmountFieldProps = {form: AppForm<OrderFormValues>; name: (typeof AMOUNT_FI
 export const AmountField = ({form, name}: AmountFieldProps) => {
   const {t} = useTranslation('prescriptions');
   const {joinParts} = useFormat();
-  const [amount, confirmedAmounts] = useWatch({control: form.control, name: [name, 'confirmedAmounts']});
+  const [amount, confirmedAmounts] = useWatch({
+    control: form.control,
+    name: [name, 'confirmedAmounts'],
+  });
   const readings = confirmedAmounts.includes(amount) ? [] : listAmountReadings(amount);
 
   const handleReading = (reading: string) => {
-    const stillConfirmed = form.getValues(AMOUNT_FIELDS).filter(value => confirmedAmounts.includes(value));
+    const stillConfirmed = form
+      .getValues(AMOUNT_FIELDS)
+      .filter(value => confirmedAmounts.includes(value));
     form.setValue('confirmedAmounts', [...stillConfirmed, reading]);
     form.setValue(name, reading, {shouldValidate: true});
   };
@@ -29,9 +34,24 @@ export const AmountField = ({form, name}: AmountFieldProps) => {
   return (
     <>
       <FormField form={form} name={name}>
-        {field => <TextField {...field} label={t(`fields.${name}`)} hint={t(`hints.${name}`)} autoCapitalize="none" autoCorrect={false} />}
+        {field => (
+          <TextField
+            {...field}
+            label={t(`fields.${name}`)}
+            hint={t(`hints.${name}`)}
+            autoCapitalize="none"
+            autoCorrect={false}
+          />
+        )}
       </FormField>
-      {readings.length > 0 && <ChoiceField label={t('whichAmount')} options={buildOptions(readings, joinParts)} value={null} onChange={handleReading} />}
+      {readings.length > 0 && (
+        <ChoiceField
+          label={t('whichAmount')}
+          options={buildOptions(readings, joinParts)}
+          value={null}
+          onChange={handleReading}
+        />
+      )}
     </>
   );
 };

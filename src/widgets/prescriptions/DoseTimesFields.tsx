@@ -23,20 +23,43 @@ export const DoseTimesFields = ({form}: DoseTimesFieldsProps) => {
 
   const handlePickedTime = (time: string) => {
     setIsPicking(false);
-    form.setValue('customTimes', union(form.getValues('customTimes'), [time]).sort(), {shouldDirty: true});
+    form.setValue('customTimes', union(form.getValues('customTimes'), [time]).sort(), {
+      shouldDirty: true,
+    });
   };
 
   return (
     <>
       <FormField form={form} name="slots">
-        {field => <MultiChoiceField {...field} label={t('fields.slots')} options={buildOptions(SLOTS, slot => `${t(`common:slots.${slot}`)} ${slotTimes[slot]}`)} />}
+        {field => (
+          <MultiChoiceField
+            {...field}
+            label={t('fields.slots')}
+            options={buildOptions(SLOTS, slot => `${t(`common:slots.${slot}`)} ${slotTimes[slot]}`)}
+          />
+        )}
       </FormField>
       <FormField form={form} name="customTimes">
         {({value, error, onChange}) => (
-          <ChipListField label={t('fields.customTimes')} error={error} items={buildOptions(value, String)} addLabel={t('addTime')} onAdd={() => setIsPicking(true)} onRemove={time => onChange(without(value, time))} />
+          <ChipListField
+            label={t('fields.customTimes')}
+            error={error}
+            items={buildOptions(value, String)}
+            addLabel={t('addTime')}
+            onAdd={() => setIsPicking(true)}
+            onRemove={time => onChange(without(value, time))}
+          />
         )}
       </FormField>
-      {isPicking && <LocalizedPicker title={t('addTime')} mode="time" value={INITIAL_CUSTOM_TIME} onConfirm={handlePickedTime} onCancel={() => setIsPicking(false)} />}
+      {isPicking && (
+        <LocalizedPicker
+          title={t('addTime')}
+          mode="time"
+          value={INITIAL_CUSTOM_TIME}
+          onConfirm={handlePickedTime}
+          onCancel={() => setIsPicking(false)}
+        />
+      )}
     </>
   );
 };

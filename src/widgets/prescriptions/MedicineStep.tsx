@@ -20,12 +20,19 @@ import {AmountField} from './AmountField';
 import {OrderNumberField} from './OrderNumberField';
 import {OrderWarningNotices} from './OrderWarningNotices';
 
-type MedicineStepProps = {form: AppForm<OrderFormValues>; current: Prescription | null; allergies: string[]};
+type MedicineStepProps = {
+  form: AppForm<OrderFormValues>;
+  current: Prescription | null;
+  allergies: string[];
+};
 
 export const MedicineStep = ({form, current, allergies}: MedicineStepProps) => {
   const {t} = useTranslation('prescriptions');
   const {formatRoute} = useDoseText();
-  const [drug, route, isControlled] = useWatch({control: form.control, name: ['drug', 'route', 'isControlled']});
+  const [drug, route, isControlled] = useWatch({
+    control: form.control,
+    name: ['drug', 'route', 'isControlled'],
+  });
   const suggestions = suggestDrugNames(drug, useLanguage());
 
   return (
@@ -37,7 +44,14 @@ export const MedicineStep = ({form, current, allergies}: MedicineStepProps) => {
           {field => (
             <>
               <TextField {...field} label={t('fields.drug')} autoCorrect={false} />
-              {suggestions.length > 0 && <ChoiceChips label={t('suggestions')} options={buildOptions(suggestions, String)} value={null} onChange={field.onChange} />}
+              {suggestions.length > 0 && (
+                <ChoiceChips
+                  label={t('suggestions')}
+                  options={buildOptions(suggestions, String)}
+                  value={null}
+                  onChange={field.onChange}
+                />
+              )}
             </>
           )}
         </FormField>
@@ -45,10 +59,24 @@ export const MedicineStep = ({form, current, allergies}: MedicineStepProps) => {
       <OrderWarningNotices warnings={checkAllergies(drug, allergies)} />
       <AmountField form={form} name="strength" />
       <AmountField form={form} name="dose" />
-      <FormField form={form} name="route">{field => <SelectField {...field} label={t('fields.route')} options={buildOptions([...new Set([...ROUTES, route])], formatRoute)} />}</FormField>
-      <FormField form={form} name="instructions">{field => <TextField {...field} label={t('fields.instructions')} />}</FormField>
+      <FormField form={form} name="route">
+        {field => (
+          <SelectField
+            {...field}
+            label={t('fields.route')}
+            options={buildOptions([...new Set([...ROUTES, route])], formatRoute)}
+          />
+        )}
+      </FormField>
+      <FormField form={form} name="instructions">
+        {field => <TextField {...field} label={t('fields.instructions')} />}
+      </FormField>
       {!current?.unitsPerDose && (
-        <FormField form={form} name="isControlled">{field => <CheckboxField {...field} label={t('controlled')} hint={t('hints.controlled')} />}</FormField>
+        <FormField form={form} name="isControlled">
+          {field => (
+            <CheckboxField {...field} label={t('controlled')} hint={t('hints.controlled')} />
+          )}
+        </FormField>
       )}
       {isControlled && <OrderNumberField form={form} name="unitsPerDose" />}
     </Card>

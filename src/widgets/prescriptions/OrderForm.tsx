@@ -2,7 +2,12 @@ import {useEffect, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import {savePrescriptionCall} from '../../../domain/prescriptions/calls';
-import {buildEmptyOrderForm, buildOrderForm, convertOrderForm, orderFormSchema} from '../../../domain/prescriptions/orderForm';
+import {
+  buildEmptyOrderForm,
+  buildOrderForm,
+  convertOrderForm,
+  orderFormSchema,
+} from '../../../domain/prescriptions/orderForm';
 import type {Prescription} from '../../../domain/prescriptions/prescription';
 import type {Resident} from '../../../domain/residents/resident';
 import type {LocalDate} from '../../../domain/time/localDate';
@@ -24,11 +29,26 @@ const STEPS = ['medicine', 'schedule', 'review'] as const;
 
 const FIELDS_BY_STEP = {
   medicine: ['drug', 'strength', 'dose', 'route', 'instructions', 'unitsPerDose'],
-  schedule: ['weekdays', 'everyDays', 'indication', 'minIntervalHours', 'maxPerDay', 'slots', 'customTimes', 'startDate', 'endDate', 'doseCount'],
+  schedule: [
+    'weekdays',
+    'everyDays',
+    'indication',
+    'minIntervalHours',
+    'maxPerDay',
+    'slots',
+    'customTimes',
+    'startDate',
+    'endDate',
+    'doseCount',
+  ],
   review: ['overrideReason'],
 } as const;
 
-type OrderFormProps = {resident: Resident; current: Prescription | null; onSaved: (firstDoseDate: LocalDate | null) => void};
+type OrderFormProps = {
+  resident: Resident;
+  current: Prescription | null;
+  onSaved: (firstDoseDate: LocalDate | null) => void;
+};
 
 export const OrderForm = ({resident, current, onSaved}: OrderFormProps) => {
   const {t} = useTranslation(['prescriptions', 'common']);
@@ -41,7 +61,8 @@ export const OrderForm = ({resident, current, onSaved}: OrderFormProps) => {
   const form = useAppForm({
     schema: orderFormSchema,
     defaultValues: current ? buildOrderForm(current) : buildEmptyOrderForm(resident.id, today),
-    onSubmit: async values => onSaved((await savePrescription.mutateAsync(convertOrderForm(values))).firstDoseDate),
+    onSubmit: async values =>
+      onSaved((await savePrescription.mutateAsync(convertOrderForm(values))).firstDoseDate),
   });
   const {watch, trigger} = form;
 
@@ -59,7 +80,11 @@ export const OrderForm = ({resident, current, onSaved}: OrderFormProps) => {
     }
   };
 
-  const stepLabel = t('steps.progress', {step: stepIndex + 1, total: STEPS.length, name: t(`steps.${step}`)});
+  const stepLabel = t('steps.progress', {
+    step: stepIndex + 1,
+    total: STEPS.length,
+    name: t(`steps.${step}`),
+  });
 
   return (
     <>
@@ -69,10 +94,22 @@ export const OrderForm = ({resident, current, onSaved}: OrderFormProps) => {
       </Column>
       <ScrollArea key={step}>
         <ResidentIdentity resident={resident} />
-        {step === 'medicine' && <MedicineStep form={form} current={current} allergies={resident.allergies} />}
+        {step === 'medicine' && (
+          <MedicineStep form={form} current={current} allergies={resident.allergies} />
+        )}
         {step === 'schedule' && <ScheduleStep form={form} isNewOrder={current === null} />}
-        {step === 'review' ? <ReviewStep form={form} resident={resident} current={current} /> : <Button label={t('common:continue')} onPress={handleContinue} />}
-        {stepIndex > 0 && <Button label={t('steps.previous')} variant="link" onPress={() => setStepIndex(stepIndex - 1)} />}
+        {step === 'review' ? (
+          <ReviewStep form={form} resident={resident} current={current} />
+        ) : (
+          <Button label={t('common:continue')} onPress={handleContinue} />
+        )}
+        {stepIndex > 0 && (
+          <Button
+            label={t('steps.previous')}
+            variant="link"
+            onPress={() => setStepIndex(stepIndex - 1)}
+          />
+        )}
       </ScrollArea>
       <DiscardGuard hasUnsavedInput={form.formState.isDirty} />
     </>

@@ -5,9 +5,16 @@ import {TextField} from '../../shared/ui/fields/TextField';
 import {FormField} from '../../shared/ui/form/FormField';
 import type {AppForm} from '../../shared/ui/form/useAppForm';
 
-type OrderNumberFieldProps = {form: AppForm<OrderFormValues>; name: 'unitsPerDose' | 'everyDays' | 'doseCount' | 'minIntervalHours' | 'maxPerDay'};
+type OrderNumberFieldProps = {
+  form: AppForm<OrderFormValues>;
+  name: 'unitsPerDose' | 'everyDays' | 'doseCount' | 'minIntervalHours' | 'maxPerDay';
+};
 
 export const OrderNumberField = ({form, name}: OrderNumberFieldProps) => {
   const {t} = useTranslation('prescriptions');
-  return <FormField form={form} name={name}>{field => <TextField {...field} label={t(`fields.${name}`)} inputMode="decimal" />}</FormField>;
+  return (
+    <FormField form={form} name={name}>
+      {field => <TextField {...field} label={t(`fields.${name}`)} inputMode="decimal" />}
+    </FormField>
+  );
 };

@@ -24,7 +24,10 @@ export const OrderSummaryCard = ({order, children}: OrderSummaryCardProps) => {
         <AppText variant="large">{formatDirections(order)}</AppText>
         <AppText variant="large">{formatRegimen(order)}</AppText>
         <AppText variant="caption">
-          {joinParts(t('words.from', {date: formatDate(order.startDate)}), order.unitsPerDose !== null && t('words.controlled', {units: order.unitsPerDose}))}
+          {joinParts(
+            t('words.from', {date: formatDate(order.startDate)}),
+            order.unitsPerDose !== null && t('words.controlled', {units: order.unitsPerDose}),
+          )}
         </AppText>
       </Column>
       {children}

@@ -12,8 +12,12 @@ export const OrderWarningNotices = ({warnings, overrideReason}: OrderWarningNoti
 
   return (
     <>
-      {warnings.map((warning, index) => <Notice key={index} tone="red" message={formatWarning(warning)} />)}
-      {warnings.length > 0 && overrideReason ? <Notice tone="amber" message={t('warnings.override', {reason: overrideReason})} /> : null}
+      {warnings.map((warning, index) => (
+        <Notice key={index} tone="red" message={formatWarning(warning)} />
+      ))}
+      {warnings.length > 0 && overrideReason ? (
+        <Notice tone="amber" message={t('warnings.override', {reason: overrideReason})} />
+      ) : null}
     </>
   );
 };

@@ -34,7 +34,9 @@ export const PrescriptionRows = ({prescriptions}: PrescriptionRowsProps) => {
     if (prescription.warnings.length > 0) {
       return <Badge label={t('doses:marks.warning')} tone="red" icon={TriangleAlert} />;
     }
-    return prescription.unitsPerDose === null ? undefined : <Badge label={t('doses:marks.controlled')} tone="teal" icon={BookLock} />;
+    return prescription.unitsPerDose === null ? undefined : (
+      <Badge label={t('doses:marks.controlled')} tone="teal" icon={BookLock} />
+    );
   };
 
   return (

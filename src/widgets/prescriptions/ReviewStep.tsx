@@ -30,16 +30,27 @@ const NextDoses = ({occurrences, lastDoseAt}: OrderPreview) => {
     <CaptionedGroup caption={t('review.nextDoses')}>
       <Card>
         {occurrences.slice(0, PREVIEWED_DOSE_COUNT).map(({key, localDate, scheduledAt}) => (
-          <AppText key={localDate + key}>{joinParts(upperFirst(formatDate(localDate, 'weekdayDayMonth')), formatTime(scheduledAt))}</AppText>
+          <AppText key={localDate + key}>
+            {joinParts(
+              upperFirst(formatDate(localDate, 'weekdayDayMonth')),
+              formatTime(scheduledAt),
+            )}
+          </AppText>
         ))}
         {occurrences.length === 0 && <Notice tone="amber" message={t('errors.noDosesLeft')} />}
-        {lastDoseAt && occurrences.length > PREVIEWED_DOSE_COUNT && <AppText color="muted">{t('review.lastDose', {time: formatDayTime(lastDoseAt)})}</AppText>}
+        {lastDoseAt && occurrences.length > PREVIEWED_DOSE_COUNT && (
+          <AppText color="muted">{t('review.lastDose', {time: formatDayTime(lastDoseAt)})}</AppText>
+        )}
       </Card>
     </CaptionedGroup>
   );
 };
 
-type ReviewStepProps = {form: AppForm<OrderFormValues>; resident: Resident; current: Prescription | null};
+type ReviewStepProps = {
+  form: AppForm<OrderFormValues>;
+  resident: Resident;
+  current: Prescription | null;
+};
 
 export const ReviewStep = ({form, resident, current}: ReviewStepProps) => {
   const {t} = useTranslation('prescriptions');
@@ -48,19 +59,31 @@ export const ReviewStep = ({form, resident, current}: ReviewStepProps) => {
   const input = orderInputSchema.parse({...convertOrderForm(form.getValues()), overrideReason: ''});
   const order = buildOrder(input, current, useNow());
   const source = useOrderPreview(order, current?.id ?? null, resident);
-  const uncheckedNames = [order.drug, ...resident.allergies].filter(name => !isKnownSubstance(name));
+  const uncheckedNames = [order.drug, ...resident.allergies].filter(
+    name => !isKnownSubstance(name),
+  );
 
   return (
     <>
       <OrderSummaryCard order={order} />
-      {uncheckedNames.length > 0 && <Notice tone="amber" message={t('review.notChecked', {names: joinList(uncheckedNames)})} />}
+      {uncheckedNames.length > 0 && (
+        <Notice tone="amber" message={t('review.notChecked', {names: joinList(uncheckedNames)})} />
+      )}
       <DataView source={source}>
         {preview => (
           <>
             {preview.warnings.length > 0 && (
               <Card>
                 <OrderWarningNotices warnings={preview.warnings} />
-                <FormField form={form} name="overrideReason">{field => <TextField {...field} label={t('fields.overrideReason')} hint={t('hints.overrideReason')} />}</FormField>
+                <FormField form={form} name="overrideReason">
+                  {field => (
+                    <TextField
+                      {...field}
+                      label={t('fields.overrideReason')}
+                      hint={t('hints.overrideReason')}
+                    />
+                  )}
+                </FormField>
               </Card>
             )}
             {!order.prn && <NextDoses {...preview} />}

@@ -30,7 +30,9 @@ export const StopOrderSheet = ({prescription, onClose}: StopOrderSheetProps) => 
   return (
     <Sheet title={t('stop.title', {medicine: formatMedicineName(prescription)})} onClose={onClose}>
       <AppText color="muted">{t('stop.message')}</AppText>
-      <FormField form={form} name="reason">{field => <TextField {...field} label={t('stop.reason')} />}</FormField>
+      <FormField form={form} name="reason">
+        {field => <TextField {...field} label={t('stop.reason')} />}
+      </FormField>
       <SubmitButton form={form} label={t('stop.submit')} />
     </Sheet>
   );

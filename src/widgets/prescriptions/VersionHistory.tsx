@@ -39,10 +39,18 @@ const VersionRow = ({version, previous}: VersionRowProps) => {
 
   return (
     <View style={styles.row}>
-      <AppText variant="strong">{t(version.version === 1 ? 'history.prescribed' : 'history.changed')}</AppText>
-      <AppText variant="caption">{joinParts(version.prescribedByName, formatDayTime(version.orderedAt))}</AppText>
-      {changes.map(change => <AppText key={change}>{change}</AppText>)}
-      {version.overrideReason ? <AppText color="amber">{t('warnings.override', {reason: version.overrideReason})}</AppText> : null}
+      <AppText variant="strong">
+        {t(version.version === 1 ? 'history.prescribed' : 'history.changed')}
+      </AppText>
+      <AppText variant="caption">
+        {joinParts(version.prescribedByName, formatDayTime(version.orderedAt))}
+      </AppText>
+      {changes.map(change => (
+        <AppText key={change}>{change}</AppText>
+      ))}
+      {version.overrideReason ? (
+        <AppText color="amber">{t('warnings.override', {reason: version.overrideReason})}</AppText>
+      ) : null}
     </View>
   );
 };
@@ -61,8 +69,15 @@ export const VersionHistory = ({prescription}: VersionHistoryProps) => {
       <DataView source={pages}>
         {versions => (
           <RowsCard>
-            {stoppedAt && <ListRow title={t('stopped')} subtitle={joinParts(stoppedByName, formatDayTime(stoppedAt), stopReason)} />}
-            {versions.map((version, index) => <VersionRow key={version.id} version={version} previous={versions[index + 1]} />)}
+            {stoppedAt && (
+              <ListRow
+                title={t('stopped')}
+                subtitle={joinParts(stoppedByName, formatDayTime(stoppedAt), stopReason)}
+              />
+            )}
+            {versions.map((version, index) => (
+              <VersionRow key={version.id} version={version} previous={versions[index + 1]} />
+            ))}
           </RowsCard>
         )}
       </DataView>

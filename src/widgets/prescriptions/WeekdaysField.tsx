@@ -10,5 +10,11 @@ const ISO_WEEKDAYS = [1, 2, 3, 4, 5, 6, 7];
 export const WeekdaysField = (field: Omit<FieldProps<number[]>, 'label'>) => {
   const {t} = useTranslation('prescriptions');
   const {formatWeekday} = useOrderText();
-  return <MultiChoiceField {...field} label={t('fields.weekdays')} options={buildOptions(ISO_WEEKDAYS, formatWeekday)} />;
+  return (
+    <MultiChoiceField
+      {...field}
+      label={t('fields.weekdays')}
+      options={buildOptions(ISO_WEEKDAYS, formatWeekday)}
+    />
+  );
 };

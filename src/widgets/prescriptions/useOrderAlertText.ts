@@ -28,7 +28,11 @@ export const useOrderAlertText = (): ((alert: AlertContent) => AlertText | null)
       case 'unwitnessed':
         return buildText(alert, formatDayTime(alert.details.at));
       case 'stockMismatch':
-        return buildText(alert, t('stock:lines.count', {quantity: alert.details.counted}), t('stock:balanceAfter', {balance: alert.details.balance}));
+        return buildText(
+          alert,
+          t('stock:lines.count', {quantity: alert.details.counted}),
+          t('stock:balanceAfter', {balance: alert.details.balance}),
+        );
       case 'lowStock':
         return buildText(alert, t('stock:balanceAfter', {balance: alert.details.balance}));
       default:

@@ -15,7 +15,8 @@ export const useOrderText = () => {
   const {formatDate, formatDayTime, joinList, joinParts} = useFormat();
   const {slotTimes} = useFacility();
 
-  const formatWeekday = (isoWeekday: number): string => formatDate(addDays(REFERENCE_SUNDAY, isoWeekday), 'weekday');
+  const formatWeekday = (isoWeekday: number): string =>
+    formatDate(addDays(REFERENCE_SUNDAY, isoWeekday), 'weekday');
 
   const formatPrnLimits = (order: Order): string =>
     joinParts(
@@ -27,9 +28,13 @@ export const useOrderText = () => {
   const formatFrequency = (order: Order): string => {
     const frequency = getFrequency(order);
     if (frequency === 'weekdays') {
-      return t('words.weekdays', {days: joinList([...(order.weekdays ?? [])].sort().map(formatWeekday))});
+      return t('words.weekdays', {
+        days: joinList([...(order.weekdays ?? [])].sort().map(formatWeekday)),
+      });
     }
-    return frequency === 'everyDays' ? t('words.everyDays', {count: order.everyDays ?? 1}) : t(`frequencies.${frequency}`);
+    return frequency === 'everyDays'
+      ? t('words.everyDays', {count: order.everyDays ?? 1})
+      : t(`frequencies.${frequency}`);
   };
 
   const formatRegimen = (order: Order): string => {

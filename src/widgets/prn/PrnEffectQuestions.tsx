@@ -24,11 +24,22 @@ const EffectQuestion = ({entry}: EffectQuestionProps) => {
 
   return (
     <Column gap="none">
-      <ListRow title={resident?.fullName ?? ''} subtitle={joinParts(formatName(entry), entry.reason, formatDayTime(entry.at))} />
+      <ListRow
+        title={resident?.fullName ?? ''}
+        subtitle={joinParts(formatName(entry), entry.reason, formatDayTime(entry.at))}
+      />
       <Row gap="small" isWrapping>
         {PRN_EFFECTS.map(effect => {
           const label = t(`prn.effects.${effect}`);
-          return <ActionButton key={effect} label={label} variant="secondary" successMessage={t('common:saved')} action={() => queueFollowUp({kind: 'prnEffect', effect}, label)} />;
+          return (
+            <ActionButton
+              key={effect}
+              label={label}
+              variant="secondary"
+              successMessage={t('common:saved')}
+              action={() => queueFollowUp({kind: 'prnEffect', effect}, label)}
+            />
+          );
         })}
       </Row>
     </Column>
@@ -39,12 +50,17 @@ const EffectQuestion = ({entry}: EffectQuestionProps) => {
 export const PrnEffectQuestions = () => {
   const {t} = useTranslation('doses');
   const now = useNow();
-  const entries = usePrnEntriesWithQueue().data?.filter(entry => isEffectQuestionDue(entry, now)) ?? [];
+  const entries =
+    usePrnEntriesWithQueue().data?.filter(entry => isEffectQuestionDue(entry, now)) ?? [];
 
   return (
     entries.length > 0 && (
       <CaptionedGroup caption={t('prn.effectQuestion')}>
-        <Card>{entries.map(entry => <EffectQuestion key={entry.id} entry={entry} />)}</Card>
+        <Card>
+          {entries.map(entry => (
+            <EffectQuestion key={entry.id} entry={entry} />
+          ))}
+        </Card>
       </CaptionedGroup>
     )
   );

@@ -18,14 +18,23 @@ export const PrnEntryForm = ({order, isPastLimit, onRecorded}: PrnEntryFormProps
   const createStamp = useEntryStamp();
 
   const form = useAppForm({
-    schema: prnReasonsSchema.refine(values => !isPastLimit || values.overrideReason, {error: 'reasonRequired', path: ['overrideReason']}),
+    schema: prnReasonsSchema.refine(values => !isPastLimit || values.overrideReason, {
+      error: 'reasonRequired',
+      path: ['overrideReason'],
+    }),
     defaultValues: {reason: order.indication, overrideReason: ''},
     onSubmit: async reasons => {
       await outbox.enqueue([
         {
           residentId: order.residentId,
           label: formatMedicineName(order),
-          entry: {...createStamp(), ...reasons, kind: 'prn', prescriptionId: order.id, prescriptionVersion: order.version},
+          entry: {
+            ...createStamp(),
+            ...reasons,
+            kind: 'prn',
+            prescriptionId: order.id,
+            prescriptionVersion: order.version,
+          },
         },
       ]);
       showSuccess(t('prn.recorded'));
@@ -35,8 +44,16 @@ export const PrnEntryForm = ({order, isPastLimit, onRecorded}: PrnEntryFormProps
 
   return (
     <>
-      <FormField form={form} name="reason">{field => <TextField {...field} label={t('prn.reason')} />}</FormField>
-      {isPastLimit && <FormField form={form} name="overrideReason">{field => <TextField {...field} label={t('prn.overrideReason')} hint={t('prn.overrideHint')} />}</FormField>}
+      <FormField form={form} name="reason">
+        {field => <TextField {...field} label={t('prn.reason')} />}
+      </FormField>
+      {isPastLimit && (
+        <FormField form={form} name="overrideReason">
+          {field => (
+            <TextField {...field} label={t('prn.overrideReason')} hint={t('prn.overrideHint')} />
+          )}
+        </FormField>
+      )}
       <SubmitButton form={form} label={t('form.record.given')} />
     </>
   );

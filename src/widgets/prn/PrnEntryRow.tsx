@@ -28,11 +28,33 @@ export const PrnEntryRow = ({entry}: PrnEntryRowProps) => {
     <>
       <ListRow
         title={upperFirst(formatDayTime(entry.at))}
-        subtitle={joinParts(entry.reason, entry.overrideReason, entry.memberName, entry.effect && t(`prn.effects.${entry.effect}`), !entry.receivedAt && t('marks.pending'))}
-        trailing={entry.retractedAt ? <Badge label={mistakeLabel} tone="muted" /> : canCorrect && <Button label={t('correction.start')} variant="secondary" onPress={() => setIsConfirming(true)} />}
+        subtitle={joinParts(
+          entry.reason,
+          entry.overrideReason,
+          entry.memberName,
+          entry.effect && t(`prn.effects.${entry.effect}`),
+          !entry.receivedAt && t('marks.pending'),
+        )}
+        trailing={
+          entry.retractedAt ? (
+            <Badge label={mistakeLabel} tone="muted" />
+          ) : (
+            canCorrect && (
+              <Button
+                label={t('correction.start')}
+                variant="secondary"
+                onPress={() => setIsConfirming(true)}
+              />
+            )
+          )
+        }
       />
       {isConfirming && !entry.retractedAt && (
-        <CorrectionDialog newOutcome={mistakeLabel} onConfirm={() => queueFollowUp({kind: 'prnRetraction'}, mistakeLabel)} onCancel={() => setIsConfirming(false)} />
+        <CorrectionDialog
+          newOutcome={mistakeLabel}
+          onConfirm={() => queueFollowUp({kind: 'prnRetraction'}, mistakeLabel)}
+          onCancel={() => setIsConfirming(false)}
+        />
       )}
     </>
   );

@@ -38,10 +38,28 @@ export const PrnOrderRow = ({resident, order}: PrnOrderRowProps) => {
       <ListRow
         title={formatName(order)}
         subtitle={joinParts(order.indication, formatUsage(status))}
-        trailing={status?.block ? <Badge label={formatNextAllowed(status.block.nextAllowedAt)} tone="amber" icon={ClockAlert} /> : <Badge label={t('prn.title')} tone="blue" />}
+        trailing={
+          status?.block ? (
+            <Badge
+              label={formatNextAllowed(status.block.nextAllowedAt)}
+              tone="amber"
+              icon={ClockAlert}
+            />
+          ) : (
+            <Badge label={t('prn.title')} tone="blue" />
+          )
+        }
         onPress={() => setIsOpen(true)}
       />
-      {isOpen && <PrnSheet resident={resident} order={order} entries={entries ?? []} status={status} onClose={() => setIsOpen(false)} />}
+      {isOpen && (
+        <PrnSheet
+          resident={resident}
+          order={order}
+          entries={entries ?? []}
+          status={status}
+          onClose={() => setIsOpen(false)}
+        />
+      )}
     </>
   );
 };

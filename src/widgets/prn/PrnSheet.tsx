@@ -18,7 +18,13 @@ import {PrnEntryForm} from './PrnEntryForm';
 import {PrnEntryRow} from './PrnEntryRow';
 import {usePrnText} from './usePrnText';
 
-type PrnSheetProps = {resident: Resident; order: Prescription; entries: PrnEntry[]; status: PrnStatus | undefined; onClose: () => void};
+type PrnSheetProps = {
+  resident: Resident;
+  order: Prescription;
+  entries: PrnEntry[];
+  status: PrnStatus | undefined;
+  onClose: () => void;
+};
 
 export const PrnSheet = ({resident, order, entries, status, onClose}: PrnSheetProps) => {
   const {t} = useTranslation('doses');
@@ -35,10 +41,22 @@ export const PrnSheet = ({resident, order, entries, status, onClose}: PrnSheetPr
       <ResidentIdentity resident={resident} />
       <OrderWarningNotices warnings={order.warnings} overrideReason={order.overrideReason} />
       <Notice tone={status ? 'blue' : 'amber'} message={formatUsage(status)} />
-      {block && <Notice tone="red" message={joinParts(t(`prn.limits.${block.limit}`), formatNextAllowed(block.nextAllowedAt))} />}
-      {canRecord && <PrnEntryForm order={order} isPastLimit={Boolean(block)} onRecorded={onClose} />}
+      {block && (
+        <Notice
+          tone="red"
+          message={joinParts(
+            t(`prn.limits.${block.limit}`),
+            formatNextAllowed(block.nextAllowedAt),
+          )}
+        />
+      )}
+      {canRecord && (
+        <PrnEntryForm order={order} isPastLimit={Boolean(block)} onRecorded={onClose} />
+      )}
       {entries.length > 0 && <AppText variant="caption">{t('history.title')}</AppText>}
-      {sortBy(entries, [entry => -entry.at.getTime()]).map(entry => <PrnEntryRow key={entry.id} entry={entry} />)}
+      {sortBy(entries, [entry => -entry.at.getTime()]).map(entry => (
+        <PrnEntryRow key={entry.id} entry={entry} />
+      ))}
     </Sheet>
   );
 };

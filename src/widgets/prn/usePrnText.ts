@@ -13,11 +13,17 @@ export const usePrnText = () => {
 
   const formatUsage = (status: PrnStatus | undefined): string =>
     status
-      ? joinParts(status.lastGivenAt && t('lastGiven', {time: formatDayTime(status.lastGivenAt)}), t('prn.count', {doseCount: status.countIn24Hours}))
+      ? joinParts(
+          status.lastGivenAt && t('lastGiven', {time: formatDayTime(status.lastGivenAt)}),
+          t('prn.count', {doseCount: status.countIn24Hours}),
+        )
       : t('lastGivenUnknown');
 
   const formatNextAllowed = (instant: Date): string =>
-    t('prn.nextFrom', {time: getLocalDate(instant, timezone) === today ? formatTime(instant) : formatDayTime(instant)});
+    t('prn.nextFrom', {
+      time:
+        getLocalDate(instant, timezone) === today ? formatTime(instant) : formatDayTime(instant),
+    });
 
   return {formatUsage, formatNextAllowed};
 };

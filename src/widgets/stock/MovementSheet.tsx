@@ -31,7 +31,14 @@ export const MovementSheet = ({order, movement, onClose}: MovementSheetProps) =>
         {
           residentId: order.residentId,
           label: joinParts(formatMedicineName(order), t(`lines.${movement}`, {quantity})),
-          entry: {...createStamp(), kind: 'stock', prescriptionId: order.id, movement, quantity, note},
+          entry: {
+            ...createStamp(),
+            kind: 'stock',
+            prescriptionId: order.id,
+            movement,
+            quantity,
+            note,
+          },
         },
       ]);
       showSuccess(t('recorded'));
@@ -42,8 +49,12 @@ export const MovementSheet = ({order, movement, onClose}: MovementSheetProps) =>
   return (
     <Sheet title={t(`movements.${movement}`)} onClose={onClose}>
       <AppText color="muted">{joinParts(formatMedicineName(order))}</AppText>
-      <FormField form={form} name="quantity">{field => <TextField {...field} label={t(`quantities.${movement}`)} inputMode="decimal" />}</FormField>
-      <FormField form={form} name="note">{field => <TextField {...field} label={t('note')} />}</FormField>
+      <FormField form={form} name="quantity">
+        {field => <TextField {...field} label={t(`quantities.${movement}`)} inputMode="decimal" />}
+      </FormField>
+      <FormField form={form} name="note">
+        {field => <TextField {...field} label={t('note')} />}
+      </FormField>
       <SubmitButton form={form} label={t('submit')} />
     </Sheet>
   );

@@ -23,7 +23,10 @@ export const RegisterHeader = ({order, balance}: RegisterHeaderProps) => {
   const {joinParts} = useFormat();
   const {formatName} = useDoseText();
   const canRecord = useHasRight('recordDoses');
-  const pendingRecords = useOutboxRecords(({entry, status}) => entry.kind === 'stock' && entry.prescriptionId === order.id && status === 'pending');
+  const pendingRecords = useOutboxRecords(
+    ({entry, status}) =>
+      entry.kind === 'stock' && entry.prescriptionId === order.id && status === 'pending',
+  );
   const [movement, setMovement] = useState<ManualMovement | null>(null);
 
   return (
@@ -36,12 +39,27 @@ export const RegisterHeader = ({order, balance}: RegisterHeaderProps) => {
         </Column>
         {canRecord && (
           <Row gap="small" isWrapping>
-            {MANUAL_MOVEMENTS.map(option => <Button key={option} label={t(`movements.${option}`)} variant="secondary" onPress={() => setMovement(option)} />)}
+            {MANUAL_MOVEMENTS.map(option => (
+              <Button
+                key={option}
+                label={t(`movements.${option}`)}
+                variant="secondary"
+                onPress={() => setMovement(option)}
+              />
+            ))}
           </Row>
         )}
-        {pendingRecords.map(({entry, label}) => <Notice key={entry.clientId} tone="amber" message={joinParts(t('doses:marks.pending'), label)} />)}
+        {pendingRecords.map(({entry, label}) => (
+          <Notice
+            key={entry.clientId}
+            tone="amber"
+            message={joinParts(t('doses:marks.pending'), label)}
+          />
+        ))}
       </Card>
-      {movement && <MovementSheet order={order} movement={movement} onClose={() => setMovement(null)} />}
+      {movement && (
+        <MovementSheet order={order} movement={movement} onClose={() => setMovement(null)} />
+      )}
     </>
   );
 };

@@ -18,7 +18,10 @@ export const WitnessControl = ({stockEntry}: WitnessControlProps) => {
   const outbox = useOutbox();
   const createStamp = useEntryStamp();
   const hasWitnessRight = useHasRight('witnessStock');
-  const [queued] = useOutboxRecords(({entry, status}) => entry.kind === 'witness' && entry.stockEntryId === stockEntry.id && status !== 'rejected');
+  const [queued] = useOutboxRecords(
+    ({entry, status}) =>
+      entry.kind === 'witness' && entry.stockEntryId === stockEntry.id && status !== 'rejected',
+  );
   const witnessName = stockEntry.witnessName ?? queued?.memberName;
 
   if (witnessName) {
@@ -28,17 +31,30 @@ export const WitnessControl = ({stockEntry}: WitnessControlProps) => {
     return <Badge label={t('witness.waiting')} tone="amber" />;
   }
 
-  const description = joinParts(stockEntry.medicineName, t(`lines.${stockEntry.movement}`, {quantity: stockEntry.quantity}));
+  const description = joinParts(
+    stockEntry.medicineName,
+    t(`lines.${stockEntry.movement}`, {quantity: stockEntry.quantity}),
+  );
   const queueSignature = () =>
     outbox.enqueue([
-      {residentId: stockEntry.residentId, label: joinParts(t('witness.label'), description), entry: {...createStamp(), kind: 'witness', stockEntryId: stockEntry.id}},
+      {
+        residentId: stockEntry.residentId,
+        label: joinParts(t('witness.label'), description),
+        entry: {...createStamp(), kind: 'witness', stockEntryId: stockEntry.id},
+      },
     ]);
 
   return (
     <ActionButton
       label={t('witness.label')}
       variant="secondary"
-      confirmation={{title: description, message: t('witness.message', {name: stockEntry.memberName, resident: stockEntry.residentName})}}
+      confirmation={{
+        title: description,
+        message: t('witness.message', {
+          name: stockEntry.memberName,
+          resident: stockEntry.residentName,
+        }),
+      }}
       action={queueSignature}
     />
   );

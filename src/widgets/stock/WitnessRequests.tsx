@@ -24,7 +24,10 @@ export const WitnessRequests = () => {
           {entries.map(entry => (
             <ListRow
               key={entry.id}
-              title={joinParts(entry.medicineName, t(`lines.${entry.movement}`, {quantity: entry.quantity}))}
+              title={joinParts(
+                entry.medicineName,
+                t(`lines.${entry.movement}`, {quantity: entry.quantity}),
+              )}
               subtitle={joinParts(entry.residentName, formatDayTime(entry.at), entry.memberName)}
               trailing={<WitnessControl stockEntry={entry} />}
             />

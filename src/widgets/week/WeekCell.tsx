@@ -13,7 +13,11 @@ type WeekCellProps = {state: DisplayState; label: string; onPress: () => void};
 export const WeekCell = ({state, label, onPress}: WeekCellProps) => {
   const {icon, tone} = getDoseAppearance(state);
   return (
-    <Tappable aria-label={label} onPress={onPress} style={[styles.cell, {backgroundColor: tints[tone]}]}>
+    <Tappable
+      aria-label={label}
+      onPress={onPress}
+      style={[styles.cell, {backgroundColor: tints[tone]}]}
+    >
       <Icon icon={icon} color={tone} size={20} />
     </Tappable>
   );
@@ -26,6 +30,13 @@ export const EmptyWeekCell = () => (
 );
 
 const styles = StyleSheet.create({
-  cell: {flexGrow: 1, minWidth: MIN_CELL_WIDTH, minHeight: TOUCH_TARGET_SIZE, alignItems: 'center', justifyContent: 'center', borderRadius: radii.tile},
+  cell: {
+    flexGrow: 1,
+    minWidth: MIN_CELL_WIDTH,
+    minHeight: TOUCH_TARGET_SIZE,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.tile,
+  },
   dot: {width: 3, height: 3, borderRadius: radii.pill, backgroundColor: colors.outline},
 });

@@ -18,9 +18,16 @@ export const WeekCellSheet = ({resident, round, onClose}: WeekCellSheetProps) =>
   const source = useResidentDoses(resident.id, round.localDate);
 
   return (
-    <Sheet title={joinParts(upperFirst(formatDay(round.localDate)), t(`slots.${round.slot}`))} onClose={onClose}>
+    <Sheet
+      title={joinParts(upperFirst(formatDay(round.localDate)), t(`slots.${round.slot}`))}
+      onClose={onClose}
+    >
       <ResidentIdentity resident={resident} />
-      <DataView source={source}>{doses => <DoseRows resident={resident} doses={doses.filter(dose => isInRound(dose, round))} />}</DataView>
+      <DataView source={source}>
+        {doses => (
+          <DoseRows resident={resident} doses={doses.filter(dose => isInRound(dose, round))} />
+        )}
+      </DataView>
     </Sheet>
   );
 };

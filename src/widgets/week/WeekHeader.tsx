@@ -22,10 +22,20 @@ export const WeekHeader = ({dates}: WeekHeaderProps) => {
       <View style={isWide ? gridStyles.nameColumn : gridStyles.slotColumn} />
       {dates.map(date => (
         <View key={date} style={gridStyles.day}>
-          <AppText variant={isWide ? 'strong' : 'tab'} color={date === today ? 'blue' : 'ink'} isCentered>
+          <AppText
+            variant={isWide ? 'strong' : 'tab'}
+            color={date === today ? 'blue' : 'ink'}
+            isCentered
+          >
             {upperFirst(formatDate(date, isWide ? 'weekdayDay' : 'stackedWeekdayDay'))}
           </AppText>
-          {isWide && <View style={styles.slots}>{SLOTS.map(slot => <Icon key={slot} icon={SLOT_ICONS[slot]} color="muted" size={16} />)}</View>}
+          {isWide && (
+            <View style={styles.slots}>
+              {SLOTS.map(slot => (
+                <Icon key={slot} icon={SLOT_ICONS[slot]} color="muted" size={16} />
+              ))}
+            </View>
+          )}
         </View>
       ))}
     </View>

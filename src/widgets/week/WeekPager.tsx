@@ -15,7 +15,10 @@ import {IconButton} from '../../shared/ui/Button';
 import {Row} from '../../shared/ui/Layout';
 
 /** First days relative to today: each past week, this one, and the one that ends at the horizon. */
-const PAGE_OFFSETS = [...range(-SUMMARY_HISTORY_DAYS, 1, WEEK_DAY_COUNT), HORIZON_DAYS - WEEK_DAY_COUNT + 1];
+const PAGE_OFFSETS = [
+  ...range(-SUMMARY_HISTORY_DAYS, 1, WEEK_DAY_COUNT),
+  HORIZON_DAYS - WEEK_DAY_COUNT + 1,
+];
 
 type WeekPagerProps = {firstDate: LocalDate; onChange: (firstDate: LocalDate) => void};
 
@@ -37,7 +40,10 @@ export const WeekPager = ({firstDate, onChange}: WeekPagerProps) => {
     <Row gap="none" style={styles.pager}>
       <IconButton label={t('week.earlier')} icon={ChevronLeft} {...getButtonProps(earlierOffset)} />
       <AppText variant="strong" isCentered>
-        {t('week.range', {first: formatDate(firstDate, 'dayMonth'), last: formatDate(addDays(firstDate, WEEK_DAY_COUNT - 1), 'dayMonth')})}
+        {t('week.range', {
+          first: formatDate(firstDate, 'dayMonth'),
+          last: formatDate(addDays(firstDate, WEEK_DAY_COUNT - 1), 'dayMonth'),
+        })}
       </AppText>
       <IconButton label={t('week.later')} icon={ChevronRight} {...getButtonProps(laterOffset)} />
     </Row>

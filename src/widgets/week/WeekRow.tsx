@@ -19,7 +19,12 @@ import {ResidentAvatar} from '../residents/ResidentAvatar';
 import {EmptyWeekCell, WeekCell} from './WeekCell';
 import {gridStyles, SLOT_ICONS, useIsWideGrid} from './weekLayout';
 
-type WeekRowProps = {resident: Resident; days: SummaryDays; dates: LocalDate[]; onOpen: (round: Round) => void};
+type WeekRowProps = {
+  resident: Resident;
+  days: SummaryDays;
+  dates: LocalDate[];
+  onOpen: (round: Round) => void;
+};
 
 export const WeekRow = ({resident, days, dates, onOpen}: WeekRowProps) => {
   const {t} = useTranslation(['doses', 'common']);
@@ -27,19 +32,40 @@ export const WeekRow = ({resident, days, dates, onOpen}: WeekRowProps) => {
   const now = useNow();
   const today = useToday();
   const isWide = useIsWideGrid();
-  const slots = SLOTS.filter(slot => isWide || dates.some(localDate => getCellState(days, {localDate, slot}, now)));
+  const slots = SLOTS.filter(
+    slot => isWide || dates.some(localDate => getCellState(days, {localDate, slot}, now)),
+  );
 
   const renderDay = (localDate: LocalDate) => {
     const dayName = formatDate(localDate, 'weekdayDayMonth');
     return (
-      <View key={localDate} style={[gridStyles.day, isWide && gridStyles.wideDay, localDate === today && gridStyles.today]}>
+      <View
+        key={localDate}
+        style={[
+          gridStyles.day,
+          isWide && gridStyles.wideDay,
+          localDate === today && gridStyles.today,
+        ]}
+      >
         {slots.map(slot => {
           const state = getCellState(days, {localDate, slot}, now);
           if (!state) {
             return <EmptyWeekCell key={slot} />;
           }
-          const label = joinList([resident.fullName, dayName, t(`common:slots.${slot}`), t(`states.${state}`)]);
-          return <WeekCell key={slot} state={state} label={label} onPress={() => onOpen({localDate, slot})} />;
+          const label = joinList([
+            resident.fullName,
+            dayName,
+            t(`common:slots.${slot}`),
+            t(`states.${state}`),
+          ]);
+          return (
+            <WeekCell
+              key={slot}
+              state={state}
+              label={label}
+              onPress={() => onOpen({localDate, slot})}
+            />
+          );
         })}
       </View>
     );
@@ -59,7 +85,11 @@ export const WeekRow = ({resident, days, dates, onOpen}: WeekRowProps) => {
         {isWide ? (
           <View style={gridStyles.nameColumn}>{name}</View>
         ) : (
-          <View style={gridStyles.slotColumn}>{slots.map(slot => <Icon key={slot} icon={SLOT_ICONS[slot]} color="muted" size={16} />)}</View>
+          <View style={gridStyles.slotColumn}>
+            {slots.map(slot => (
+              <Icon key={slot} icon={SLOT_ICONS[slot]} color="muted" size={16} />
+            ))}
+          </View>
         )}
         {dates.map(renderDay)}
       </View>

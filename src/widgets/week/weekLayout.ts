@@ -13,7 +13,11 @@ export const MIN_CELL_WIDTH = 36;
 /** The narrowest window that fits a name column and 21 cells. */
 const WIDE_GRID_MIN_WIDTH = 1020;
 
-export const SLOT_ICONS: Record<Slot, LucideIcon> = {morning: Sunrise, afternoon: Sun, evening: Moon};
+export const SLOT_ICONS: Record<Slot, LucideIcon> = {
+  morning: Sunrise,
+  afternoon: Sun,
+  evening: Moon,
+};
 
 /** A wide grid has a column per slot. A narrow one stacks each day's slots, so seven days still fit. */
 export const useIsWideGrid = (): boolean => useWindowDimensions().width >= WIDE_GRID_MIN_WIDTH;

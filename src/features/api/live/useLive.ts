@@ -1,4 +1,4 @@
-import {skipToken, useQueries} from '@tanstack/react-query';
+import {useQueries} from '@tanstack/react-query';
 import {minBy} from 'es-toolkit';
 import {useEffect, useEffectEvent, useRef, useState} from 'react';
 
@@ -30,13 +30,10 @@ const useConcatenation = <T>(lists: (T[] | undefined)[]): T[] | undefined => {
   return items;
 };
 
-/** Subscribes to several targets and returns their documents as one list. */
-export const useLiveTargets = <T extends StoredDocument>(
-  targets: LiveTarget<T>[],
-): LiveData<T[]> => {
+/** Keeps the targets' listeners running while the component is mounted. */
+export const useSubscriptions = (targets: LiveTarget[]): void => {
   const liveStore = useRequiredContext(LiveStoreContext, 'LiveStoreContext');
-  const keys = targets.map(getTargetKey);
-  const combinedKey = keys.join();
+  const combinedKey = targets.map(getTargetKey).join();
 
   const subscribeToTargets = useEffectEvent(() =>
     targets.map(target => liveStore.subscribe(target)),
@@ -45,11 +42,23 @@ export const useLiveTargets = <T extends StoredDocument>(
     const subscriptions = subscribeToTargets();
     return () => subscriptions.forEach(unsubscribe => unsubscribe());
   }, [combinedKey]);
+};
 
-  const results = useQueries({
-    queries: keys.map(key => ({queryKey: getLiveQueryKey(key), queryFn: skipToken})),
-  });
-  const states = results.map(result => result.data as LiveState<T> | undefined);
+/** Reads each target's cached state, without starting a listener. */
+export const useLiveStates = <T extends StoredDocument>(
+  targets: LiveTarget<T>[],
+): (LiveState<T> | undefined)[] => {
+  const queries = targets.map(target => ({queryKey: getLiveQueryKey(getTargetKey(target))}));
+  return useQueries({queries}).map(result => result.data as LiveState<T> | undefined);
+};
+
+/** Subscribes to several targets and returns their documents as one list. */
+export const useLiveTargets = <T extends StoredDocument>(
+  targets: LiveTarget<T>[],
+): LiveData<T[]> => {
+  const liveStore = useRequiredContext(LiveStoreContext, 'LiveStoreContext');
+  useSubscriptions(targets);
+  const states = useLiveStates(targets);
   const staleTimes = states.flatMap(state => state?.staleSince ?? []);
 
   return {

@@ -17,4 +17,5 @@ export {default as residents} from './residents.json';
 export {default as results} from './results.json';
 export {default as review} from './review.json';
 export {default as settings} from './settings.json';
+export {default as stock} from './stock.json';
 export {default as vitals} from './vitals.json';

@@ -11,6 +11,7 @@ type DataListProps<Item> = Pick<FlashListProps<Item>, 'extraData'> & {
   renderItem: (item: Item) => ReactElement;
   /** Scrolls with the list. */
   header?: ReactNode;
+  footer?: ReactNode;
   /** Shown only once the server has said that there are no items. */
   empty: ReactElement;
 };
@@ -24,6 +25,7 @@ export const DataList = <Item extends {id: string}>({
   source,
   renderItem,
   header,
+  footer,
   empty,
   extraData,
 }: DataListProps<Item>) => (
@@ -40,6 +42,7 @@ export const DataList = <Item extends {id: string}>({
           <LoadStatus source={source} />
         </Column>
       }
+      ListFooterComponent={footer ? <Column style={styles.footer}>{footer}</Column> : null}
       ListEmptyComponent={source.data && empty}
       onEndReached={source.loadMore}
       maintainVisibleContentPosition={{disabled: true}}
@@ -53,6 +56,7 @@ export const DataList = <Item extends {id: string}>({
 const styles = StyleSheet.create({
   fill: {flex: 1},
   header: {paddingBottom: spacing.gutter},
+  footer: {paddingTop: spacing.gutter},
   gap: {height: spacing.small},
   content: {paddingBottom: spacing.large},
 });
