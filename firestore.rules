@@ -82,6 +82,24 @@ service cloud.firestore {
 
     match /familySummaries/{residentId} {
       allow get: if isFamilyOf(resource.data, residentId);
+      // The care team reads the latest vitals here.
+      allow read: if isCareTeam(resource.data);
+    }
+
+    match /vitalReadings/{readingId} {
+      allow read: if isCareTeam(resource.data);
+    }
+
+    match /news2Scores/{scoreId} {
+      allow read: if isCareTeam(resource.data);
+    }
+
+    match /news2Trends/{residentId} {
+      allow read: if isCareTeam(resource.data);
+    }
+
+    match /notes/{noteId} {
+      allow read: if isCareTeam(resource.data);
     }
 
     match /alerts/{alertId} {

@@ -1,8 +1,10 @@
 import type {DoseAlertContent} from '../doses/doseAlerts';
+import type {NoteAlertContent} from '../notes/noteAlerts';
 import {defineCollection, type FacilityDocument} from '../store/collection';
+import type {VitalAlertContent} from '../vitals/vitalAlerts';
 
 /** The kinds of alert, each with the details that its text needs. */
-export type AlertContent = DoseAlertContent;
+export type AlertContent = DoseAlertContent | NoteAlertContent | VitalAlertContent;
 
 export type Alert = FacilityDocument &
   AlertContent & {

@@ -2,7 +2,10 @@ import type {Resident} from '../residents/resident';
 import {defineCollection, type FacilityDocument} from '../store/collection';
 import type {LatestVitals} from '../vitals/latestVitals';
 
-/** What linked family may know of a resident, under the resident's id. It has no status. */
+/**
+ * What linked family may know of a resident, under the resident's id. It has no status.
+ * The care team reads its `latestVitals` too.
+ */
 export type FamilySummary = FacilityDocument &
   Pick<
     Resident,

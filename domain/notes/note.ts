@@ -1,3 +1,4 @@
+import type {Right} from '../access/rights';
 import {defineCollection, type FacilityDocument} from '../store/collection';
 
 export const NOTE_KINDS = ['observation', 'care', 'clinical'] as const;
@@ -28,3 +29,6 @@ export const NOTES = defineCollection<Note>('notes', {
   fields: ['kind', 'body'],
   getLabel: note => note.residentName,
 });
+
+export const getNoteRight = (kind: NoteKind): Right =>
+  kind === 'clinical' ? 'writeClinicalNotes' : 'writeNotes';

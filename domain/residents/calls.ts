@@ -1,9 +1,16 @@
 import {z} from 'zod';
 
 import {defineMemberCall} from '../calls/call';
-import {dateField, defineText, idField, MAX_BODY_LENGTH, nameField} from '../calls/fields';
+import {
+  dateField,
+  defineText,
+  emptyObject,
+  idField,
+  MAX_BODY_LENGTH,
+  nameField,
+} from '../calls/fields';
 import {normalizeDigits} from '../text/numbers';
-import {RESUSCITATION_WISHES} from './resident';
+import {RESIDENT_STATUSES, RESUSCITATION_WISHES} from './resident';
 
 const MAX_LOCATION_LENGTH = 40;
 const MAX_ALLERGY_COUNT = 50;
@@ -37,6 +44,9 @@ export const residentProfileSchema = z.object({
 
 export type ResidentProfile = z.output<typeof residentProfileSchema>;
 
+/** A form holds every field. */
+export const profileFormSchema = residentProfileSchema.required();
+
 export const saveResidentCall = defineMemberCall({
   name: 'saveResident',
   right: 'editResidents',
@@ -45,4 +55,19 @@ export const saveResidentCall = defineMemberCall({
     revision: z.int().min(0).optional(),
   }),
   output: z.object({residentId: idField, revision: z.int()}),
+});
+
+/** A return to `active` also needs the right to admit residents. */
+export const setResidentStatusCall = defineMemberCall({
+  name: 'setResidentStatus',
+  right: 'editResidents',
+  input: z.object({residentId: idField, status: z.enum(RESIDENT_STATUSES)}),
+  output: emptyObject,
+});
+
+export const setSpo2ScaleCall = defineMemberCall({
+  name: 'setSpo2Scale',
+  right: 'prescribe',
+  input: z.object({residentId: idField, spo2Scale: z.literal([1, 2])}),
+  output: emptyObject,
 });

@@ -1,5 +1,11 @@
 import type {FacilityScope, Query} from '../store/query';
-import {type Resident, RESIDENT_CARDS, type ResidentCard, RESIDENTS} from './resident';
+import {
+  FORMER_STATUSES,
+  type Resident,
+  RESIDENT_CARDS,
+  type ResidentCard,
+  RESIDENTS,
+} from './resident';
 
 export const queryActiveResidents = ({facilityId}: FacilityScope): Query<Resident> => ({
   collection: RESIDENTS,
@@ -8,6 +14,15 @@ export const queryActiveResidents = ({facilityId}: FacilityScope): Query<Residen
     ['status', '==', 'active'],
   ],
   orderBy: [['sortName', 'asc']],
+});
+
+export const queryFormerResidents = ({facilityId}: FacilityScope): Query<Resident> => ({
+  collection: RESIDENTS,
+  filters: [
+    ['facilityId', '==', facilityId],
+    ['status', 'in', FORMER_STATUSES],
+  ],
+  orderBy: [['leftAt', 'desc']],
 });
 
 export const queryActiveResidentCards = ({facilityId}: FacilityScope): Query<ResidentCard> => ({

@@ -1,7 +1,11 @@
 import {defineCollection, type FacilityDocument} from '../store/collection';
 import type {LocalDate} from '../time/localDate';
 
-export const RESIDENT_STATUSES = ['active', 'discharged', 'deceased'] as const;
+export const FORMER_STATUSES = ['discharged', 'deceased'] as const;
+
+export type FormerStatus = (typeof FORMER_STATUSES)[number];
+
+export const RESIDENT_STATUSES = ['active', ...FORMER_STATUSES] as const;
 
 export type ResidentStatus = (typeof RESIDENT_STATUSES)[number];
 
@@ -37,6 +41,17 @@ export type Resident = FacilityDocument & {
   awaySince: Date | null;
   revision: number;
 };
+
+/** The values of the profile fields that an admission may leave out. */
+export const DEFAULT_PROFILE = {
+  unit: '',
+  allergies: [],
+  allergiesAsked: false,
+  history: '',
+  emergencyNotes: '',
+  contacts: [],
+  resuscitation: 'unknown',
+} satisfies Partial<Resident>;
 
 /** What general staff may know of a resident. */
 export type ResidentCard = FacilityDocument &

@@ -2,6 +2,12 @@ import {type AlertContent, ALERTS} from '../../../domain/alerts/alert';
 import type {Resident} from '../../../domain/residents/resident';
 import type {Operation} from '../store/operation';
 
+export const buildAlertId = (
+  kind: AlertContent['kind'],
+  residentId: string,
+  eventKey: string,
+): string => `${kind}_${residentId}_${eventKey}`;
+
 /** Stages an alert, unless one of the same kind, resident and `eventKey` already exists. */
 export const raiseAlert = async (
   {changes, now}: Operation,
@@ -9,7 +15,7 @@ export const raiseAlert = async (
   eventKey: string,
   content: AlertContent,
 ): Promise<void> => {
-  const id = `${content.kind}_${resident.id}_${eventKey}`;
+  const id = buildAlertId(content.kind, resident.id, eventKey);
   if (await changes.get(ALERTS, id)) {
     return;
   }

@@ -1,7 +1,9 @@
 import {doseEntryProcessor} from '../doses/doseEntryProcessor';
+import {NOTE_ENTRY_PROCESSORS} from '../notes/noteEntryProcessors';
 import {prnEntryProcessor} from '../prn/prnEntryProcessor';
 import {prnEffectProcessor, prnRetractionProcessor} from '../prn/prnFollowUpProcessors';
 import {stockEntryProcessor, witnessEntryProcessor} from '../stock/stockProcessors';
+import {VITAL_ENTRY_PROCESSORS} from '../vitals/vitalEntryProcessors';
 import type {EntryProcessor} from './entryProcessor';
 
 export const ENTRY_PROCESSORS: EntryProcessor[] = [
@@ -11,4 +13,6 @@ export const ENTRY_PROCESSORS: EntryProcessor[] = [
   prnRetractionProcessor,
   stockEntryProcessor,
   witnessEntryProcessor,
+  ...VITAL_ENTRY_PROCESSORS,
+  ...NOTE_ENTRY_PROCESSORS,
 ];

@@ -1,5 +1,5 @@
 import type {ResidentProfile} from '../../../domain/residents/calls';
-import {type Resident, RESIDENTS} from '../../../domain/residents/resident';
+import {DEFAULT_PROFILE, type Resident, RESIDENTS} from '../../../domain/residents/resident';
 import {getLocalDate} from '../../../domain/time/zone';
 import {createDoseSummary} from '../doses/doseChart';
 import {createCareTeamConversation} from '../messages/createCareTeamConversation';
@@ -15,19 +15,14 @@ export const admitResident = async (
   const resident = createResident(operation, {
     id: changes.createId(RESIDENTS),
     facilityId: facility.id,
-    unit: '',
     photoKey: null,
-    allergies: [],
-    history: '',
-    emergencyNotes: '',
-    contacts: [],
-    resuscitation: 'unknown',
     spo2Scale: 1,
     status: 'active',
     admittedAt: getLocalDate(now, facility.timezone),
     leftAt: null,
     awaySince: null,
     revision: 1,
+    ...DEFAULT_PROFILE,
     ...profile,
     allergiesAsked: Boolean(profile.allergiesAsked || profile.allergies?.length),
   });

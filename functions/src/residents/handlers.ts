@@ -1,3 +1,5 @@
 import {saveResident} from './saveResident';
+import {setResidentStatus} from './setResidentStatus';
+import {setSpo2Scale} from './setSpo2Scale';
 
-export const RESIDENT_HANDLERS = [saveResident];
+export const RESIDENT_HANDLERS = [saveResident, setResidentStatus, setSpo2Scale];

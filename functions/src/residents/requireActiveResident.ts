@@ -7,3 +7,10 @@ export const requireActiveResident = (resident: Resident): void => {
     throw new Refusal('failed-precondition', 'residentReadOnly');
   }
 };
+
+/** Like requireActiveResident, but accepts an entry made before the departure and synced later. */
+export const requireActiveAt = (resident: Resident, occurredAt: Date): void => {
+  if (resident.leftAt === null || occurredAt >= resident.leftAt) {
+    requireActiveResident(resident);
+  }
+};

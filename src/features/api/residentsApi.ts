@@ -1,4 +1,8 @@
-import {queryActiveResidentCards, queryActiveResidents} from '../../../domain/residents/queries';
+import {
+  queryActiveResidentCards,
+  queryActiveResidents,
+  queryFormerResidents,
+} from '../../../domain/residents/queries';
 import {
   type Resident,
   RESIDENT_CARDS,
@@ -6,10 +10,20 @@ import {
   RESIDENTS,
 } from '../../../domain/residents/resident';
 import {useMember} from '../session/useSession';
-import {type LiveData, useLiveDocument, useLiveQuery, useLiveTargets} from './live/useLive';
+import {
+  type LiveData,
+  type LivePages,
+  useLiveDocument,
+  useLivePages,
+  useLiveQuery,
+  useLiveTargets,
+} from './live/useLive';
 
 export const useActiveResidents = (): LiveData<Resident[]> =>
   useLiveQuery(queryActiveResidents(useMember()));
+
+export const useFormerResidents = (): LivePages<Resident> =>
+  useLivePages(queryFormerResidents(useMember()));
 
 /** Takes an active resident from the shared list, which also works from the offline copy. */
 export const useResident = (residentId: string): LiveData<Resident> => {

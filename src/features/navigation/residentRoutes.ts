@@ -1,6 +1,11 @@
-export type ResidentTab = 'profile' | 'medications' | 'results' | 'photos';
+export type ResidentTab = 'profile' | 'vitals' | 'medications' | 'notes' | 'results' | 'photos';
 
 export type ResidentRoutes = {
-  Resident: {residentId: string; tab?: ResidentTab};
+  Resident: {residentId: string; tab?: ResidentTab; vitalType?: string};
   AddResident: undefined;
+  EditResident: {residentId: string};
+  AddVitals: {residentId: string};
+  AbnormalVitals: undefined;
+  AddNote: {residentId: string; topic?: string};
+  EditNote: {residentId: string; noteId: string};
 };

@@ -5,6 +5,7 @@ export const ResidentScreen = ({route, navigation}: AppScreenProps<'Resident'>) 
   <ResidentDetail
     residentId={route.params.residentId}
     tab={route.params.tab}
+    vitalType={route.params.vitalType}
     onTabChange={tab => navigation.setParams({tab})}
   />
 );

@@ -1,3 +1,4 @@
+import {isEqual} from 'es-toolkit';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 
@@ -8,10 +9,13 @@ import {TextField} from '../../shared/ui/fields/TextField';
 /** Plain text instead of chips, so that a typed allergy is never lost for want of an "add" tap. */
 export const AllergiesField = ({value, error, onChange}: Omit<FieldProps<string[]>, 'label'>) => {
   const {t} = useTranslation('residents');
-  const [text, setText] = useState((value ?? []).join(', '));
+  const [typedText, setTypedText] = useState('');
+  const allergies = value ?? [];
+  // The form replaces `value` when it merges a colleague's edit.
+  const text = isEqual(splitAllergies(typedText), allergies) ? typedText : allergies.join(', ');
 
   const handleChange = (newText: string) => {
-    setText(newText);
+    setTypedText(newText);
     onChange(splitAllergies(newText));
   };
 

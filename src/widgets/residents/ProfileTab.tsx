@@ -1,25 +1,43 @@
 import {useTranslation} from 'react-i18next';
 
 import type {Resident} from '../../../domain/residents/resident';
-import {useFormat} from '../../features/localisation/useFormat';
-import {RowsCard} from '../../shared/ui/Card';
+import {CaptionedGroup, RowsCard} from '../../shared/ui/Card';
 import {LabeledValue} from '../../shared/ui/LabeledValue';
+import {ContactsCard} from './ContactsCard';
+import {ResidentStatusActions} from './ResidentStatusActions';
+import {type DisplayedField, useProfileText} from './useProfileText';
 
 type ProfileTabProps = {resident: Resident};
 
 export const ProfileTab = ({resident}: ProfileTabProps) => {
   const {t} = useTranslation('residents');
-  const {formatDate} = useFormat();
+  const formatField = useProfileText();
+
+  const renderSection = (caption: string, fields: DisplayedField[]) => (
+    <CaptionedGroup caption={caption}>
+      <RowsCard>
+        {fields.map(field => (
+          <LabeledValue
+            key={field}
+            label={t(`fields.${field}`)}
+            value={formatField(resident, field)}
+          />
+        ))}
+      </RowsCard>
+    </CaptionedGroup>
+  );
 
   return (
-    <RowsCard>
-      <LabeledValue label={t('fields.birthDate')} value={formatDate(resident.birthDate)} />
-      <LabeledValue label={t('fields.admittedAt')} value={formatDate(resident.admittedAt)} />
-      <LabeledValue label={t('fields.history')} value={resident.history || t('nothingRecorded')} />
-      <LabeledValue
-        label={t('fields.emergencyNotes')}
-        value={resident.emergencyNotes || t('nothingRecorded')}
-      />
-    </RowsCard>
+    <>
+      {renderSection(t('sections.health'), [
+        'allergies',
+        'resuscitation',
+        'emergencyNotes',
+        'history',
+      ])}
+      <ContactsCard contacts={resident.contacts} />
+      {renderSection(t('sections.details'), ['birthDate', 'room', 'unit', 'admittedAt'])}
+      <ResidentStatusActions resident={resident} />
+    </>
   );
 };

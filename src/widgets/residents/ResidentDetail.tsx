@@ -6,19 +6,28 @@ import type {Resident} from '../../../domain/residents/resident';
 import {useResident} from '../../features/api/residentsApi';
 import type {ResidentTab} from '../../features/navigation/residentRoutes';
 import {useMember} from '../../features/session/useSession';
+import {useIsTablet} from '../../shared/hooks/useIsTablet';
 import {DataView} from '../../shared/ui/DataView';
 import {buildOptions} from '../../shared/ui/option';
 import {ScrollScreen} from '../../shared/ui/screen/Screen';
 import {SegmentedControl} from '../../shared/ui/SegmentedControl';
 import {MedicationsTab} from '../medication/MedicationsTab';
+import {NotesTab} from '../notes/NotesTab';
 import {PhotosTab} from '../photos/PhotosTab';
 import {ResultsTab} from '../results/ResultsTab';
+import {VitalsTab} from '../vitals/VitalsTab';
 import {ProfileTab} from './ProfileTab';
 import {ResidentIdentity} from './ResidentIdentity';
+import {ResidentNotice} from './ResidentNotice';
+import {ResidentTabAction} from './ResidentTabAction';
 
-const TABS: Record<ResidentTab, {component: ComponentType<{resident: Resident}>; right: Right}> = {
+type TabProps = {resident: Resident; vitalType?: string};
+
+const TABS: Record<ResidentTab, {component: ComponentType<TabProps>; right: Right}> = {
   profile: {component: ProfileTab, right: 'readClinicalRecord'},
+  vitals: {component: VitalsTab, right: 'readClinicalRecord'},
   medications: {component: MedicationsTab, right: 'readClinicalRecord'},
+  notes: {component: NotesTab, right: 'readClinicalRecord'},
   results: {component: ResultsTab, right: 'readResults'},
   photos: {component: PhotosTab, right: 'readPhotos'},
 };
@@ -26,32 +35,37 @@ const TABS: Record<ResidentTab, {component: ComponentType<{resident: Resident}>;
 type ResidentDetailProps = {
   residentId: string;
   tab: ResidentTab | undefined;
+  vitalType?: string;
   onTabChange: (tab: ResidentTab) => void;
 };
 
-export const ResidentDetail = ({residentId, tab, onTabChange}: ResidentDetailProps) => {
+export const ResidentDetail = ({residentId, tab, vitalType, onTabChange}: ResidentDetailProps) => {
   const {t} = useTranslation('residents');
   const {role} = useMember();
+  const isTablet = useIsTablet();
   const source = useResident(residentId);
   const allowedTabs = (Object.keys(TABS) as ResidentTab[]).filter(name =>
     hasRight(role, TABS[name].right),
   );
   const selectedTab = allowedTabs.find(name => name === tab) ?? 'profile';
   const TabContent = TABS[selectedTab].component;
+  const action = source.data && <ResidentTabAction resident={source.data} tab={selectedTab} />;
 
   return (
     <ScrollScreen>
       <DataView source={source}>
         {resident => (
           <>
-            <ResidentIdentity resident={resident} isTitle />
+            <ResidentIdentity resident={resident} isTitle trailing={isTablet && action} />
+            <ResidentNotice resident={resident} />
             <SegmentedControl
               label={t('record')}
               options={buildOptions(allowedTabs, name => t(`tabs.${name}`))}
               value={selectedTab}
               onChange={onTabChange}
             />
-            <TabContent key={resident.id} resident={resident} />
+            {!isTablet && action}
+            <TabContent key={resident.id} resident={resident} vitalType={vitalType} />
           </>
         )}
       </DataView>

@@ -2,14 +2,16 @@ import {useTranslation} from 'react-i18next';
 
 import type {Resident} from '../../../domain/residents/resident';
 import {getAgeInYears} from '../../../domain/time/localDate';
+import {getLocalDate} from '../../../domain/time/zone';
 import {useFormat} from '../../features/localisation/useFormat';
-import {useToday} from '../../features/session/useSession';
+import {useFacility, useToday} from '../../features/session/useSession';
 import type {Option} from '../../shared/ui/option';
 
 /** The phrases that describe a resident, in the reader's language. */
 export const useResidentText = () => {
   const {t} = useTranslation('residents');
   const {formatDate, joinList, joinParts} = useFormat();
+  const {timezone} = useFacility();
   const today = useToday();
 
   const formatRoom = ({room}: Pick<Resident, 'room'>): string =>
@@ -31,10 +33,23 @@ export const useResidentText = () => {
     return t(allergiesAsked ? 'allergies.noneKnown' : 'allergies.notAsked');
   };
 
+  /** Empty for an active resident. */
+  const formatDeparture = ({status, leftAt}: Resident): string =>
+    status !== 'active' && leftAt
+      ? t(`left.${status}`, {date: formatDate(getLocalDate(leftAt, timezone))})
+      : '';
+
   const buildResidentOption = (resident: Resident): Option<string> => ({
     value: resident.id,
     label: joinParts(resident.fullName, formatRoom(resident)),
   });
 
-  return {formatRoom, formatBirthDate, formatAge, formatAllergies, buildResidentOption};
+  return {
+    formatRoom,
+    formatBirthDate,
+    formatAge,
+    formatAllergies,
+    formatDeparture,
+    buildResidentOption,
+  };
 };

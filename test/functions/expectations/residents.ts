@@ -1,4 +1,8 @@
-import {saveResidentCall} from '../../../domain/residents/calls';
+import {
+  saveResidentCall,
+  setResidentStatusCall,
+  setSpo2ScaleCall,
+} from '../../../domain/residents/calls';
 import {RESIDENT_PROFILE} from '../../support/testHome';
 
 export const RESIDENT_EXPECTATIONS = [
@@ -16,5 +20,15 @@ export const RESIDENT_EXPECTATIONS = [
       residentId: await home.addResident(),
       revision: 1,
     }),
+  },
+  {
+    call: setResidentStatusCall,
+    allowedRoles: ['admin', 'doctor', 'nurse'],
+    buildInput: async home => ({residentId: await home.addResident(), status: 'discharged'}),
+  },
+  {
+    call: setSpo2ScaleCall,
+    allowedRoles: ['doctor'],
+    buildInput: ({residentId}) => ({residentId, spo2Scale: 2}),
   },
 ];
