@@ -1,5 +1,7 @@
 import type {Services} from '../../src/shared/ports/services';
 import type {DevEnvironment} from '../app/createDevEnvironment';
+import {attachmentFiles} from './standIns/attachmentFiles';
+import {audioPlayer, audioRecorder} from './standIns/audio';
 import {DateTimePicker} from './standIns/DateTimePicker';
 import {fileSharer, printer} from './standIns/fileExport';
 import {layoutDirection} from './standIns/layoutDirection';
@@ -23,5 +25,8 @@ export const createBrowserServices = (environment: DevEnvironment): Services => 
   imagePicker,
   documentPicker,
   photoLibrary,
+  audioRecorder,
+  audioPlayer,
+  attachmentFiles,
   permissions,
 });

@@ -25,3 +25,8 @@ body {
   flex-direction: column;
   min-height: 0;
 }
+
+/* On a phone, a multiline input grows with its text. */
+textarea {
+  field-sizing: content;
+}

@@ -7,7 +7,7 @@ import type {Message} from './message';
 /** Above this, an unread count is shown as "20+". */
 export const MAX_EXACT_UNREAD_COUNT = 20;
 
-const PREVIEW_LENGTH = 140;
+const PREVIEW_LENGTH = 44;
 
 /** How far one member has read, under the member's id. Only that member reads and writes it. */
 export type ConversationReads = FacilityDocument & {
@@ -19,11 +19,17 @@ export type ConversationReads = FacilityDocument & {
 
 export const CONVERSATION_READS = defineCollection<ConversationReads>('conversationReads');
 
+export const shortenForPreview = (text: string): string => {
+  const characters = [...text.replace(/\s+/g, ' ')];
+  const start = characters.slice(0, PREVIEW_LENGTH).join('');
+  return characters.length > PREVIEW_LENGTH ? `${start.trimEnd()}…` : start;
+};
+
 const buildPreview = ({senderId, senderName, kind, text}: Message): MessagePreview => ({
   senderId,
   senderName,
   kind,
-  text: text && [...text.replace(/\s+/g, ' ')].slice(0, PREVIEW_LENGTH).join(''),
+  text: text && shortenForPreview(text),
 });
 
 /** Idempotent and commutative, because a trigger can run twice and out of order. */

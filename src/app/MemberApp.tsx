@@ -1,3 +1,4 @@
+import {MessagingProvider} from '../features/messages/MessagingProvider';
 import {OfflineCopyKeeper} from '../features/offlineCopy/OfflineCopyKeeper';
 import {SyncBannerLayout} from '../widgets/outbox/SyncBannerLayout';
 import {MemberNavigator} from './navigators/MemberNavigator';
@@ -7,11 +8,13 @@ import {LINKING} from './routes/linking';
 
 /** Everything that runs while an active member is signed in. */
 export const MemberApp = () => (
-  <NavigationRoot linking={LINKING}>
-    <SyncBannerLayout>
-      <MemberNavigator />
-    </SyncBannerLayout>
-    <OfflineCopyKeeper />
-    <NotificationHandler />
-  </NavigationRoot>
+  <MessagingProvider>
+    <NavigationRoot linking={LINKING}>
+      <SyncBannerLayout>
+        <MemberNavigator />
+      </SyncBannerLayout>
+      <OfflineCopyKeeper />
+      <NotificationHandler />
+    </NavigationRoot>
+  </MessagingProvider>
 );

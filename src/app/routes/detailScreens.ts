@@ -4,6 +4,7 @@ import {BILLING_SCREENS} from './billingScreens';
 import {MEDIA_SCREENS} from './mediaScreens';
 import {MEDICATION_SCREENS} from './medicationScreens';
 import {MEMBER_SCREENS} from './memberScreens';
+import {MESSAGE_SCREENS} from './messageScreens';
 import {OFFICE_SCREENS} from './officeScreens';
 import {RESIDENT_SCREENS} from './residentScreens';
 import type {ScreenTable} from './screenTable';
@@ -14,6 +15,7 @@ export const DETAIL_SCREENS: ScreenTable<DetailRoutes> = {
   ...MEDIA_SCREENS,
   ...MEDICATION_SCREENS,
   ...MEMBER_SCREENS,
+  ...MESSAGE_SCREENS,
   ...OFFICE_SCREENS,
   ...RESIDENT_SCREENS,
 };

@@ -4,6 +4,7 @@ import CircleUser from 'lucide-react-native/icons/circle-user';
 import House from 'lucide-react-native/icons/house';
 import ImageIcon from 'lucide-react-native/icons/image';
 import Menu from 'lucide-react-native/icons/menu';
+import MessageCircle from 'lucide-react-native/icons/message-circle';
 import Pill from 'lucide-react-native/icons/pill';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import Users from 'lucide-react-native/icons/users';
@@ -15,10 +16,12 @@ import {BillingScreen} from '../../screens/billing/BillingScreen';
 import {HomeScreen} from '../../screens/home/HomeScreen';
 import {RoundScreen} from '../../screens/medication/RoundScreen';
 import {WeekScreen} from '../../screens/medication/WeekScreen';
+import {MessagesScreen} from '../../screens/messages/MessagesScreen';
 import {FamilyPhotosScreen} from '../../screens/photos/FamilyPhotosScreen';
 import {ResidentsScreen} from '../../screens/residents/ResidentsScreen';
 import {ManageScreen} from '../../screens/settings/ManageScreen';
 import {SettingsScreen} from '../../screens/settings/SettingsScreen';
+import {MessagesTabBadge} from '../../widgets/messages/UnreadBadge';
 
 type TabScreen = {
   component: ComponentType;
@@ -35,15 +38,21 @@ export const TAB_SCREENS: Record<keyof TabRoutes, TabScreen> = {
   Residents: {component: ResidentsScreen, icon: Users, path: 'residents'},
   Photos: {component: FamilyPhotosScreen, icon: ImageIcon, path: 'photos'},
   Billing: {component: BillingScreen, icon: ReceiptText, path: 'billing'},
+  Messages: {
+    component: MessagesScreen,
+    icon: MessageCircle,
+    path: 'messages',
+    badge: MessagesTabBadge,
+  },
   Manage: {component: ManageScreen, icon: Menu, path: 'manage'},
   Me: {component: SettingsScreen, icon: CircleUser, path: 'me'},
 };
 
 export const TABS_BY_ROLE: Record<Role, (keyof TabRoutes)[]> = {
-  admin: ['Home', 'Residents', 'Billing', 'Manage'],
-  doctor: ['Home', 'Residents', 'Round', 'Me'],
-  nurse: ['Home', 'Round', 'Residents', 'Me'],
-  care: ['Home', 'Schedule', 'Residents', 'Me'],
-  general: ['Home', 'Residents', 'Me'],
-  family: ['Home', 'Photos', 'Billing', 'Me'],
+  admin: ['Home', 'Residents', 'Billing', 'Messages', 'Manage'],
+  doctor: ['Home', 'Residents', 'Round', 'Messages', 'Me'],
+  nurse: ['Home', 'Round', 'Residents', 'Messages', 'Me'],
+  care: ['Home', 'Schedule', 'Residents', 'Messages', 'Me'],
+  general: ['Home', 'Residents', 'Messages', 'Me'],
+  family: ['Home', 'Messages', 'Photos', 'Billing', 'Me'],
 };

@@ -1,10 +1,9 @@
-import {useLinkTo} from '@react-navigation/native';
-
 import {getCareTeamConversationId} from '../../../domain/messages/conversation';
-import {getThreadPath} from '../../../domain/messages/threadPath';
+import {useAppNavigation} from '../navigation/routes';
 
 /** Returns a function that opens a resident's care-team thread. It needs no network. */
 export const useOpenCareTeamThread = (): ((residentId: string) => void) => {
-  const linkTo = useLinkTo();
-  return residentId => linkTo(`/${getThreadPath(getCareTeamConversationId(residentId))}`);
+  const navigation = useAppNavigation();
+  return residentId =>
+    navigation.navigate('Thread', {conversationId: getCareTeamConversationId(residentId)});
 };

@@ -10,6 +10,7 @@ import type {BillingRoutes} from './billingRoutes';
 import type {MediaRoutes} from './mediaRoutes';
 import type {MedicationRoutes} from './medicationRoutes';
 import type {MemberRoutes} from './memberRoutes';
+import type {MessageRoutes} from './messageRoutes';
 import type {OfficeRoutes} from './officeRoutes';
 import type {ResidentRoutes} from './residentRoutes';
 
@@ -20,6 +21,8 @@ export type TabRoutes = {
   Residents: undefined;
   Photos: {residentId?: string} | undefined;
   Billing: undefined;
+  /** On a tablet, `conversationId` selects the thread beside the list. */
+  Messages: {conversationId?: string} | undefined;
   Manage: undefined;
   Me: undefined;
 };
@@ -30,6 +33,7 @@ export type DetailRoutes = AnnouncementRoutes &
   MediaRoutes &
   MedicationRoutes &
   MemberRoutes &
+  MessageRoutes &
   OfficeRoutes &
   ResidentRoutes;
 

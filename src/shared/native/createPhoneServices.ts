@@ -1,4 +1,6 @@
 import type {Backend, Services} from '../ports/services';
+import {attachmentFiles} from './attachmentFiles';
+import {audioPlayer, audioRecorder} from './audio';
 import {clock} from './clock';
 import {createConnectivity} from './connectivity';
 import {DateTimePicker} from './DateTimePicker';
@@ -30,6 +32,9 @@ export const createPhoneServices = (backend: Backend): Omit<Services, 'mediaStor
   imagePicker,
   documentPicker,
   photoLibrary,
+  audioRecorder,
+  audioPlayer,
+  attachmentFiles,
   permissions,
   notifications: createNotifications(),
   pushMessaging,

@@ -5,6 +5,8 @@ import {type ComponentType, createContext} from 'react';
 
 import type {SignInLinkSettings} from '../../../domain/members/signInLink';
 import {useRequiredContext} from '../hooks/useRequiredContext';
+import type {AttachmentFiles} from './attachmentFiles';
+import type {AudioPlayer, AudioRecorder} from './audio';
 import type {Clock} from './clock';
 import type {Connectivity} from './connectivity';
 import type {DateTimePickerProps} from './dateTimePicker';
@@ -46,6 +48,9 @@ export type Services = {
   imagePicker: ImagePicker;
   documentPicker: DocumentPicker;
   photoLibrary: PhotoLibrary;
+  audioRecorder: AudioRecorder;
+  audioPlayer: AudioPlayer;
+  attachmentFiles: AttachmentFiles;
   permissions: Permissions;
   notifications: Notifications;
   pushMessaging: PushMessaging;

@@ -8,6 +8,7 @@ export {default as facility} from './facility.json';
 export {default as family} from './family.json';
 export {default as media} from './media.json';
 export {default as members} from './members.json';
+export {default as messages} from './messages.json';
 export {default as notes} from './notes.json';
 export {default as outbox} from './outbox.json';
 export {default as photos} from './photos.json';

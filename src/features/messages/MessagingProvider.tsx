@@ -1,0 +1,63 @@
+import {noop} from 'es-toolkit';
+import {createContext, type ReactNode, useEffect, useMemo, useRef} from 'react';
+
+import {useRequiredContext} from '../../shared/hooks/useRequiredContext';
+import {useServices} from '../../shared/ports/services';
+import {createMessage, type NewMessage} from '../api/messagesApi';
+import type {SessionMember} from '../redux/sessionSlice';
+import {useMember} from '../session/useSession';
+import {type Draft, draftSchema, getDraftContent} from './draft';
+import {MessageQueue, type UnsentMessage} from './messageQueue';
+import {StoredMap} from './storedMap';
+import {VoicePlayer} from './voicePlayer';
+
+type Messaging = {queue: MessageQueue; drafts: StoredMap<Draft>; player: VoicePlayer};
+
+const MessagingContext = createContext<Messaging | null>(null);
+
+export const useMessaging = (): Messaging =>
+  useRequiredContext(MessagingContext, 'MessagingContext');
+
+const buildMessage = (unsent: UnsentMessage, sender: SessionMember): NewMessage => ({
+  ...getDraftContent(unsent),
+  clientId: unsent.clientId,
+  conversationId: unsent.conversationId,
+  facilityId: sender.facilityId,
+  senderId: sender.id,
+  senderName: sender.displayName,
+  senderRole: sender.role,
+});
+
+type MessagingProviderProps = {children: ReactNode};
+
+/** Loads the signed-in member's drafts and unsent messages, and nobody else's. */
+export const MessagingProvider = ({children}: MessagingProviderProps) => {
+  const services = useServices();
+  const member = useMember();
+  // The rules require the sender's name as it is when the message arrives.
+  const senderRef = useRef(member);
+  useEffect(() => {
+    senderRef.current = member;
+  }, [member]);
+
+  const messaging = useMemo<Messaging>(
+    () => ({
+      queue: new MessageQueue(services, member.id, unsent =>
+        createMessage(
+          services.backend,
+          buildMessage(unsent, {...senderRef.current, id: member.id}),
+        ),
+      ),
+      drafts: new StoredMap(services.storage, `drafts/v1/${member.id}/`, draftSchema),
+      player: new VoicePlayer(services.audioPlayer),
+    }),
+    [member.id, services],
+  );
+
+  useEffect(() => {
+    messaging.drafts.load().catch(noop);
+    return messaging.queue.start();
+  }, [messaging]);
+
+  return <MessagingContext value={messaging}>{children}</MessagingContext>;
+};

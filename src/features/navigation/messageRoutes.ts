@@ -1,0 +1,4 @@
+export type MessageRoutes = {
+  Thread: {conversationId: string};
+  NewConversation: undefined;
+};

@@ -1,0 +1,124 @@
+import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
+
+import {shortenForPreview} from '../../../domain/messages/activity';
+import type {Conversation} from '../../../domain/messages/conversation';
+import type {MessageContent} from '../../../domain/messages/message';
+import {isolateText} from '../../../domain/text/isolate';
+import {getLocalDate} from '../../../domain/time/zone';
+import {useConversation} from '../../features/api/messagesApi';
+import {useFormat} from '../../features/localisation/useFormat';
+import {getDraftContent, isDraftBlank} from '../../features/messages/draft';
+import {useDraft} from '../../features/messages/useDraft';
+import {useUnreadCount} from '../../features/messages/useUnread';
+import {useUnsentMessages} from '../../features/messages/useUnsentMessages';
+import {useFacility, useMember, useToday} from '../../features/session/useSession';
+import {useIsOnline} from '../../shared/hooks/useIsOnline';
+import {type ColorName, colors, tints} from '../../shared/theme/colors';
+import {radii, spacing} from '../../shared/theme/metrics';
+import {AppText} from '../../shared/ui/AppText';
+import {Column, Row} from '../../shared/ui/Layout';
+import {Tappable} from '../../shared/ui/Tappable';
+import {UnreadBadge} from './UnreadBadge';
+import {useConversationHeading} from './useConversationHeading';
+
+type Preview = {label: string; content: Pick<MessageContent, 'kind' | 'text'>; color?: ColorName};
+
+/** What waits on this device comes before the conversation's last message. */
+const usePreview = (conversationId: string, conversation: Conversation | null): Preview | null => {
+  const {t} = useTranslation('messages');
+  const member = useMember();
+  const isOnline = useIsOnline();
+  const draft = useDraft(conversationId);
+  const [unsent] = useUnsentMessages(conversationId);
+  const lastMessage = conversation?.lastMessage;
+
+  if (unsent) {
+    const content = getDraftContent(unsent);
+    const isSending = isOnline && !unsent.failureReason;
+    return isSending ? {label: t('you'), content} : {label: t('notSent'), content, color: 'red'};
+  }
+  if (!isDraftBlank(draft)) {
+    return {label: t('draft'), content: getDraftContent(draft), color: 'amber'};
+  }
+  if (!lastMessage) {
+    return null;
+  }
+  const label = lastMessage.senderId === member.id ? t('you') : lastMessage.senderName;
+  return {label, content: lastMessage};
+};
+
+type ConversationRowProps = {
+  conversationId: string;
+  conversation: Conversation | null;
+  isSelected: boolean;
+  onPress: () => void;
+};
+
+export const ConversationRow = ({
+  conversationId,
+  conversation,
+  isSelected,
+  onPress,
+}: ConversationRowProps) => {
+  const {t} = useTranslation('messages');
+  const {formatDay, formatTime} = useFormat();
+  const {timezone} = useFacility();
+  const today = useToday();
+  const {title, subtitle, avatar} = useConversationHeading(conversation);
+  const preview = usePreview(conversationId, conversation);
+  const unreadCount = useUnreadCount(conversation ? [conversation] : []);
+
+  const formatActivityTime = (instant: Date): string => {
+    const date = getLocalDate(instant, timezone);
+    return date === today ? formatTime(instant) : formatDay(date);
+  };
+
+  const formatPreview = ({label, content}: Preview): string => {
+    const text = content.text
+      ? isolateText(shortenForPreview(content.text))
+      : t(content.kind === 'voice' ? 'voiceMessage' : 'photo');
+    return t('preview', {label, text});
+  };
+
+  return (
+    <Tappable onPress={onPress} style={[styles.row, isSelected && styles.selected]}>
+      {avatar}
+      <Column gap="none" style={styles.text}>
+        <Row isWrapping isSpread style={styles.titleRow}>
+          <AppText variant="name">{title}</AppText>
+          {conversation?.lastMessageAt && (
+            <AppText variant="caption">{formatActivityTime(conversation.lastMessageAt)}</AppText>
+          )}
+        </Row>
+        {subtitle ? <AppText variant="caption">{subtitle}</AppText> : null}
+        <Row gap="small" isSpread>
+          <AppText color={preview?.color ?? (unreadCount > 0 ? 'ink' : 'muted')}>
+            {preview ? formatPreview(preview) : t('writeMessage')}
+          </AppText>
+          <UnreadBadge count={unreadCount} />
+        </Row>
+      </Column>
+    </Tappable>
+  );
+};
+
+/** A row that loads its own conversation, and can be opened even if that fails. */
+export const PinnedConversationRow = (props: Omit<ConversationRowProps, 'conversation'>) => (
+  <ConversationRow {...props} conversation={useConversation(props.conversationId).data ?? null} />
+);
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'flex-start',
+    gap: spacing.gutter,
+    padding: spacing.gutter,
+    paddingEnd: spacing.card,
+    borderRadius: radii.card,
+    backgroundColor: colors.card,
+  },
+  selected: {backgroundColor: tints.blue},
+  text: {flex: 1},
+  titleRow: {rowGap: 0},
+});
