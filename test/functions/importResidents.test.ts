@@ -1,5 +1,3 @@
-import iconv from 'iconv-lite';
-
 import {AUDIT_EVENTS} from '../../domain/audit/auditEvent';
 import {DOSE_SUMMARIES} from '../../domain/doses/doseSummary';
 import {importResidentsCall} from '../../domain/import/calls';
@@ -24,7 +22,7 @@ test('a file from French Excel gives one resident with accent, date and room int
   const csv =
     'Liste des résidents;;\r\nNom;Date de naissance;Chambre\r\nBenaïssa Fatima;21/03/1938;012\r\n;;\r\n;;\r\n';
 
-  const result = await importFile(iconv.encode(csv, 'windows-1252'));
+  const result = await importFile(Buffer.from(csv, 'latin1'));
 
   expect(result).toMatchObject({added: 1, problems: []});
   expect(await home.listDocuments(RESIDENTS, {fullName: 'Benaïssa Fatima'})).toMatchObject([
