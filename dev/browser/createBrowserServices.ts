@@ -11,9 +11,11 @@ import {permissions} from './standIns/permissions';
 import {photoLibrary} from './standIns/photoLibrary';
 import {documentPicker, imagePicker} from './standIns/pickers';
 import {temporaryFiles} from './standIns/temporaryFiles';
+import {TAB_SETTINGS} from './tabSettings';
 
 export const createBrowserServices = (environment: DevEnvironment): Services => ({
   ...environment.services,
+  ...(sessionStorage.getItem(TAB_SETTINGS.isMediaStoreMissing) === 'true' && {mediaStore: null}),
   notifications: environment.notificationStandIns.notifications,
   locale,
   layoutDirection,

@@ -5,6 +5,8 @@ export const TAB_SETTINGS = {
   isOffline: 'dev/isOffline',
   isDevBarHidden: 'dev/isDevBarHidden',
   textScale: 'dev/textScale',
+  /** Runs the app like a release that has no media store. */
+  isMediaStoreMissing: 'dev/isMediaStoreMissing',
   /** Permission names, separated by commas, that the stand-in refuses. */
   deniedPermissions: 'dev/deniedPermissions',
 };

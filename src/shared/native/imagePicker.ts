@@ -24,7 +24,7 @@ export const imagePicker: ImagePicker = {
     if (didCancel) {
       return null;
     }
-    if (errorCode === 'camera_unavailable') {
+    if (errorCode === 'camera_unavailable' || errorCode === 'permission') {
       throw new Refusal('failed-precondition', 'cameraUnavailable');
     }
 

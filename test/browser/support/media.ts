@@ -18,3 +18,33 @@ export const readImage = async scope => {
   const response = await fetch(url);
   return {...size, url, bytes: Buffer.from(await response.arrayBuffer())};
 };
+
+export const getThumbnail = (page, caption) => page.getByRole('button', {name: caption});
+
+export const setTabSetting = (page, key, value) =>
+  page.evaluate(entry => sessionStorage.setItem(...entry), [key, value]);
+
+const EXIF_SEGMENT = Buffer.from(
+  [
+    'ffe10040457869660000', // APP1 marker, length, "Exif"
+    '4d4d002a000000080002', // TIFF header, two entries
+    '011200030000000100060000', // Orientation: turned by 90 degrees
+    '88250004000000010000002600000000', // Offset of the GPS directory
+    '000100010002000000024e00000000000000', // GPSLatitudeRef: north
+  ].join(''),
+  'hex',
+);
+
+/** Builds a JPEG like that of a phone held upright: stored sideways, with location data. */
+export const createCameraJpeg = async (page, size) => {
+  const dataUrl = await page.evaluate(
+    dimensions =>
+      Object.assign(document.createElement('canvas'), dimensions).toDataURL('image/jpeg'),
+    size,
+  );
+  const jpeg = Buffer.from(dataUrl.split(',')[1], 'base64');
+  return {
+    bytes: Buffer.concat([jpeg.subarray(0, 2), EXIF_SEGMENT, jpeg.subarray(2)]),
+    mime: 'image/jpeg',
+  };
+};
