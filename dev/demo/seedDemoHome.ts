@@ -7,12 +7,14 @@ import {DEMO_LOGINS, SECOND_NURSE_LOGIN} from './logins';
 import {seedAnnouncements} from './seedAnnouncements';
 import {seedMedia} from './seedMedia';
 import {seedMedication} from './seedMedication';
+import {seedMessages} from './seedMessages';
 
 const HOME_AGE_DAYS = 200;
 
 const SEED_STEPS: ((home: DemoHome) => Promise<void>)[] = [
   seedMedication,
   seedMedia,
+  seedMessages,
   seedAnnouncements,
 ];
 
