@@ -1,14 +1,14 @@
 import {z} from 'zod';
 
-import {defineText, instantField, MAX_REASON_LENGTH} from '../calls/fields';
+import {dateField, defineText, instantField, MAX_REASON_LENGTH} from '../calls/fields';
 import {baseEntrySchema} from '../entries/entry';
 import {RECORDED_STATES} from './dose';
-import {DOSE_ID_PATTERN} from './doseId';
+import {DOSE_ID_PATTERN, parseDoseId} from './doseId';
 
 export const doseEntrySchema = baseEntrySchema
   .extend({
     kind: z.literal('dose'),
-    doseEventId: z.string().regex(DOSE_ID_PATTERN),
+    doseEventId: z.string().regex(DOSE_ID_PATTERN).refine(id => dateField.safeParse(parseDoseId(id).localDate).success),
     state: z.enum([...RECORDED_STATES, 'due']),
     reason: defineText(MAX_REASON_LENGTH).optional(),
     corrects: z.guid().optional(),

@@ -1,0 +1,14 @@
+export const createMemoryStorage = () => {
+  const values = new Map();
+  return {
+    values,
+    getItem: async key => values.get(key) ?? null,
+    setItem: async (key, value) => {
+      values.set(key, value);
+    },
+    getAllKeys: async () => [...values.keys()],
+    getMany: async keys => Object.fromEntries(keys.map(key => [key, values.get(key) ?? null])),
+    setMany: async entries => Object.entries(entries).forEach(([key, value]) => values.set(key, value)),
+    removeMany: async keys => keys.forEach(key => values.delete(key)),
+  };
+};
