@@ -8,11 +8,13 @@ import {seedAnnouncements} from './seedAnnouncements';
 import {seedMedia} from './seedMedia';
 import {seedMedication} from './seedMedication';
 import {seedMessages} from './seedMessages';
+import {seedSpecialOrders} from './seedSpecialOrders';
 
 const HOME_AGE_DAYS = 200;
 
 const SEED_STEPS: ((home: DemoHome) => Promise<void>)[] = [
   seedMedication,
+  seedSpecialOrders,
   seedMedia,
   seedMessages,
   seedAnnouncements,

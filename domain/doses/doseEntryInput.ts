@@ -8,7 +8,10 @@ import {DOSE_ID_PATTERN, parseDoseId} from './doseId';
 export const doseEntrySchema = baseEntrySchema
   .extend({
     kind: z.literal('dose'),
-    doseEventId: z.string().regex(DOSE_ID_PATTERN).refine(id => dateField.safeParse(parseDoseId(id).localDate).success),
+    doseEventId: z
+      .string()
+      .regex(DOSE_ID_PATTERN)
+      .refine(id => dateField.safeParse(parseDoseId(id).localDate).success),
     state: z.enum([...RECORDED_STATES, 'due']),
     reason: defineText(MAX_REASON_LENGTH).optional(),
     corrects: z.guid().optional(),

@@ -1,7 +1,11 @@
 import {uniq} from 'es-toolkit';
 import fc from 'fast-check';
 
-import {buildDoses, buildPrescription, PROPERTY_TEST_OPTIONS} from '../../test/support/doseFixtures';
+import {
+  buildDoses,
+  buildPrescription,
+  PROPERTY_TEST_OPTIONS,
+} from '../../test/support/doseFixtures';
 import {DEFAULT_SLOT_TIMES, SLOTS} from '../facility/slots';
 import {addMilliseconds, DAY_MS} from '../time/duration';
 import {listTimezones} from '../time/zone';
@@ -10,28 +14,39 @@ import {replanDoses} from './replanning';
 
 const scenarioArbitrary = fc.record({
   now: fc.date({min: new Date('2027-01-02'), max: new Date('2027-12-31'), noInvalidDate: true}),
-  facility: fc.constantFrom(...listTimezones()).map(timezone => ({timezone, slotTimes: DEFAULT_SLOT_TIMES})),
+  facility: fc
+    .constantFrom(...listTimezones())
+    .map(timezone => ({timezone, slotTimes: DEFAULT_SLOT_TIMES})),
   prescription: fc
-    .record({slots: fc.subarray([...SLOTS], {minLength: 1}), customTimes: fc.subarray(['00:00', '02:30', '08:00', '23:30']), everyDays: fc.integer({min: 1, max: 4})})
+    .record({
+      slots: fc.subarray([...SLOTS], {minLength: 1}),
+      customTimes: fc.subarray(['00:00', '02:30', '08:00', '23:30']),
+      everyDays: fc.integer({min: 1, max: 4}),
+    })
     .map(buildPrescription),
 });
 
 const listIds = doses => doses.map(dose => dose.id).sort();
 
-const assertForAllScenarios = check => fc.assert(fc.property(scenarioArbitrary, check), PROPERTY_TEST_OPTIONS);
+const assertForAllScenarios = check =>
+  fc.assert(fc.property(scenarioArbitrary, check), PROPERTY_TEST_OPTIONS);
 
 test('generating twice, in any zone, adds nothing', () => {
   assertForAllScenarios(({now, facility, prescription}) => {
     const doses = buildDoses(prescription, now, facility);
     const {occurrences, retainedDoses} = replanDoses(prescription, doses, facility, now);
-    const regenerated = occurrences.map(occurrence => buildDose(prescription, occurrence, facility));
+    const regenerated = occurrences.map(occurrence =>
+      buildDose(prescription, occurrence, facility),
+    );
     expect(listIds([...retainedDoses, ...regenerated])).toEqual(uniq(listIds(doses)));
   });
 });
 
 test('no dose is generated into the past', () => {
   assertForAllScenarios(({now, facility, prescription}) => {
-    expect(buildDoses(prescription, now, facility).filter(dose => dose.scheduledAt < now)).toEqual([]);
+    expect(buildDoses(prescription, now, facility).filter(dose => dose.scheduledAt < now)).toEqual(
+      [],
+    );
   });
 });
 
@@ -39,7 +54,12 @@ test('a top-up three days later gives the same future doses as a new order', () 
   assertForAllScenarios(({now, facility, prescription}) => {
     const later = addMilliseconds(now, 3 * DAY_MS);
     const generatedThrough = getHorizonDate(now, facility.timezone);
-    const doses = [...buildDoses(prescription, now, facility), ...buildTopUpDoses({prescription, facility, now: later, generatedThrough})];
-    expect(listIds(doses.filter(dose => dose.scheduledAt >= later))).toEqual(listIds(buildDoses(prescription, later, facility)));
+    const doses = [
+      ...buildDoses(prescription, now, facility),
+      ...buildTopUpDoses({prescription, facility, now: later, generatedThrough}),
+    ];
+    expect(listIds(doses.filter(dose => dose.scheduledAt >= later))).toEqual(
+      listIds(buildDoses(prescription, later, facility)),
+    );
   });
 });

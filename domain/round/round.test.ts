@@ -12,13 +12,20 @@ describe('Monday’s 23:00 dose at 00:20 on Tuesday', () => {
   const now = parseParisTime('2027-01-12 00:20');
 
   test('is still on the round', () => {
-    expect(listRecentRounds(now, FACILITY_TIMES).some(round => isInRound(monday, round))).toBe(true);
+    expect(listRecentRounds(now, FACILITY_TIMES).some(round => isInRound(monday, round))).toBe(
+      true,
+    );
     expect(isCarriedOver(monday, now, FACILITY_TIMES)).toBe(true);
   });
 
   test('counts for Monday once given, and leaves Tuesday due', () => {
-    const days = summarizeDoses([addEntries(monday, [{id: 'entry', state: 'given', at: now}]), tuesday]);
-    const states = [MONDAY, '2027-01-12'].map(localDate => getCellState(days, {localDate, slot: 'evening'}, now));
+    const days = summarizeDoses([
+      addEntries(monday, [{id: 'entry', state: 'given', at: now}]),
+      tuesday,
+    ]);
+    const states = [MONDAY, '2027-01-12'].map(localDate =>
+      getCellState(days, {localDate, slot: 'evening'}, now),
+    );
     expect(states).toEqual(['given', 'due']);
   });
 });
@@ -26,7 +33,13 @@ describe('Monday’s 23:00 dose at 00:20 on Tuesday', () => {
 describe('"Give the remaining"', () => {
   test('leaves out the missed morning dose of the same medicine', () => {
     const [morning, afternoon] = buildDoses(buildPrescription({slots: ['morning', 'afternoon']}));
-    expect(listBulkDoses([morning, afternoon], {localDate: MONDAY, slot: 'afternoon'}, parseParisTime('14:00'))).toEqual([afternoon]);
+    expect(
+      listBulkDoses(
+        [morning, afternoon],
+        {localDate: MONDAY, slot: 'afternoon'},
+        parseParisTime('14:00'),
+      ),
+    ).toEqual([afternoon]);
   });
 
   test('covers a late dose', () => {
@@ -41,7 +54,9 @@ describe('"Give the remaining"', () => {
     ['a controlled dose', {unitsPerDose: 1}],
     ['two doses of one order', {customTimes: ['06:00']}],
   ])('never covers %s', (_description, overrides) => {
-    expect(listBulkDoses(buildDoses(buildPrescription(overrides)), MORNING, parseParisTime('08:00'))).toEqual([]);
+    expect(
+      listBulkDoses(buildDoses(buildPrescription(overrides)), MORNING, parseParisTime('08:00')),
+    ).toEqual([]);
   });
 });
 

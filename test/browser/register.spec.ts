@@ -1,4 +1,12 @@
-import {clickButton, clickTab, fillField, getButton, getText, navigateTo, setOffline} from './support/device';
+import {
+  clickButton,
+  clickTab,
+  fillField,
+  getButton,
+  getText,
+  navigateTo,
+  setOffline,
+} from './support/device';
 import {expect, test} from './support/fixtures';
 
 const enterMovement = async (page, movement, fieldName, quantity) => {
@@ -25,8 +33,16 @@ const dropNextAnswer = page =>
     {times: 1},
   );
 
-test('a delivery of 28 and three witnessed doses leave 25, and a count of 24 alerts', async ({openDevice, home, setClock}) => {
-  const prescriptionId = await home.prescribe({drug: 'Morphine', slots: ['morning', 'afternoon', 'evening'], unitsPerDose: 1});
+test('a delivery of 28 and three witnessed doses leave 25, and a count of 24 alerts', async ({
+  openDevice,
+  home,
+  setClock,
+}) => {
+  const prescriptionId = await home.prescribe({
+    drug: 'Morphine',
+    slots: ['morning', 'afternoon', 'evening'],
+    unitsPerDose: 1,
+  });
   const registerPath = `/register/${prescriptionId}`;
   const carer = await openDevice(home.care);
   const nurse = await openDevice(home.nurse, {path: registerPath, hasDevBar: true});

@@ -7,7 +7,18 @@ import {setResidentStatusCall} from '../../domain/residents/calls';
 import {setUpMedicationCase} from '../support/medicationCase';
 import {MONDAY, parseParisTime} from '../support/time';
 
-const {server, state, setTime, prescribe, stopOrder, recordDose, getMondayDose, listDoses, listDocuments, listAlertKinds} = setUpMedicationCase();
+const {
+  server,
+  state,
+  setTime,
+  prescribe,
+  stopOrder,
+  recordDose,
+  getMondayDose,
+  listDoses,
+  listDocuments,
+  listAlertKinds,
+} = setUpMedicationCase();
 
 const REFUSED = {state: 'refused', reason: 'nausea'};
 
@@ -25,7 +36,9 @@ test('an offline entry sent three times replaces a missed dose once', async () =
   const results = await Promise.all([1, 2, 3].map(() => recordDose(prescriptionId, entry)));
 
   expect(results.map(result => result.outcome).sort()).toEqual(['duplicate', 'duplicate', 'saved']);
-  expect(await listDocuments(DOSE_ENTRIES)).toMatchObject([{at: entry.at, receivedAt: parseParisTime('13:00')}]);
+  expect(await listDocuments(DOSE_ENTRIES)).toMatchObject([
+    {at: entry.at, receivedAt: parseParisTime('13:00')},
+  ]);
   expect(await listDoses({state: 'missed'})).toEqual([]);
 });
 
@@ -56,13 +69,19 @@ test('a dose given offline after the stop is restored and alerts', async () => {
   setTime('21:00');
   await recordDose(prescriptionId, {key: 'evening', at: parseParisTime('20:05')});
 
-  expect(await getMondayDose(prescriptionId, 'evening')).toMatchObject({state: 'given', entries: [{flags: ['afterStop', 'restoredDose']}]});
+  expect(await getMondayDose(prescriptionId, 'evening')).toMatchObject({
+    state: 'given',
+    entries: [{flags: ['afterStop', 'restoredDose']}],
+  });
   expect(await listAlertKinds()).toContain('givenAfterStop');
 });
 
 test('a dose given offline before a discharge is kept', async () => {
   setTime('09:00');
-  await server.call(state.home.admin, setResidentStatusCall, {residentId: state.residentId, status: 'discharged'});
+  await server.call(state.home.admin, setResidentStatusCall, {
+    residentId: state.residentId,
+    status: 'discharged',
+  });
   await recordDose(prescriptionId, {at: parseParisTime('08:10')});
   expect(await listDoses()).toMatchObject([{state: 'given'}]);
 });
@@ -74,7 +93,12 @@ test('a morning dose given at 11:19 leaves the 14:00 dose due', async () => {
 });
 
 test('an entry against an old version shows that version and alerts', async () => {
-  await prescribe({slots: ['morning', 'afternoon', 'evening'], strength: '10 mg', prescriptionId, version: 1});
+  await prescribe({
+    slots: ['morning', 'afternoon', 'evening'],
+    strength: '10 mg',
+    prescriptionId,
+    version: 1,
+  });
   setTime('14:00');
   await recordDose(prescriptionId, {key: 'afternoon', prescriptionVersion: 1});
 
@@ -84,11 +108,19 @@ test('an entry against an old version shows that version and alerts', async () =
 
 test('an entry from a clock that runs fast is kept at the server’s time and flagged', async () => {
   await recordDose(prescriptionId, {at: parseParisTime('11:00')});
-  expect(await listDocuments(DOSE_ENTRIES)).toMatchObject([{at: parseParisTime('08:10'), flags: ['futureTime']}]);
+  expect(await listDocuments(DOSE_ENTRIES)).toMatchObject([
+    {at: parseParisTime('08:10'), flags: ['futureTime']},
+  ]);
 });
 
 test('a malformed entry holds up no other in its batch', async () => {
-  const valid = {clientId: randomUUID(), kind: 'dose', at: server.getNow(), doseEventId: `${prescriptionId}_${MONDAY}_morning`, state: 'given'};
+  const valid = {
+    clientId: randomUUID(),
+    kind: 'dose',
+    at: server.getNow(),
+    doseEventId: `${prescriptionId}_${MONDAY}_morning`,
+    state: 'given',
+  };
   const entries = [
     {...valid, clientId: randomUUID(), state: 'swallowed'},
     {...valid, clientId: randomUUID(), doseEventId: `${prescriptionId}_2027-13-45_morning`},
@@ -96,11 +128,19 @@ test('a malformed entry holds up no other in its batch', async () => {
     valid,
   ];
   const {results} = await server.call(state.home.nurse, submitEntriesCall, {entries});
-  expect(results.map(result => result.outcome)).toEqual(['rejected', 'rejected', 'rejected', 'saved']);
+  expect(results.map(result => result.outcome)).toEqual([
+    'rejected',
+    'rejected',
+    'rejected',
+    'saved',
+  ]);
 });
 
 test('a batch is refused if another member has signed in meanwhile', async () => {
-  const request = server.call(state.home.doctor, submitEntriesCall, {entries: [], authorId: state.home.nurse.memberId});
+  const request = server.call(state.home.doctor, submitEntriesCall, {
+    entries: [],
+    authorId: state.home.nurse.memberId,
+  });
   await expect(request).rejects.toMatchObject({code: 'permission-denied'});
 });
 
@@ -116,7 +156,9 @@ describe('a correction', () => {
     ['08:11', {outcome: 'rejected', reason: 'correctionExpired'}],
   ])('the next day at %s gives %j', async (time, expected) => {
     setTime(`2027-01-12 ${time}`);
-    expect(await recordDose(prescriptionId, {...REFUSED, corrects: original.clientId})).toMatchObject(expected);
+    expect(
+      await recordDose(prescriptionId, {...REFUSED, corrects: original.clientId}),
+    ).toMatchObject(expected);
   });
 
   test('is not undone by a replay of the original', async () => {
@@ -126,7 +168,11 @@ describe('a correction', () => {
   });
 
   test('by a doctor of a nurse’s entry is rejected', async () => {
-    const result = await recordDose(prescriptionId, {...REFUSED, corrects: original.clientId, caller: state.home.doctor});
+    const result = await recordDose(prescriptionId, {
+      ...REFUSED,
+      corrects: original.clientId,
+      caller: state.home.doctor,
+    });
     expect(result.reason).toBe('notRecorder');
   });
 
@@ -141,10 +187,22 @@ describe('a correction', () => {
 describe('a PRN dose', () => {
   let prnOrderId;
   const givePrn = (time, details = {}) =>
-    state.home.submitEntry(state.home.nurse, {kind: 'prn', prescriptionId: prnOrderId, reason: 'Pain', at: parseParisTime(time), ...details});
+    state.home.submitEntry(state.home.nurse, {
+      kind: 'prn',
+      prescriptionId: prnOrderId,
+      reason: 'Pain',
+      at: parseParisTime(time),
+      ...details,
+    });
 
   beforeEach(async () => {
-    prnOrderId = await prescribe({drug: 'Paracetamol', prn: true, slots: [], minIntervalHours: 4, maxPerDay: 4});
+    prnOrderId = await prescribe({
+      drug: 'Paracetamol',
+      prn: true,
+      slots: [],
+      minIntervalHours: 4,
+      maxPerDay: 4,
+    });
     setTime('2027-01-12 04:00');
   });
 
@@ -170,7 +228,11 @@ describe('a PRN dose', () => {
 
   test('that was retracted counts toward no limit', async () => {
     const {clientId} = await givePrn('23:30');
-    await state.home.submitEntry(state.home.nurse, {kind: 'prnRetraction', prescriptionId: prnOrderId, prnEntryId: clientId});
+    await state.home.submitEntry(state.home.nurse, {
+      kind: 'prnRetraction',
+      prescriptionId: prnOrderId,
+      prnEntryId: clientId,
+    });
     await givePrn('2027-01-12 02:00');
     expect(await listAlertKinds()).toEqual([]);
   });

@@ -3,12 +3,28 @@ import {saveResidentCall} from '../../domain/residents/calls';
 import {setUpMedicationCase} from '../support/medicationCase';
 import {RESIDENT_PROFILE} from '../support/testHome';
 
-const {server, state, setTime, prescribe, stopOrder, recordDose, getMondayDose, listDocuments, listAlertKinds} = setUpMedicationCase();
+const {
+  server,
+  state,
+  setTime,
+  prescribe,
+  stopOrder,
+  recordDose,
+  getMondayDose,
+  listDocuments,
+  listAlertKinds,
+} = setUpMedicationCase();
 
-const expectWarning = (request, kind) => expect(request).rejects.toMatchObject({code: 'failed-precondition', details: {warnings: [kind]}});
+const expectWarning = (request, kind) =>
+  expect(request).rejects.toMatchObject({code: 'failed-precondition', details: {warnings: [kind]}});
 
 const addPenicillinAllergy = () =>
-  server.call(state.home.doctor, saveResidentCall, {...RESIDENT_PROFILE, residentId: state.residentId, revision: 1, allergies: ['Pénicilline']});
+  server.call(state.home.doctor, saveResidentCall, {
+    ...RESIDENT_PROFILE,
+    residentId: state.residentId,
+    revision: 1,
+    allergies: ['Pénicilline'],
+  });
 
 const prescribeAndGive = async order => {
   const prescriptionId = await prescribe(order);
@@ -17,15 +33,24 @@ const prescribeAndGive = async order => {
   return prescriptionId;
 };
 
-test.each(['Amoxicillin', 'amoxicilline', 'أموكسيسيلين'])('%s needs a reason with a penicillin allergy', async drug => {
-  await addPenicillinAllergy();
-  await expectWarning(prescribe({drug}), 'allergy');
-});
+test.each(['Amoxicillin', 'amoxicilline', 'أموكسيسيلين'])(
+  '%s needs a reason with a penicillin allergy',
+  async drug => {
+    await addPenicillinAllergy();
+    await expectWarning(prescribe({drug}), 'allergy');
+  },
+);
 
 test('the override reason travels with each dose', async () => {
   await addPenicillinAllergy();
-  const prescriptionId = await prescribe({drug: 'Amoxicillin', overrideReason: 'Tolerated in 2026'});
-  expect(await getMondayDose(prescriptionId)).toMatchObject({warnings: [{kind: 'allergy'}], overrideReason: 'Tolerated in 2026'});
+  const prescriptionId = await prescribe({
+    drug: 'Amoxicillin',
+    overrideReason: 'Tolerated in 2026',
+  });
+  expect(await getMondayDose(prescriptionId)).toMatchObject({
+    warnings: [{kind: 'allergy'}],
+    overrideReason: 'Tolerated in 2026',
+  });
 });
 
 test('an allergy added to an active order alerts and warns on its doses', async () => {
@@ -53,7 +78,10 @@ test('warfarin given, stopped and ordered again for tonight needs a reason', asy
 
 test('methotrexate given on Monday and moved to Tuesdays needs a reason', async () => {
   const prescriptionId = await prescribeAndGive({drug: 'Methotrexate', weekdays: [1]});
-  await expectWarning(prescribe({drug: 'Methotrexate', weekdays: [2], prescriptionId, version: 1}), 'tooSoon');
+  await expectWarning(
+    prescribe({drug: 'Methotrexate', weekdays: [2], prescriptionId, version: 1}),
+    'tooSoon',
+  );
 });
 
 test.each([
@@ -61,15 +89,23 @@ test.each([
   {drug: 'Méthotrexate', everyDays: 3},
   {drug: 'Methotrexate', weekdays: [5], firstDoseNow: true},
   {drug: 'Alendronate', strength: '70 mg'},
-])('a weekly-only medicine ordered as %j needs a reason', order => expectWarning(prescribe(order), 'weeklyOnly'));
+])('a weekly-only medicine ordered as %j needs a reason', order =>
+  expectWarning(prescribe(order), 'weeklyOnly'),
+);
 
 test('daily alendronate 10 mg needs no reason', async () => {
   await expect(prescribe({drug: 'Alendronate', strength: '10 mg'})).resolves.toBeDefined();
 });
 
-test.each(['1,000 mg', '1.000 mg', '50,000 IU'])('the strength %s is refused as ambiguous', async strength => {
-  await expect(prescribe({strength})).rejects.toMatchObject({reason: 'ambiguousAmount', details: {field: 'strength'}});
-});
+test.each(['1,000 mg', '1.000 mg', '50,000 IU'])(
+  'the strength %s is refused as ambiguous',
+  async strength => {
+    await expect(prescribe({strength})).rejects.toMatchObject({
+      reason: 'ambiguousAmount',
+      details: {field: 'strength'},
+    });
+  },
+);
 
 test('the strength 0,125 mg is stored as 0.125 mg', async () => {
   await prescribe({strength: '0,125 mg'});

@@ -5,13 +5,27 @@ import {PRESCRIPTION_VERSIONS} from '../../domain/prescriptions/prescription';
 import {setUpMedicationCase} from '../support/medicationCase';
 import {parseParisTime} from '../support/time';
 
-const {server, state, setTime, prescribe, stopOrder, recordDose, getMondayDose, listDoses, listDocuments, listDueTimes, listAlertKinds} = setUpMedicationCase();
+const {
+  server,
+  state,
+  setTime,
+  prescribe,
+  stopOrder,
+  recordDose,
+  getMondayDose,
+  listDoses,
+  listDocuments,
+  listDueTimes,
+  listAlertKinds,
+} = setUpMedicationCase();
 
 const TWICE_DAILY = {slots: ['morning', 'evening']};
 const THREE_TIMES_DAILY = {slots: ['morning', 'afternoon', 'evening']};
 
 const countDueBetween = async (firstDate, lastDate) =>
-  (await listDoses({state: 'due'})).filter(({localDate}) => localDate >= firstDate && localDate <= lastDate).length;
+  (await listDoses({state: 'due'})).filter(
+    ({localDate}) => localDate >= firstDate && localDate <= lastDate,
+  ).length;
 
 const listDoseDays = async () => (await listDoses()).map(dose => dose.localDate.slice(8));
 
@@ -45,7 +59,10 @@ describe('generation', () => {
 
     const doses = await listDoses();
     expect(doses).toHaveLength(21);
-    expect([doses[0], doses.at(-1)]).toMatchObject([{localDate: '2027-01-11', localTime: '20:00'}, {localDate: '2027-01-18', localTime: '14:00'}]);
+    expect([doses[0], doses.at(-1)]).toMatchObject([
+      {localDate: '2027-01-11', localTime: '20:00'},
+      {localDate: '2027-01-18', localTime: '14:00'},
+    ]);
   });
 
   test('a Monday order has doses on Mondays only', async () => {
@@ -97,7 +114,13 @@ describe('generation', () => {
 describe('an edit', () => {
   const changeWarfarinAt15 = prescriptionId => {
     setTime('15:00');
-    return prescribe({drug: 'Warfarin', strength: '3 mg', slots: ['evening'], prescriptionId, version: 1});
+    return prescribe({
+      drug: 'Warfarin',
+      strength: '3 mg',
+      slots: ['evening'],
+      prescriptionId,
+      version: 1,
+    });
   };
 
   test('that moves a given dose to 10:00 repeats nothing today', async () => {
@@ -108,7 +131,10 @@ describe('an edit', () => {
     await prescribe({slots: ['custom'], customTimes: ['10:00'], prescriptionId, version: 1});
     await runJobAt('09:05', '2027-01-12 00:05');
 
-    expect((await listDoses()).slice(0, 2)).toMatchObject([{state: 'given'}, {localDate: '2027-01-12', localTime: '10:00'}]);
+    expect((await listDoses()).slice(0, 2)).toMatchObject([
+      {state: 'given'},
+      {localDate: '2027-01-12', localTime: '10:00'},
+    ]);
   });
 
   test('after a given dose starts tomorrow and leaves the record unchanged', async () => {
@@ -136,13 +162,19 @@ describe('an edit', () => {
     const prescriptionId = await prescribe();
     setTime('09:00');
     await prescribe({strength: '10 mg', prescriptionId, version: 1});
-    expect(await getMondayDose(prescriptionId)).toMatchObject({strength: '5 mg', orderChange: 'superseded'});
+    expect(await getMondayDose(prescriptionId)).toMatchObject({
+      strength: '5 mg',
+      orderChange: 'superseded',
+    });
   });
 
   test('keeps the earlier version', async () => {
     const prescriptionId = await prescribe();
     await prescribe({strength: '10 mg', prescriptionId, version: 1});
-    expect(await listDocuments(PRESCRIPTION_VERSIONS)).toMatchObject([{strength: '5 mg'}, {strength: '10 mg'}]);
+    expect(await listDocuments(PRESCRIPTION_VERSIONS)).toMatchObject([
+      {strength: '5 mg'},
+      {strength: '10 mg'},
+    ]);
   });
 
   test('from a stale version is aborted', async () => {
@@ -161,7 +193,8 @@ test('a stop holds the open dose, which is never missed, and removes future dose
 });
 
 describe('an absence from 09:00', () => {
-  const setAway = isAway => server.call(state.home.nurse, setResidentAwayCall, {residentId: state.residentId, isAway});
+  const setAway = isAway =>
+    server.call(state.home.nurse, setResidentAwayCall, {residentId: state.residentId, isAway});
   let prescriptionId;
 
   beforeEach(async () => {
@@ -179,7 +212,10 @@ describe('an absence from 09:00', () => {
     setTime('16:00');
     await setAway(false);
     await runJobAt('20:05');
-    expect((await listDoses()).slice(0, 2)).toMatchObject([{state: 'held', reason: 'away'}, {state: 'due'}]);
+    expect((await listDoses()).slice(0, 2)).toMatchObject([
+      {state: 'held', reason: 'away'},
+      {state: 'due'},
+    ]);
   });
 
   test('has its hold superseded by a nurse’s entry, without an alert', async () => {
@@ -191,7 +227,8 @@ describe('an absence from 09:00', () => {
 });
 
 describe('a change of slot times', () => {
-  const setMorning = morning => server.call(state.home.admin, setSlotTimesCall, {slotTimes: {...DEFAULT_SLOT_TIMES, morning}});
+  const setMorning = morning =>
+    server.call(state.home.admin, setSlotTimesCall, {slotTimes: {...DEFAULT_SLOT_TIMES, morning}});
 
   afterEach(() => setMorning(DEFAULT_SLOT_TIMES.morning));
 

@@ -2,7 +2,8 @@ import {STOCK_BALANCES, STOCK_ENTRIES} from '../../domain/stock/stock';
 import {setUpMedicationCase} from '../support/medicationCase';
 import {parseParisTime} from '../support/time';
 
-const {server, state, setTime, prescribe, recordDose, listDocuments, listAlertKinds} = setUpMedicationCase();
+const {server, state, setTime, prescribe, recordDose, listDocuments, listAlertKinds} =
+  setUpMedicationCase();
 
 const MORPHINE = {drug: 'Morphine', slots: ['morning', 'evening'], unitsPerDose: 1};
 
@@ -10,9 +11,16 @@ let prescriptionId;
 let delivery;
 
 const recordMovement = (movement, quantity, details = {}) =>
-  state.home.submitEntry(state.home.nurse, {kind: 'stock', prescriptionId, movement, quantity, ...details});
+  state.home.submitEntry(state.home.nurse, {
+    kind: 'stock',
+    prescriptionId,
+    movement,
+    quantity,
+    ...details,
+  });
 
-const witnessDelivery = caller => state.home.submitEntry(caller, {kind: 'witness', stockEntryId: delivery.clientId});
+const witnessDelivery = caller =>
+  state.home.submitEntry(caller, {kind: 'witness', stockEntryId: delivery.clientId});
 
 const getBalance = async () => (await server.get(STOCK_BALANCES, prescriptionId)).balance;
 
@@ -68,7 +76,10 @@ test('under seven days of stock alerts once', async () => {
 });
 
 test('the recorder cannot witness their own entry', async () => {
-  expect(await witnessDelivery(state.home.nurse)).toMatchObject({outcome: 'rejected', reason: 'witnessMustDiffer'});
+  expect(await witnessDelivery(state.home.nurse)).toMatchObject({
+    outcome: 'rejected',
+    reason: 'witnessMustDiffer',
+  });
 });
 
 test('a second witness does not replace the first', async () => {
@@ -91,5 +102,7 @@ test('a witnessed entry does not alert', async () => {
 });
 
 test('an edit cannot make a controlled order uncontrolled', async () => {
-  await expect(prescribe({...MORPHINE, unitsPerDose: null, prescriptionId, version: 1})).rejects.toMatchObject({reason: 'staysControlled'});
+  await expect(
+    prescribe({...MORPHINE, unitsPerDose: null, prescriptionId, version: 1}),
+  ).rejects.toMatchObject({reason: 'staysControlled'});
 });

@@ -10,7 +10,11 @@ export const PROPERTY_TEST_OPTIONS = {seed: 20270111, numRuns: 150};
 
 /** A prescription that has been running since the start of January. */
 export const buildPrescription = (overrides = {}) => ({
-  ...buildOrder(orderInputSchema.parse({...ORDER, residentId: 'resident', startDate: '2027-01-01'}), null, null),
+  ...buildOrder(
+    orderInputSchema.parse({...ORDER, residentId: 'resident', startDate: '2027-01-01'}),
+    null,
+    null,
+  ),
   id: 'order',
   facilityId: 'facility',
   version: 1,
@@ -22,5 +26,11 @@ export const buildPrescription = (overrides = {}) => ({
 });
 
 /** The prescription's doses from `now` to the horizon. */
-export const buildDoses = (prescription, now = parseParisTime('00:00'), facility = FACILITY_TIMES) =>
-  planSchedule({regimen: prescription, facility, now, retainedDoses: []}).occurrences.map(occurrence => buildDose(prescription, occurrence, facility));
+export const buildDoses = (
+  prescription,
+  now = parseParisTime('00:00'),
+  facility = FACILITY_TIMES,
+) =>
+  planSchedule({regimen: prescription, facility, now, retainedDoses: []}).occurrences.map(
+    occurrence => buildDose(prescription, occurrence, facility),
+  );

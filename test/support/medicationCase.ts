@@ -16,8 +16,10 @@ export const setUpMedicationCase = () => {
   const server = setUpTestServer();
   const state = {home: null, residentId: null};
 
-  const listDocuments = (collection, fieldValues = {}) => state.home.listDocuments(collection, {residentId: state.residentId, ...fieldValues});
-  const listDoses = async (fieldValues = {}) => sortBy(await listDocuments(DOSE_EVENTS, fieldValues), ['localDate', 'localTime']);
+  const listDocuments = (collection, fieldValues = {}) =>
+    state.home.listDocuments(collection, {residentId: state.residentId, ...fieldValues});
+  const listDoses = async (fieldValues = {}) =>
+    sortBy(await listDocuments(DOSE_EVENTS, fieldValues), ['localDate', 'localTime']);
 
   beforeAll(async () => {
     state.home = await createTestHome(server);
@@ -42,13 +44,21 @@ export const setUpMedicationCase = () => {
     listDoses,
     setTime: text => server.setNow(parseParisTime(text)),
     prescribe: (order = {}) => state.home.prescribe({residentId: state.residentId, ...order}),
-    stopOrder: prescriptionId => server.call(state.home.doctor, stopPrescriptionCall, {prescriptionId}),
-    listDueTimes: async () => (await listDoses({state: 'due'})).map(dose => `${dose.localDate} ${dose.localTime}`),
+    stopOrder: prescriptionId =>
+      server.call(state.home.doctor, stopPrescriptionCall, {prescriptionId}),
+    listDueTimes: async () =>
+      (await listDoses({state: 'due'})).map(dose => `${dose.localDate} ${dose.localTime}`),
     listAlertKinds: async () => (await listDocuments(ALERTS)).map(alert => alert.kind).sort(),
-    getMondayDose: (prescriptionId, key = 'morning') => server.get(DOSE_EVENTS, `${prescriptionId}_${MONDAY}_${key}`),
+    getMondayDose: (prescriptionId, key = 'morning') =>
+      server.get(DOSE_EVENTS, `${prescriptionId}_${MONDAY}_${key}`),
 
     /** Records one of Monday's doses: by default the morning's, given now by the nurse. */
     recordDose: (prescriptionId, {key = 'morning', caller = state.home.nurse, ...entry} = {}) =>
-      state.home.submitEntry(caller, {kind: 'dose', doseEventId: `${prescriptionId}_${MONDAY}_${key}`, state: 'given', ...entry}),
+      state.home.submitEntry(caller, {
+        kind: 'dose',
+        doseEventId: `${prescriptionId}_${MONDAY}_${key}`,
+        state: 'given',
+        ...entry,
+      }),
   };
 };

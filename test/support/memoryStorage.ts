@@ -8,7 +8,8 @@ export const createMemoryStorage = () => {
     },
     getAllKeys: async () => [...values.keys()],
     getMany: async keys => Object.fromEntries(keys.map(key => [key, values.get(key) ?? null])),
-    setMany: async entries => Object.entries(entries).forEach(([key, value]) => values.set(key, value)),
+    setMany: async entries =>
+      Object.entries(entries).forEach(([key, value]) => values.set(key, value)),
     removeMany: async keys => keys.forEach(key => values.delete(key)),
   };
 };

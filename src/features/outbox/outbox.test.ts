@@ -11,7 +11,12 @@ let isOnline;
 let submitEntries;
 let state;
 
-const buildItems = count => range(count).map(index => ({entry: {clientId: `id-${index}`}, residentId: 'fatima', label: 'Amlodipine'}));
+const buildItems = count =>
+  range(count).map(index => ({
+    entry: {clientId: `id-${index}`},
+    residentId: 'fatima',
+    label: 'Amlodipine',
+  }));
 
 const listStatuses = () => state.records.map(record => record.status);
 
@@ -50,7 +55,9 @@ beforeEach(() => {
   jest.clearAllTimers();
   storage = createMemoryStorage();
   isOnline = true;
-  submitEntries = jest.fn(async entries => entries.map(({clientId}) => ({clientId, outcome: 'saved'})));
+  submitEntries = jest.fn(async entries =>
+    entries.map(({clientId}) => ({clientId, outcome: 'saved'})),
+  );
 });
 
 test('an entry that cannot be written is reported and never shown', async () => {
@@ -84,9 +91,15 @@ test('failed attempts are retried with doubling delays', async () => {
 });
 
 test('a rejected entry stays with its reason and holds up no other', async () => {
-  submitEntries.mockResolvedValue([{clientId: 'id-0', outcome: 'rejected', reason: 'notAllowed'}, {clientId: 'id-1', outcome: 'saved'}]);
+  submitEntries.mockResolvedValue([
+    {clientId: 'id-0', outcome: 'rejected', reason: 'notAllowed'},
+    {clientId: 'id-1', outcome: 'saved'},
+  ]);
   await enqueueAs(AMINA, 2);
-  expect(state.records).toMatchObject([{status: 'rejected', rejectionReason: 'notAllowed'}, {status: 'sent'}]);
+  expect(state.records).toMatchObject([
+    {status: 'rejected', rejectionReason: 'notAllowed'},
+    {status: 'sent'},
+  ]);
 });
 
 test('another member’s entries are kept and not sent', async () => {
@@ -102,7 +115,10 @@ test('a resubmitted entry keeps its client id and names its first recorder', asy
   const outbox = await startOutbox(CLAIRE);
   await outbox.resubmit(state.records);
   await advanceTime();
-  expect(submitEntries).toHaveBeenCalledWith([{clientId: 'id-0', firstRecordedBy: 'amina'}], 'claire');
+  expect(submitEntries).toHaveBeenCalledWith(
+    [{clientId: 'id-0', firstRecordedBy: 'amina'}],
+    'claire',
+  );
 });
 
 test('a corrupt record is reported, left in place, and blocks no other', async () => {
@@ -114,8 +130,23 @@ test('a corrupt record is reported, left in place, and blocks no other', async (
 });
 
 test('a record stored in format version 1 is sent', async () => {
-  const entry = {clientId: 'id-0', kind: 'dose', at: '2027-01-11T07:10:00.000Z', doseEventId: 'order_2027-01-11_morning', state: 'given'};
-  const record = {...AMINA, formatVersion: 1, sequence: 1, createdAt: entry.at, status: 'pending', residentId: 'fatima', label: 'Amlodipine', entry};
+  const entry = {
+    clientId: 'id-0',
+    kind: 'dose',
+    at: '2027-01-11T07:10:00.000Z',
+    doseEventId: 'order_2027-01-11_morning',
+    state: 'given',
+  };
+  const record = {
+    ...AMINA,
+    formatVersion: 1,
+    sequence: 1,
+    createdAt: entry.at,
+    status: 'pending',
+    residentId: 'fatima',
+    label: 'Amlodipine',
+    entry,
+  };
   storage.values.set('outbox/id-0', JSON.stringify(record));
 
   await startOutbox(AMINA);

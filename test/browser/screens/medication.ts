@@ -4,7 +4,9 @@ import {clickButton, clickTab, fillField} from '../support/device';
 const CARE_TEAM = ['doctor', 'nurse', 'care', 'admin'];
 
 const findOrderId = async ({server, facilityId, residentIds}) => {
-  const orders = await server.list(queryActivePrescriptions({facilityId, residentId: residentIds.marie}));
+  const orders = await server.list(
+    queryActivePrescriptions({facilityId, residentId: residentIds.marie}),
+  );
   return orders.find(order => order.unitsPerDose !== null).id;
 };
 
@@ -36,9 +38,18 @@ export const MEDICATION_SCREENS = [
       await clickTab(page, t('doses:outcomes.refused'));
     },
   },
-  {name: 'giveRemaining', roles: ['nurse'], path: '/round', prepare: (page, t) => openRow(t('doses:bulk.label', {count: 2}))(page)},
+  {
+    name: 'giveRemaining',
+    roles: ['nurse'],
+    path: '/round',
+    prepare: (page, t) => openRow(t('doses:bulk.label', {count: 2}))(page),
+  },
   {name: 'lateDoses', roles: ['admin'], path: '/doses/late'},
-  {name: 'medications', roles: CARE_TEAM, path: home => `/residents/${home.residentIds.fatima}?tab=medications`},
+  {
+    name: 'medications',
+    roles: CARE_TEAM,
+    path: home => `/residents/${home.residentIds.fatima}?tab=medications`,
+  },
   {name: 'week', roles: ['nurse', 'doctor'], path: '/week'},
   {name: 'week', roles: ['care'], path: '/schedule'},
   {name: 'weekCell', roles: ['care'], path: '/schedule', prepare: openRow('Edith')},
@@ -47,8 +58,16 @@ export const MEDICATION_SCREENS = [
   {name: 'prescribeMedicine', roles: ['doctor'], path: getPrescribePath},
   {name: 'prescribeSchedule', roles: ['doctor'], path: getPrescribePath, prepare: showScheduleStep},
   {name: 'prescribeReview', roles: ['doctor'], path: getPrescribePath, prepare: showReviewStep},
-  {name: 'prescription', roles: CARE_TEAM, path: async home => `/prescriptions/${await findOrderId(home)}`},
-  {name: 'register', roles: ['nurse', 'doctor', 'care', 'admin'], path: async home => `/register/${await findOrderId(home)}`},
+  {
+    name: 'prescription',
+    roles: CARE_TEAM,
+    path: async home => `/prescriptions/${await findOrderId(home)}`,
+  },
+  {
+    name: 'register',
+    roles: ['nurse', 'doctor', 'care', 'admin'],
+    path: async home => `/register/${await findOrderId(home)}`,
+  },
   {name: 'doseTimes', roles: ['admin'], path: '/dose-times'},
   {name: 'alerts', roles: ['nurse', 'doctor'], path: '/alerts'},
   {name: 'alertSheet', roles: ['nurse'], path: '/alerts', prepare: openRow('Edith')},
