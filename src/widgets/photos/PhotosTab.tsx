@@ -1,4 +1,3 @@
-import Camera from 'lucide-react-native/icons/camera';
 import Images from 'lucide-react-native/icons/images';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -7,7 +6,6 @@ import type {Photo} from '../../../domain/photos/photo';
 import type {Resident} from '../../../domain/residents/resident';
 import {usePhotos} from '../../features/api/photosApi';
 import {useHasMediaStore} from '../../features/media/useMediaUrl';
-import {useAppNavigation} from '../../features/navigation/routes';
 import {useHasRight, useMember} from '../../features/session/useSession';
 import {Button} from '../../shared/ui/Button';
 import {LoadStatus} from '../../shared/ui/DataView';
@@ -21,7 +19,6 @@ type PhotosTabProps = {resident: Resident};
 
 export const PhotosTab = ({resident}: PhotosTabProps) => {
   const {t} = useTranslation(['photos', 'common']);
-  const navigation = useAppNavigation();
   const member = useMember();
   const canWithdraw = useHasRight('withdrawPhotos');
   const columnCount = useColumnCount();
@@ -37,13 +34,6 @@ export const PhotosTab = ({resident}: PhotosTabProps) => {
 
   return (
     <>
-      {isActive && (
-        <Button
-          label={t('add.title')}
-          icon={Camera}
-          onPress={() => navigation.navigate('AddPhoto', {residentId: resident.id})}
-        />
-      )}
       <LoadStatus source={source} />
       {source.data?.length === 0 && (
         <EmptyState

@@ -3,6 +3,7 @@ import {useTranslation} from 'react-i18next';
 import type {Resident} from '../../../domain/residents/resident';
 import {CaptionedGroup, RowsCard} from '../../shared/ui/Card';
 import {LabeledValue} from '../../shared/ui/LabeledValue';
+import {ProfilePhotoButton} from '../photos/ProfilePhotoButton';
 import {ContactsCard} from './ContactsCard';
 import {ResidentStatusActions} from './ResidentStatusActions';
 import {type DisplayedField, useProfileText} from './useProfileText';
@@ -37,6 +38,7 @@ export const ProfileTab = ({resident}: ProfileTabProps) => {
       ])}
       <ContactsCard contacts={resident.contacts} />
       {renderSection(t('sections.details'), ['birthDate', 'room', 'unit', 'admittedAt'])}
+      <ProfilePhotoButton resident={resident} />
       <ResidentStatusActions resident={resident} />
     </>
   );

@@ -5,17 +5,25 @@ import {useTranslation} from 'react-i18next';
 
 import {hasRight, type Right} from '../../../domain/access/rights';
 import type {Resident} from '../../../domain/residents/resident';
+import {useHasMediaStore} from '../../features/media/useMediaUrl';
 import type {ResidentTab} from '../../features/navigation/residentRoutes';
 import {useAppNavigation} from '../../features/navigation/routes';
 import {useMember} from '../../features/session/useSession';
 import {Button} from '../../shared/ui/Button';
 
-type TabAction = {route: 'EditResident' | 'AddVitals' | 'AddNote'; right: Right; icon: LucideIcon};
+type TabAction = {
+  route: 'EditResident' | 'AddVitals' | 'AddNote' | 'AddResult' | 'AddPhoto';
+  right: Right;
+  icon: LucideIcon;
+  isUpload?: boolean;
+};
 
 const ACTIONS: Partial<Record<ResidentTab, TabAction>> = {
   profile: {route: 'EditResident', right: 'editResidents', icon: Pencil},
   vitals: {route: 'AddVitals', right: 'logVitals', icon: Plus},
   notes: {route: 'AddNote', right: 'writeNotes', icon: Plus},
+  results: {route: 'AddResult', right: 'uploadResults', icon: Plus, isUpload: true},
+  photos: {route: 'AddPhoto', right: 'uploadPhotos', icon: Plus, isUpload: true},
 };
 
 type ResidentTabActionProps = {resident: Resident; tab: ResidentTab};
@@ -25,9 +33,11 @@ export const ResidentTabAction = ({resident, tab}: ResidentTabActionProps) => {
   const {t} = useTranslation('residents');
   const {role} = useMember();
   const navigation = useAppNavigation();
+  const hasMediaStore = useHasMediaStore();
   const action = ACTIONS[tab];
+  const isAvailable = action !== undefined && (hasMediaStore || !action.isUpload);
 
-  if (!action || !hasRight(role, action.right) || resident.status !== 'active') {
+  if (!isAvailable || !hasRight(role, action.right) || resident.status !== 'active') {
     return null;
   }
   return (

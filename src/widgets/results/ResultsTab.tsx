@@ -1,12 +1,10 @@
 import FlaskConical from 'lucide-react-native/icons/flask-conical';
-import Plus from 'lucide-react-native/icons/plus';
 import {useTranslation} from 'react-i18next';
 
 import type {Resident} from '../../../domain/residents/resident';
 import {groupResults} from '../../../domain/results/groupResults';
 import {useResults} from '../../features/api/resultsApi';
 import {useHasMediaStore} from '../../features/media/useMediaUrl';
-import {useAppNavigation} from '../../features/navigation/routes';
 import {useHasRight} from '../../features/session/useSession';
 import {Button} from '../../shared/ui/Button';
 import {CaptionedGroup, RowsCard} from '../../shared/ui/Card';
@@ -19,7 +17,6 @@ type ResultsTabProps = {resident: Resident};
 
 export const ResultsTab = ({resident}: ResultsTabProps) => {
   const {t} = useTranslation(['results', 'common']);
-  const navigation = useAppNavigation();
   const source = useResults(resident.id);
   const canUpload = useHasRight('uploadResults') && resident.status === 'active';
 
@@ -28,13 +25,6 @@ export const ResultsTab = ({resident}: ResultsTabProps) => {
   }
   return (
     <>
-      {canUpload && (
-        <Button
-          label={t('add.title')}
-          icon={Plus}
-          onPress={() => navigation.navigate('AddResult', {residentId: resident.id})}
-        />
-      )}
       <LoadStatus source={source} />
       {source.data?.length === 0 && (
         <EmptyState
