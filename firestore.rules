@@ -322,6 +322,25 @@ service cloud.firestore {
       allow get: if resource == null && isAdmin(request.auth.token);
     }
 
+    // --- Shift handover
+
+    match /handoverReceipts/{receiptId} {
+      function isValidReceipt(data) {
+        return data.keys().hasOnly(
+            ['facilityId', 'memberId', 'memberName', 'periodHours', 'unit', 'readAt', 'createdAt'])
+          && data.memberName == getCaller().displayName
+          && data.periodHours in [8, 12, 24]
+          && data.unit is string && data.unit.size() <= 40
+          && data.readAt is timestamp
+          && data.createdAt == request.time;
+      }
+
+      allow read: if isCareTeam(resource.data);
+      allow create: if hasRole(request.resource.data, ['nurse', 'care'])
+        && isOwnedByCaller(request.resource.data)
+        && isValidReceipt(request.resource.data);
+    }
+
     // --- Notifications
 
     match /preferences/{memberId} {

@@ -21,6 +21,7 @@ export type Alert = FacilityDocument &
 
 export const ALERTS = defineCollection<Alert>('alerts', {
   fields: ['status', 'closingNote'],
+  contextFields: ['kind', 'details'],
   getLabel: alert => alert.residentName,
   isAudited: before => before !== null,
 });

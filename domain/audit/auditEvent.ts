@@ -10,6 +10,8 @@ export type AuditSubject = {
   residentId: string | null;
   before: AuditValues | null;
   after: AuditValues | null;
+  /** Unchanged fields that identify the document, such as the value of a struck reading. */
+  context?: AuditValues;
 };
 
 export type AuditEvent = FacilityDocument &

@@ -45,7 +45,7 @@ export const getInvoiceLabel = ({number, residentName}: Invoice): string =>
   number ? `${number} · ${residentName}` : residentName;
 
 export const INVOICES = defineCollection<Invoice>('invoices', {
-  fields: ['number', 'status', 'dueDate', 'total'],
+  fields: ['number', 'status', 'month', 'dueDate', 'lines', 'total'],
   getLabel: getInvoiceLabel,
 });
 

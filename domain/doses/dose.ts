@@ -65,7 +65,8 @@ export type StoredDoseEntry = FacilityDocument &
   DoseEntry & {doseEventId: string; prescriptionId: string; residentId: string};
 
 export const DOSE_EVENTS = defineCollection<DoseEvent>('doseEvents', {
-  fields: ['state', 'recordedAt', 'reason'],
+  fields: ['state', 'recordedAt', 'reason', 'entries'],
+  contextFields: ['localDate'],
   getLabel: dose => `${formatMedicineName(dose)} · ${dose.localTime}`,
   // Generating or removing a due dose follows from a prescription change, which is audited.
   isAudited: (before, after) => [before, after].some(dose => dose !== null && dose.state !== 'due'),

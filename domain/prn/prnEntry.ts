@@ -33,5 +33,6 @@ export type PrnEntry = FacilityDocument &
 
 export const PRN_ENTRIES = defineCollection<PrnEntry>('prnEntries', {
   fields: ['at', 'reason', 'overrideReason', 'effect', 'retractedAt'],
+  contextFields: ['at'],
   getLabel: formatMedicineName,
 });

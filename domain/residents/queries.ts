@@ -33,3 +33,9 @@ export const queryActiveResidentCards = ({facilityId}: FacilityScope): Query<Res
   ],
   orderBy: [['sortName', 'asc']],
 });
+
+/** Includes former residents. */
+export const queryAllResidents = ({facilityId}: FacilityScope): Query<Resident> => ({
+  collection: RESIDENTS,
+  filters: [['facilityId', '==', facilityId]],
+});

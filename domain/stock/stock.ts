@@ -42,6 +42,7 @@ export type StockBalance = FacilityDocument & {
 
 export const STOCK_ENTRIES = defineCollection<StockEntry>('stockEntries', {
   fields: ['movement', 'quantity', 'note', 'witnessName'],
+  contextFields: ['movement', 'quantity'],
   getLabel: entry => entry.medicineName,
 });
 

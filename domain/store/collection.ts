@@ -5,6 +5,8 @@ export type FacilityDocument = StoredDocument & {facilityId: string};
 export type AuditPolicy<T> = {
   /** Fields whose changes are copied to the audit trail. */
   fields: readonly string[];
+  /** Fields that are copied even when unchanged, because a change means little without them. */
+  contextFields?: readonly string[];
   /** The document's display name in the audit trail. */
   getLabel(document: T): string;
   /** Excludes routine changes, such as the generation of future doses. */
@@ -19,5 +21,5 @@ export type Collection<T extends StoredDocument> = {
 
 export const defineCollection = <T extends StoredDocument>(
   path: string,
-  audit?: AuditPolicy<T> & {fields: readonly (keyof T)[]},
+  audit?: AuditPolicy<T> & {fields: readonly (keyof T)[]; contextFields?: readonly (keyof T)[]},
 ): Collection<T> => ({path, audit});

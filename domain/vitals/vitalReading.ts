@@ -29,5 +29,6 @@ export type VitalReading = FacilityDocument &
 
 export const VITAL_READINGS = defineCollection<VitalReading>('vitalReadings', {
   fields: ['type', 'value1', 'value2', 'unit', 'takenAt', 'strikeReason'],
+  contextFields: ['type', 'value1', 'value2', 'unit', 'takenAt'],
   getLabel: reading => reading.residentName,
 });

@@ -1,4 +1,4 @@
-import {isEqual} from 'es-toolkit';
+import {difference, isEqual} from 'es-toolkit';
 
 import type {AuditSubject, AuditValues} from '../../../domain/audit/auditEvent';
 import {RESIDENTS} from '../../../domain/residents/resident';
@@ -40,6 +40,7 @@ export const describeChange = ({
       residentId: collection.path === RESIDENTS.path ? document.id : (document.residentId ?? null),
       before: pickFields(before, changedFields),
       after: pickFields(after, changedFields),
+      context: pickFields(document, difference(policy.contextFields ?? [], changedFields)) ?? {},
     },
   ];
 };

@@ -6,7 +6,7 @@ import {
   listImportableRows,
 } from '../../../domain/import/calls';
 import {buildIdentityKey, buildImportPreview} from '../../../domain/import/preview';
-import {queryAllResidents} from '../../../domain/import/queries';
+import {queryAllResidents} from '../../../domain/residents/queries';
 import {getLocalDate} from '../../../domain/time/zone';
 import {handleMemberCall} from '../calls/handler';
 import {admitResident} from '../residents/admitResident';

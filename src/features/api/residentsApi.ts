@@ -1,6 +1,7 @@
 import {
   queryActiveResidentCards,
   queryActiveResidents,
+  queryAllResidents,
   queryFormerResidents,
 } from '../../../domain/residents/queries';
 import {
@@ -21,6 +22,9 @@ import {
 
 export const useActiveResidents = (): LiveData<Resident[]> =>
   useLiveQuery(queryActiveResidents(useMember()));
+
+export const useAllResidents = (): LiveData<Resident[]> =>
+  useLiveQuery(queryAllResidents(useMember()));
 
 export const useFormerResidents = (): LivePages<Resident> =>
   useLivePages(queryFormerResidents(useMember()));

@@ -1,3 +1,5 @@
 export type OfficeRoutes = {
+  AuditTrail: undefined;
+  Handover: undefined;
   ImportResidents: undefined;
 };

@@ -1,7 +1,15 @@
+import {StyleSheet} from 'react-native';
+
 import {useDoseSummaries} from '../../features/api/dosesApi';
 import {LoadStatus} from '../../shared/ui/DataView';
+import {Column, Row} from '../../shared/ui/Layout';
+import {UnreadAnnouncementsTile} from '../../widgets/announcements/UnreadAnnouncementsTile';
+import {UnpaidInvoicesTile} from '../../widgets/billing/UnpaidInvoicesTile';
+import {AbnormalVitalsTile} from '../../widgets/home/AbnormalVitalsTile';
+import {AttentionGroup} from '../../widgets/home/AttentionGroup';
 import {DosesTodayPanel} from '../../widgets/home/DosesTodayPanel';
 import {HomeLayout} from '../../widgets/home/HomeLayout';
+import {OnTimeGroup} from '../../widgets/home/OnTimeGroup';
 import {ResidentsTile} from '../../widgets/home/ResidentsTile';
 import {TileGrid} from '../../widgets/home/Tile';
 import {NoResidents} from '../../widgets/residents/NoResidents';
@@ -15,8 +23,26 @@ export const DashboardScreen = () => {
       {residentCount === 0 && <NoResidents />}
       <TileGrid>
         <ResidentsTile count={residentCount} />
+        <AbnormalVitalsTile />
+        <UnreadAnnouncementsTile />
+        <UnpaidInvoicesTile />
       </TileGrid>
-      <LoadStatus source={summaries} />
+      {!summaries.data && <LoadStatus source={summaries} />}
+      {summaries.data && summaries.data.length > 0 && (
+        <Row isWrapping style={styles.groups}>
+          <Column style={styles.group}>
+            <AttentionGroup />
+          </Column>
+          <Column style={styles.group}>
+            <OnTimeGroup summaries={summaries.data} />
+          </Column>
+        </Row>
+      )}
     </HomeLayout>
   );
 };
+
+const styles = StyleSheet.create({
+  groups: {alignItems: 'flex-start'},
+  group: {flexGrow: 1, flexShrink: 1, flexBasis: 340},
+});

@@ -1,12 +1,11 @@
 import Pill from 'lucide-react-native/icons/pill';
 import {useTranslation} from 'react-i18next';
 
-import {useDoseSummaries} from '../../features/api/dosesApi';
 import {useAppNavigation} from '../../features/navigation/routes';
 import {useHasRight} from '../../features/session/useSession';
 import {Button} from '../../shared/ui/Button';
-import {LoadStatus} from '../../shared/ui/DataView';
 import {OpenAlertsGroup} from '../../widgets/alerts/OpenAlertsGroup';
+import {HandoverGroup} from '../../widgets/handover/HandoverGroup';
 import {DosesTodayPanel} from '../../widgets/home/DosesTodayPanel';
 import {HomeLayout} from '../../widgets/home/HomeLayout';
 import {PrnEffectQuestions} from '../../widgets/prn/PrnEffectQuestions';
@@ -17,7 +16,6 @@ export const ShiftHomeScreen = () => {
   const {t} = useTranslation('doses');
   const navigation = useAppNavigation();
   const canRecordDoses = useHasRight('recordDoses');
-  const summaries = useDoseSummaries();
 
   return (
     <HomeLayout panel={<DosesTodayPanel />}>
@@ -28,10 +26,11 @@ export const ShiftHomeScreen = () => {
           onPress={() => navigation.navigate('Tabs', {screen: 'Round'})}
         />
       )}
-      {summaries.hasError && <LoadStatus source={summaries} />}
+      {!canRecordDoses && <HandoverGroup isMainAction />}
       <OpenAlertsGroup />
       <WitnessRequests />
       {canRecordDoses && <PrnEffectQuestions />}
+      {canRecordDoses && <HandoverGroup isMainAction={false} />}
     </HomeLayout>
   );
 };

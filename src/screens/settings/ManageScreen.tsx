@@ -1,5 +1,6 @@
 import Clock from 'lucide-react-native/icons/clock';
 import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
+import ScrollText from 'lucide-react-native/icons/scroll-text';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import {useTranslation} from 'react-i18next';
 
@@ -32,6 +33,11 @@ export const ManageScreen = () => {
           title={t('doseTimes', {ns: 'facility'})}
           leading={<IconDisc icon={Clock} tone="blue" />}
           onPress={() => navigation.navigate('DoseTimes')}
+        />
+        <ListRow
+          title={t('title', {ns: 'audit'})}
+          leading={<IconDisc icon={ScrollText} tone="amber" />}
+          onPress={() => navigation.navigate('AuditTrail')}
         />
       </RowsCard>
       <MediaStoreNotice />

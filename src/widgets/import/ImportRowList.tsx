@@ -32,6 +32,6 @@ export const ImportRowList = ({preview, children}: ImportRowListProps) => (
         <ImportProblemCard problem={item.problem} />
       )
     }
-    empty={<></>}
+    empty={null}
   />
 );

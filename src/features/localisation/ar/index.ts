@@ -1,11 +1,14 @@
 export {default as alerts} from './alerts.json';
 export {default as announcements} from './announcements.json';
+export {default as audit} from './audit.json';
 export {default as auth} from './auth.json';
 export {default as billing} from './billing.json';
 export {default as common} from './common.json';
+export {default as dashboard} from './dashboard.json';
 export {default as doses} from './doses.json';
 export {default as facility} from './facility.json';
 export {default as family} from './family.json';
+export {default as handover} from './handover.json';
 export {default as media} from './media.json';
 export {default as members} from './members.json';
 export {default as messages} from './messages.json';

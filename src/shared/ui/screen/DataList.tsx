@@ -13,7 +13,7 @@ type DataListProps<Item> = Pick<FlashListProps<Item>, 'extraData'> & {
   header?: ReactNode;
   footer?: ReactNode;
   /** Shown only once the server has said that there are no items. */
-  empty: ReactElement;
+  empty: ReactElement | null;
 };
 
 const getItemKey = (item: {id: string}): string => item.id;

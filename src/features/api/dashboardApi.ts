@@ -1,0 +1,34 @@
+import {queryOpenAlerts} from '../../../domain/alerts/queries';
+import {buildReports, type ResidentReport} from '../../../domain/handover/handover';
+import {groupByUrgency} from '../../../domain/handover/handoverItem';
+import {listOpenItems} from '../../../domain/handover/openItems';
+import {type Resident, RESIDENTS} from '../../../domain/residents/resident';
+import {useNow} from '../../shared/hooks/useNow';
+import {combineSources, type Loadable} from '../../shared/ui/DataView';
+import {useMember, useToday} from '../session/useSession';
+import {useDoseSummaries} from './dosesApi';
+import {useLiveQuery, useLiveTargets} from './live/useLive';
+
+// Both limits bound the dashboard's document reads.
+const MAX_ALERT_COUNT = 30;
+const MAX_RESIDENT_COUNT = 5;
+
+/** The residents with the most urgent open alerts or overdue doses. */
+export const useAttentionReports = (): Loadable<ResidentReport[]> => {
+  const now = useNow();
+  const today = useToday();
+  const summaries = useDoseSummaries();
+  const alerts = useLiveQuery({...queryOpenAlerts(useMember()), limit: MAX_ALERT_COUNT});
+
+  const openItems =
+    alerts.data &&
+    summaries.data &&
+    listOpenItems({alerts: alerts.data, summaries: summaries.data}, now, today);
+  const groups = groupByUrgency(openItems ?? []).slice(0, MAX_RESIDENT_COUNT);
+  const residents = useLiveTargets<Resident>(
+    groups.map(({residentId}) => ({collection: RESIDENTS, id: residentId})),
+  );
+
+  const reports = openItems && residents.data && buildReports(groups, residents.data);
+  return combineSources(reports, [alerts, summaries, residents]);
+};

@@ -1,0 +1,161 @@
+import {
+  buildCodeFormat,
+  buildCodeOrTextFormat,
+  buildListFormat,
+  formatAlertKind,
+  formatAmount,
+  formatBoolean,
+  formatContact,
+  formatDate,
+  formatDoseEntry,
+  formatInstant,
+  formatInvoiceLine,
+  formatMeasurement,
+  formatMonth,
+  formatNumber,
+  formatPhotoKey,
+  formatResidentId,
+  formatSlot,
+  formatSlotTimes,
+  formatText,
+  formatWeekday,
+  type ValueFormat,
+} from './valueFormats';
+
+/** Null marks a field that is shown as part of another field's value. */
+type FieldWording = readonly [labelKey: string, format: ValueFormat<never>] | null;
+
+/** In display order. */
+export type FieldWordings = Record<string, FieldWording>;
+
+export const EXPORT_FIELDS: FieldWordings = {
+  startDate: ['audit:filters.fromDate', formatDate],
+  endDate: ['audit:filters.toDate', formatDate],
+  language: ['common:language', buildCodeFormat('audit:languages')],
+};
+
+/** Words each field of each collection's audit policy. */
+export const FIELDS_BY_COLLECTION: Record<string, FieldWordings> = {
+  alerts: {
+    kind: ['alerts:generic', formatAlertKind],
+    details: null,
+    status: ['audit:fields.status', buildCodeFormat('audit:alertStatuses')],
+    closingNote: ['alerts:note', formatText],
+  },
+  announcements: {
+    title: ['announcements:post.titleField', formatText],
+    audience: ['audit:fields.audience', buildCodeFormat('announcements:audiences')],
+  },
+  billingSettings: {
+    address: ['billing:fields.address', formatText],
+    taxNumber: ['billing:fields.taxNumber', formatText],
+    paymentInstructions: ['billing:fields.paymentInstructions', formatText],
+  },
+  doseEvents: {
+    localDate: ['audit:fields.date', formatDate],
+    state: ['audit:fields.status', buildCodeFormat('doses:states')],
+    recordedAt: ['audit:fields.time', formatInstant],
+    reason: ['doses:form.reason', buildCodeOrTextFormat('doses:reasons')],
+    entries: ['audit:fields.entries', buildListFormat(formatDoseEntry)],
+  },
+  facilities: {
+    name: ['facility:name', formatText],
+    timezone: ['facility:timezone', (timezone: string) => timezone.replace(/_/g, ' ')],
+    currency: ['facility:currency', buildCodeFormat('facility:currencies')],
+    slotTimes: ['facility:doseTimes', formatSlotTimes],
+  },
+  invoices: {
+    number: ['billing:fields.number', formatText],
+    status: ['audit:fields.status', buildCodeFormat('billing:statuses')],
+    month: ['billing:fields.month', formatMonth],
+    dueDate: ['billing:fields.dueDate', formatDate],
+    lines: ['audit:fields.lines', buildListFormat(formatInvoiceLine)],
+    total: ['billing:fields.total', formatAmount],
+  },
+  members: {
+    displayName: ['residents:contacts.name', formatText],
+    email: ['audit:fields.email', formatText],
+    role: ['members:role', buildCodeFormat('common:roles')],
+    status: ['audit:fields.status', buildCodeFormat('members:status')],
+    residentIds: ['members:linkedResidents', buildListFormat(formatResidentId)],
+    invitedAt: ['members:invite.sent', formatInstant],
+  },
+  news2Scores: {
+    total: ['audit:fields.score', formatNumber],
+    isOnOxygen: ['vitals:oxygenSupplies.oxygen', formatBoolean],
+    consciousness: ['vitals:news2.parts.consciousness', buildCodeFormat('vitals:consciousness')],
+  },
+  notes: {
+    kind: ['notes:form.kind', buildCodeFormat('notes:kinds')],
+    body: ['notes:form.body', formatText],
+  },
+  photos: {
+    caption: ['audit:fields.caption', formatText],
+    createdAt: ['audit:fields.addedAt', formatInstant],
+  },
+  prescriptions: {
+    drug: ['prescriptions:fields.drug', formatText],
+    strength: ['prescriptions:fields.strength', formatText],
+    dose: ['prescriptions:fields.dose', formatText],
+    route: ['prescriptions:fields.route', buildCodeOrTextFormat('doses:routes')],
+    instructions: ['audit:fields.instructions', formatText],
+    slots: ['prescriptions:fields.slots', buildListFormat(formatSlot)],
+    customTimes: ['prescriptions:fields.customTimes', buildListFormat(formatText)],
+    startDate: ['prescriptions:fields.startDate', formatDate],
+    endDate: ['prescriptions:fields.endDate', formatDate],
+    weekdays: ['prescriptions:fields.weekdays', buildListFormat(formatWeekday)],
+    everyDays: ['prescriptions:fields.everyDays', formatNumber],
+    doseCount: ['prescriptions:fields.doseCount', formatNumber],
+    prn: ['prescriptions:frequencies.prn', formatBoolean],
+    indication: ['prescriptions:fields.indication', formatText],
+    minIntervalHours: ['prescriptions:fields.minIntervalHours', formatNumber],
+    maxPerDay: ['prescriptions:fields.maxPerDay', formatNumber],
+    unitsPerDose: ['prescriptions:fields.unitsPerDose', formatNumber],
+    overrideReason: ['prescriptions:fields.overrideReason', formatText],
+    status: ['audit:fields.status', buildCodeFormat('audit:orderStatuses')],
+    stopReason: ['doses:form.reason', formatText],
+  },
+  prnEntries: {
+    at: ['audit:fields.time', formatInstant],
+    reason: ['doses:prn.reason', formatText],
+    overrideReason: ['doses:prn.overrideReason', formatText],
+    effect: ['doses:prn.effectQuestion', buildCodeFormat('doses:prn.effects')],
+    retractedAt: ['doses:outcomes.due', formatInstant],
+  },
+  residents: {
+    fullName: ['residents:fields.fullName', formatText],
+    birthDate: ['residents:fields.birthDate', formatDate],
+    room: ['residents:fields.room', formatText],
+    unit: ['residents:fields.unit', formatText],
+    photoKey: ['audit:fields.photo', formatPhotoKey],
+    allergies: ['residents:fields.allergies', buildListFormat(formatText)],
+    allergiesAsked: ['audit:fields.allergiesAsked', formatBoolean],
+    history: ['residents:fields.history', formatText],
+    emergencyNotes: ['residents:fields.emergencyNotes', formatText],
+    contacts: ['residents:fields.contacts', buildListFormat(formatContact)],
+    resuscitation: ['residents:fields.resuscitation', buildCodeFormat('residents:resuscitation')],
+    spo2Scale: ['audit:fields.spo2Scale', formatNumber],
+    status: ['audit:fields.status', buildCodeFormat('residents:statuses')],
+    admittedAt: ['residents:fields.admittedAt', formatDate],
+    awaySince: ['audit:fields.awaySince', formatInstant],
+  },
+  resultFiles: {
+    title: ['announcements:post.titleField', formatText],
+    resultDate: ['audit:fields.date', formatDate],
+    sharedWithFamily: ['audit:fields.sharedWithFamily', formatBoolean],
+  },
+  stockEntries: {
+    movement: ['audit:fields.movement', buildCodeFormat('audit:movements')],
+    quantity: ['billing:fields.qty', formatNumber],
+    note: ['notes:form.body', formatText],
+    witnessName: ['audit:fields.witness', formatText],
+  },
+  vitalReadings: {
+    type: ['vitals:unknownType', buildCodeFormat('vitals:typeNames')],
+    value1: ['audit:fields.value', formatMeasurement],
+    value2: null,
+    unit: null,
+    takenAt: ['audit:fields.time', formatInstant],
+    strikeReason: ['audit:fields.strikeReason', buildCodeOrTextFormat('vitals:strike.reasons')],
+  },
+};
