@@ -268,6 +268,14 @@ service cloud.firestore {
       allow read: if isCareTeam(resource.data);
     }
 
+    match /prnEntries/{entryId} {
+      allow read: if isCareTeam(resource.data);
+    }
+
+    match /absences/{absenceId} {
+      allow read: if isCareTeam(resource.data);
+    }
+
     // --- Billing
 
     match /invoices/{invoiceId} {

@@ -1,5 +1,6 @@
 import {keepLocalCopy, pick} from '@react-native-documents/picker';
 
+import {MAX_IMPORT_BYTES} from '../../../domain/import/calls';
 import {MAX_FILE_BYTES} from '../../../domain/media/mediaFile';
 import {fakeFiles} from '../../../test/support/fakeFileSystem';
 import {documentPicker} from './documentPicker';
@@ -58,4 +59,28 @@ test('refuses another type of file under a PDF’s name', async () => {
 test('refuses a file whose provider denies the copy', async () => {
   keepLocalCopy.mockResolvedValue([{status: 'error', copyError: 'Permission denial'}]);
   await expect(documentPicker.pickPdf()).rejects.toThrow('mediaUnreadable');
+});
+
+describe('pickSpreadsheet', () => {
+  test('returns the picked file’s bytes undecoded', async () => {
+    const bytes = Buffer.from('Benaïssa', 'latin1');
+    fakeFiles.set(COPY_PATH, bytes);
+    pick.mockResolvedValue([{...PICKED, name: 'Residents.csv'}]);
+
+    expect(await documentPicker.pickSpreadsheet()).toEqual({
+      name: 'Residents.csv',
+      bytes: Uint8Array.from(bytes),
+    });
+  });
+
+  test('returns null when the user cancels', async () => {
+    pick.mockRejectedValue({code: 'OPERATION_CANCELED'});
+    expect(await documentPicker.pickSpreadsheet()).toBeNull();
+  });
+
+  test('refuses a file over 5 MB without copying it', async () => {
+    pick.mockResolvedValue([{...PICKED, size: MAX_IMPORT_BYTES + 1}]);
+    await expect(documentPicker.pickSpreadsheet()).rejects.toThrow('importTooLarge');
+    expect(keepLocalCopy).not.toHaveBeenCalled();
+  });
 });

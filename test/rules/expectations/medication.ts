@@ -6,6 +6,8 @@ export const MEDICATION_EXPECTATIONS = [
   describeResidentDocument('prescriptionVersions', CARE_TEAM),
   describeResidentDocument('doseEvents', CARE_TEAM),
   describeResidentDocument('doseSummaries', CARE_TEAM),
+  describeResidentDocument('prnEntries', CARE_TEAM),
+  describeResidentDocument('absences', CARE_TEAM),
   {
     collection: 'doseEntries',
     build: owner => ({
