@@ -4,9 +4,6 @@ import {type Collection, defineCollection, type FacilityDocument} from '../store
 
 export const MAX_MESSAGE_LENGTH = MAX_BODY_LENGTH;
 
-/** The document pattern of a Firestore trigger on messages. */
-export const MESSAGE_PATH_PATTERN = 'conversations/{conversationId}/messages/{messageId}';
-
 export type MessageKind = 'text' | 'photo' | 'voice';
 
 /** The fields that `kind` does not use are null. */

@@ -4,7 +4,6 @@ import {createCallable} from './calls/createCallable';
 import type {Dependencies} from './dependencies';
 import {HANDLERS} from './handlers';
 import {runScheduledJob} from './job/runScheduledJob';
-import {createMessageSummaryTrigger} from './messages/summarizeMessage';
 import {createTrigger} from './triggers/trigger';
 import {TRIGGERS} from './triggers/triggers';
 
@@ -17,7 +16,6 @@ export const createFunctions = (dependencies: Dependencies): Record<string, unkn
   ...Object.fromEntries(
     TRIGGERS.map(trigger => [trigger.name, createTrigger(trigger, dependencies)]),
   ),
-  summarizeMessage: createMessageSummaryTrigger(dependencies),
   scheduledJob: onSchedule(
     {
       schedule: 'every 5 minutes',

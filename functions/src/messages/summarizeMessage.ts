@@ -1,11 +1,9 @@
-import {onDocumentCreated} from 'firebase-functions/v2/firestore';
-
 import {applyMessage} from '../../../domain/messages/activity';
 import {CONVERSATIONS} from '../../../domain/messages/conversation';
-import {type Message, MESSAGE_PATH_PATTERN} from '../../../domain/messages/message';
-import {decodeDocument} from '../../../domain/store/decodeDocument';
+import {getMessageCollection, type Message} from '../../../domain/messages/message';
 import type {Dependencies} from '../dependencies';
 import {runOperation} from '../store/operation';
+import type {Trigger} from '../triggers/trigger';
 
 /** Copies a message's preview and stamp to its conversation, which is all that lists read. */
 export const summarizeMessage = (dependencies: Dependencies, message: Message): Promise<void> =>
@@ -16,8 +14,9 @@ export const summarizeMessage = (dependencies: Dependencies, message: Message): 
     }
   });
 
-export const createMessageSummaryTrigger = (dependencies: Dependencies): unknown =>
-  onDocumentCreated(
-    {document: MESSAGE_PATH_PATTERN, region: dependencies.region, retry: true},
-    ({data}) => data && summarizeMessage(dependencies, decodeDocument(data.id, data.data())),
-  );
+export const messageSummaryTrigger: Trigger<Message> = {
+  name: 'summarizeMessage',
+  collection: getMessageCollection('{conversationId}'),
+  isRetried: true,
+  run: (message, dependencies) => summarizeMessage(dependencies, message),
+};

@@ -1,4 +1,5 @@
 import {countAnnouncementRead} from '../announcements/countAnnouncementRead';
+import {messageSummaryTrigger} from '../messages/summarizeMessage';
 import {notifyAlert} from '../notifications/notifyAlert';
 import {notifyAnnouncement} from '../notifications/notifyAnnouncement';
 import {notifyMessage} from '../notifications/notifyMessage';
@@ -7,6 +8,7 @@ import type {Trigger} from './trigger';
 
 export const TRIGGERS: Trigger[] = [
   countAnnouncementRead,
+  messageSummaryTrigger,
   notifyAlert,
   notifyAnnouncement,
   notifyMessage,

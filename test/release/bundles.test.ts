@@ -1,0 +1,40 @@
+import {readFileSync, statSync} from 'node:fs';
+import {join, relative} from 'node:path';
+
+import {DEMO_PASSWORD} from '../../dev/demo/logins';
+import {API_KEY, PROJECT_ID} from '../../dev/settings';
+import {runCommand, setUpTemporaryDirectory} from './commands';
+
+const HERMESC_DIRECTORY = process.platform === 'darwin' ? 'osx-bin' : 'linux64-bin';
+const HERMESC_PATH = `node_modules/hermes-compiler/hermesc/${HERMESC_DIRECTORY}/hermesc`;
+
+const DEV_SOURCE_PATH = /^(dev|test|bench|functions|node_modules\/react-(native-web|dom))\//;
+
+const outputDirectory = setUpTemporaryDirectory();
+
+describe.each(['ios', 'android'])('the %s release bundle', platform => {
+  const bundlePath = `build/${platform}.jsbundle`;
+
+  test('compiles to Hermes bytecode', async () => {
+    const bytecodePath = join(outputDirectory, `${platform}.hbc`);
+
+    await runCommand(HERMESC_PATH, ['-w', '-O', '-emit-binary', '-out', bytecodePath, bundlePath]);
+
+    expect(statSync(bytecodePath).size).toBeGreaterThan(0);
+  });
+
+  test('holds no dev, test, server or browser module', () => {
+    const {sources} = JSON.parse(readFileSync(`${bundlePath}.map`, 'utf8'));
+    const sourcePaths = sources.map(source => relative('.', source));
+
+    expect(sourcePaths).toContain('App.tsx');
+    expect(sourcePaths.filter(path => DEV_SOURCE_PATH.test(path))).toEqual([]);
+  });
+
+  test('holds no demo login, emulator project or dev call', () => {
+    const bundle = readFileSync(bundlePath, 'utf8');
+    const devValues = [DEMO_PASSWORD, PROJECT_ID, API_KEY, 'devSetClock'];
+
+    expect(devValues.filter(value => bundle.includes(value))).toEqual([]);
+  });
+});
