@@ -354,13 +354,15 @@ service cloud.firestore {
     match /preferences/{memberId} {
       function isValidPreferences(data) {
         return data.keys().hasOnly([
-            'facilityId', 'memberId', 'alerts', 'doseReminders', 'messages', 'photos', 'announcements'
+            'facilityId', 'memberId',
+            'alerts', 'doseReminders', 'messages', 'photos', 'invoices', 'announcements'
           ])
           && data.memberId == memberId
           && data.get('alerts', true) is bool
           && data.get('doseReminders', true) is bool
           && data.get('messages', true) is bool
           && data.get('photos', true) is bool
+          && data.get('invoices', true) is bool
           && data.get('announcements', true) is bool;
       }
 

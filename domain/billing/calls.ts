@@ -2,9 +2,16 @@ import {round} from 'es-toolkit';
 import {z} from 'zod';
 
 import {defineMemberCall} from '../calls/call';
-import {dateField, defineRequiredText, defineText, emptyObject, idField} from '../calls/fields';
+import {
+  dateField,
+  defineRequiredText,
+  defineText,
+  emptyObject,
+  idField,
+  monthField,
+} from '../calls/fields';
+import {PDF_CALL_OPTIONS, pdfInput, pdfOutput} from '../reports/calls';
 import {LANGUAGES} from '../text/language';
-import {getFirstDate} from '../time/localMonth';
 import {INVOICE_STATUSES} from './invoice';
 import {QUANTITY_DECIMALS} from './money';
 
@@ -15,10 +22,6 @@ export const MAX_AMOUNT = 100_000_000_000;
 
 const MAX_QUANTITY = 10_000;
 const MAX_INVOICES_PER_ISSUE = 2000;
-
-export const monthField = z
-  .string()
-  .refine(month => dateField.safeParse(getFirstDate(month)).success);
 
 export const invoiceLineSchema = z.object({
   label: defineRequiredText(200),
@@ -89,6 +92,14 @@ export const saveBillingSettingsCall = defineMemberCall({
     paymentInstructions: defineText(1000),
   }),
   output: emptyObject,
+});
+
+export const buildInvoicePdfCall = defineMemberCall({
+  ...PDF_CALL_OPTIONS,
+  name: 'buildInvoicePdf',
+  right: 'readInvoices',
+  input: pdfInput.extend({invoiceId: idField}),
+  output: pdfOutput,
 });
 
 /** Exports the invoices issued from `fromDate` to `toDate`, both inclusive. */

@@ -4,6 +4,7 @@ import type {Currency} from '../facility/currencies';
 import {defineCollection, type FacilityDocument} from '../store/collection';
 import {addDays, type LocalDate} from '../time/localDate';
 import type {LocalMonth} from '../time/localMonth';
+import {getLocalDate} from '../time/zone';
 import {multiplyAmount} from './money';
 
 /** The statuses of an invoice that has a number. Family members read only these. */
@@ -79,5 +80,8 @@ export const getInvoiceDisplayStatus = (
   today: LocalDate,
 ): InvoiceDisplayStatus => (status === 'issued' && dueDate < today ? 'overdue' : status);
 
-export const getPaymentTime = ({status, history}: Invoice): Date | undefined =>
-  status === 'paid' ? history.at(-1)?.at : undefined;
+/** Returns the day on which a paid invoice was marked as paid. */
+export const getPaymentDate = ({history}: Invoice, timezone: string): LocalDate | null => {
+  const lastChange = history.at(-1);
+  return lastChange?.status === 'paid' ? getLocalDate(lastChange.at, timezone) : null;
+};

@@ -44,6 +44,11 @@ export const emailField = z
 
 export const dateField = z.iso.date().refine(isSupportedYear, 'outOfRange');
 
+export const monthField = z
+  .string()
+  .regex(/^\d{4}-(0[1-9]|1[0-2])$/)
+  .refine(isSupportedYear, 'outOfRange');
+
 export const timeField = z.string().regex(/^([01]\d|2[0-3]):[0-5]\d$/);
 
 export const instantField = z.iso

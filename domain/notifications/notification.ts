@@ -6,6 +6,7 @@ export const NOTIFICATION_CATEGORIES = [
   'doseReminders',
   'messages',
   'photos',
+  'invoices',
   'announcements',
 ] as const;
 
@@ -25,6 +26,7 @@ const RIGHT_BY_CATEGORY: Record<NotificationCategory, Right> = {
   doseReminders: 'recordDoses',
   messages: 'useApp',
   photos: 'readFamilySummary',
+  invoices: 'readFamilySummary',
   announcements: 'useApp',
 };
 

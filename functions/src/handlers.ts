@@ -9,6 +9,7 @@ import {MEDIA_HANDLERS} from './media/handlers';
 import {MEMBER_HANDLERS} from './members/handlers';
 import {MESSAGE_HANDLERS} from './messages/handlers';
 import {PRESCRIPTION_HANDLERS} from './prescriptions/handlers';
+import {REPORT_HANDLERS} from './reports/handlers';
 import {RESIDENT_HANDLERS} from './residents/handlers';
 
 export const HANDLERS: Handler[] = [
@@ -22,5 +23,6 @@ export const HANDLERS: Handler[] = [
   ...MEMBER_HANDLERS,
   ...MESSAGE_HANDLERS,
   ...PRESCRIPTION_HANDLERS,
+  ...REPORT_HANDLERS,
   ...RESIDENT_HANDLERS,
 ];

@@ -15,6 +15,7 @@ import {Refusal} from '../../../domain/calls/refusal';
 import {getLocalDate} from '../../../domain/time/zone';
 import type {MemberContext} from '../calls/handler';
 import {incrementCounter} from '../store/counters';
+import {notifyInvoice} from './notifyInvoice';
 
 /** The counter is committed together with the invoice, so numbers have no gaps or duplicates. */
 const assignNumber = async (
@@ -71,4 +72,7 @@ export const changeInvoiceStatus = async (
     BILLING_SUMMARIES,
     applyStatusChange(summary ?? buildEmptySummary(facility.id), invoice, status),
   );
+  if (isDraft) {
+    context.runAfterCommit(() => notifyInvoice(context.dependencies, invoice));
+  }
 };

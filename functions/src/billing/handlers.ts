@@ -1,4 +1,6 @@
+import {buildInvoicePdf} from './buildInvoicePdf';
 import {copyInvoices} from './copyInvoices';
+import {exportInvoices} from './exportInvoices';
 import {saveBillingSettings} from './saveBillingSettings';
 import {saveInvoice} from './saveInvoice';
 import {issueInvoices, setInvoiceStatus} from './setInvoiceStatus';
@@ -9,4 +11,6 @@ export const BILLING_HANDLERS = [
   issueInvoices,
   copyInvoices,
   saveBillingSettings,
+  buildInvoicePdf,
+  exportInvoices,
 ];

@@ -4,6 +4,8 @@ import type {StoredDocument} from '../../../domain/store/collection';
 import {decodeDocument} from '../../../domain/store/decodeDocument';
 import type {Query} from '../../../domain/store/query';
 
+const DEFAULT_PAGE_SIZE = 1000;
+
 export const buildQuery = (firestore: Firestore, query: Query<StoredDocument>): FirestoreQuery => {
   let built: FirestoreQuery = firestore.collection(query.collection.path);
   for (const [field, operator, value] of query.filters) {
@@ -20,8 +22,10 @@ export async function* readPages<T extends StoredDocument>(
   firestore: Firestore,
   query: Query<T>,
   pageSize: number,
+  fields?: readonly string[],
 ): AsyncGenerator<T[]> {
-  const firstPage = buildQuery(firestore, {...query, limit: pageSize});
+  const limited = buildQuery(firestore, {...query, limit: pageSize});
+  const firstPage = fields ? limited.select(...fields) : limited;
   let page: FirestoreQuery | null = firstPage;
   while (page) {
     const {docs}: FirebaseFirestore.QuerySnapshot = await page.get();
@@ -29,3 +33,21 @@ export async function* readPages<T extends StoredDocument>(
     page = docs.length === pageSize ? firstPage.startAfter(docs.at(-1)) : null;
   }
 }
+
+/** Reads every page of a query. `fields` must include those that the query is ordered by. */
+export const readAll = async <T extends StoredDocument, Field extends keyof T & string>(
+  firestore: Firestore,
+  query: Query<T>,
+  fields?: readonly Field[],
+): Promise<Pick<T, Field>[]> => {
+  const documents: T[] = [];
+  for await (const page of readPages(firestore, query, DEFAULT_PAGE_SIZE, fields)) {
+    documents.push(...page);
+  }
+  return documents;
+};
+
+export const countDocuments = async (
+  firestore: Firestore,
+  query: Query<StoredDocument>,
+): Promise<number> => (await buildQuery(firestore, query).count().get()).data().count;

@@ -12,6 +12,7 @@ import type {MedicationRoutes} from './medicationRoutes';
 import type {MemberRoutes} from './memberRoutes';
 import type {MessageRoutes} from './messageRoutes';
 import type {OfficeRoutes} from './officeRoutes';
+import type {ReportRoutes} from './reportRoutes';
 import type {ResidentRoutes} from './residentRoutes';
 
 export type TabRoutes = {
@@ -29,6 +30,7 @@ export type TabRoutes = {
 
 /** The screens that open above the tabs. */
 export type DetailRoutes = AnnouncementRoutes &
+  ReportRoutes &
   BillingRoutes &
   MediaRoutes &
   MedicationRoutes &

@@ -1,3 +1,4 @@
+import FileText from 'lucide-react-native/icons/file-text';
 import Pencil from 'lucide-react-native/icons/pencil';
 import {useTranslation} from 'react-i18next';
 
@@ -39,6 +40,18 @@ export const InvoiceScreen = ({route, navigation}: AppScreenProps<'Invoice'>) =>
         <>
           <InvoiceHeaderCard invoice={invoice} />
           <InvoiceLinesCard invoice={invoice} />
+          <Button
+            label={t('openPdf')}
+            variant={canManage ? 'secondary' : 'primary'}
+            icon={FileText}
+            onPress={() =>
+              navigation.navigate('Document', {
+                kind: 'invoice',
+                invoiceId,
+                subject: invoice.number ?? invoice.residentName,
+              })
+            }
+          />
           {canManage && <InvoiceActions invoice={invoice} />}
           <InvoiceHistory history={invoice.history} />
         </>

@@ -10,6 +10,7 @@ import {IconDisc} from '../../shared/ui/Icon';
 import {ListRow} from '../../shared/ui/ListRow';
 import {ScrollScreen} from '../../shared/ui/screen/Screen';
 import {MediaStoreNotice} from '../../widgets/media/MediaStoreNotice';
+import {ReportsRow} from '../../widgets/reports/ReportsRow';
 import {AccountSettings} from '../../widgets/settings/AccountSettings';
 
 export const ManageScreen = () => {
@@ -19,6 +20,7 @@ export const ManageScreen = () => {
   return (
     <ScrollScreen title={t('tabs.Manage')} width="form">
       <RowsCard>
+        <ReportsRow />
         <ListRow
           title={t('title', {ns: 'members'})}
           leading={<IconDisc icon={UserPlus} tone="violet" />}

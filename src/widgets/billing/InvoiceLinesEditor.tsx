@@ -31,7 +31,8 @@ export const InvoiceLinesEditor = ({form}: InvoiceLinesEditorProps) => {
   const totalError = useFormState({control, name: 'lines'}).errors.lines?.message;
 
   const amountsSchema = defineLineAmountsSchema(currency);
-  const lineTotals = useWatch({control, name: 'lines'}).map(line => {
+  const lines: InvoiceFormValues['lines'] = useWatch({control, name: 'lines'});
+  const lineTotals = lines.map(line => {
     const amounts = amountsSchema.safeParse(line).data;
     return amounts ? calculateLineTotal(amounts) : 0;
   });

@@ -14,6 +14,7 @@ import {SegmentedControl} from '../../shared/ui/SegmentedControl';
 import {MedicationsTab} from '../medication/MedicationsTab';
 import {NotesTab} from '../notes/NotesTab';
 import {PhotosTab} from '../photos/PhotosTab';
+import {ResidentDocumentButtons} from '../reports/ResidentDocumentButtons';
 import {ResultsTab} from '../results/ResultsTab';
 import {VitalsTab} from '../vitals/VitalsTab';
 import {ProfileTab} from './ProfileTab';
@@ -50,9 +51,12 @@ export const ResidentDetail = ({residentId, tab, vitalType, onTabChange}: Reside
   const selectedTab = allowedTabs.find(name => name === tab) ?? 'profile';
   const TabContent = TABS[selectedTab].component;
   const action = source.data && <ResidentTabAction resident={source.data} tab={selectedTab} />;
+  const documentButtons = source.data && hasRight(role, 'buildReports') && (
+    <ResidentDocumentButtons resident={source.data} />
+  );
 
   return (
-    <ScrollScreen>
+    <ScrollScreen action={documentButtons}>
       <DataView source={source}>
         {resident => (
           <>

@@ -1,7 +1,7 @@
 import {useTranslation} from 'react-i18next';
 
 import type {Resident} from '../../../domain/residents/resident';
-import {useActiveResidents} from '../../features/api/residentsApi';
+import {useAllResidents} from '../../features/api/residentsApi';
 import {useFormat} from '../../features/localisation/useFormat';
 import type {FieldProps} from '../../shared/ui/fields/FieldFrame';
 import {SelectField} from '../../shared/ui/fields/SelectField';
@@ -15,7 +15,7 @@ type ResidentSelectFieldProps = Omit<FieldProps<string>, 'label'> & {hasAllOptio
 export const ResidentSelectField = ({hasAllOption, ...fieldProps}: ResidentSelectFieldProps) => {
   const {t} = useTranslation(['billing', 'residents']);
   const {joinParts} = useFormat();
-  const residents = useActiveResidents().data ?? [];
+  const residents = useAllResidents().data ?? [];
 
   const getLabel = ({fullName, room, status}: Resident): string =>
     joinParts(

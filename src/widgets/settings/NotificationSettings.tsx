@@ -4,6 +4,7 @@ import Megaphone from 'lucide-react-native/icons/megaphone';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import Pill from 'lucide-react-native/icons/pill';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import {useTranslation} from 'react-i18next';
 
 import {
@@ -27,6 +28,7 @@ const APPEARANCE_BY_CATEGORY: Record<NotificationCategory, {icon: LucideIcon; to
   doseReminders: {icon: Pill, tone: 'green'},
   messages: {icon: MessageCircle, tone: 'violet'},
   photos: {icon: Image, tone: 'teal'},
+  invoices: {icon: ReceiptText, tone: 'teal'},
   announcements: {icon: Megaphone, tone: 'blue'},
 };
 

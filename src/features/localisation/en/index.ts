@@ -16,6 +16,7 @@ export {default as notes} from './notes.json';
 export {default as outbox} from './outbox.json';
 export {default as photos} from './photos.json';
 export {default as prescriptions} from './prescriptions.json';
+export {default as reports} from './reports.json';
 export {default as residentImport} from './residentImport.json';
 export {default as residents} from './residents.json';
 export {default as results} from './results.json';

@@ -39,7 +39,7 @@ export const Screen = ({title, action, width = 'page', children}: ScreenProps) =
         isFilling
         style={[styles.content, width !== 'full' && {maxWidth: contentWidths[width]}]}
       >
-        {(title !== undefined || hasBackButton) && (
+        {(title !== undefined || hasBackButton || Boolean(action)) && (
           <Row gap="none">
             {hasBackButton && (
               <IconButton

@@ -1,0 +1,96 @@
+import {sumBy} from 'es-toolkit';
+
+import {
+  type Direction,
+  reorderLines,
+  splitByScript,
+  splitIntoParagraphs,
+  type TextRun,
+} from './bidiText';
+import {getFontPath} from './fonts';
+import {type ColorName, COLORS, FONT_SIZES} from './theme';
+import {wrapText} from './wrapText';
+
+// As multiples of the font size.
+const LINE_HEIGHT = 1.4;
+const BASELINE_OFFSET = 1.02;
+const STRIKE_OFFSET = 0.72;
+
+const MAX_CACHED_TEXT_LENGTH = 200;
+
+const RUN_OPTIONS = {lineBreak: false, baseline: 'alphabetic'} as const;
+
+export type TextStyle = {size?: number; color?: ColorName; isBold?: boolean; isStruck?: boolean};
+
+/** `x` is measured from the left edge of the line. */
+type PositionedRun = {text: string; fontPath: string; x: number};
+
+type LineShape = {runs: PositionedRun[]; width: number; height: number; size: number};
+
+export type TextLine = LineShape & {style: TextStyle};
+
+export const getLineHeight = (fontSize: number): number => fontSize * LINE_HEIGHT;
+
+export const getTextHeight = (lines: TextLine[]): number => sumBy(lines, line => line.height);
+
+/** Wraps, orders and draws text of either direction. pdfkit alone scrambles mixed text. */
+export class Typesetter {
+  /** A dose log repeats the same few hundred texts thousands of times. */
+  private readonly shapeCache = new Map<string, LineShape[]>();
+
+  constructor(
+    private readonly document: PDFKit.PDFDocument,
+    private readonly direction: Direction,
+  ) {}
+
+  layOutText(text: string, maxWidth: number, style: TextStyle = {}): TextLine[] {
+    const {size = FONT_SIZES.body, isBold = false} = style;
+    const cacheKey = `${size}|${isBold}|${maxWidth}|${text}`;
+    let shapes = this.shapeCache.get(cacheKey);
+    if (!shapes) {
+      shapes = this.shapeText(text, maxWidth, size, isBold);
+      if (text.length <= MAX_CACHED_TEXT_LENGTH) {
+        this.shapeCache.set(cacheKey, shapes);
+      }
+    }
+    return shapes.map(shape => ({...shape, style}));
+  }
+
+  drawLine({runs, width, size, style}: TextLine, left: number, top: number): void {
+    const {document} = this;
+    const color = COLORS[style.color ?? 'ink'];
+    document.fillColor(color);
+    for (const {text, fontPath, x} of runs) {
+      document.font(fontPath, size).text(text, left + x, top + size * BASELINE_OFFSET, RUN_OPTIONS);
+    }
+    if (style.isStruck) {
+      document.rect(left, top + size * STRIKE_OFFSET, width, 0.6).fill(color);
+    }
+  }
+
+  private shapeText(text: string, maxWidth: number, size: number, isBold: boolean): LineShape[] {
+    const measureRun = (run: TextRun): number =>
+      this.document.font(getFontPath(run.script, isBold), size).widthOfString(run.text);
+
+    const shapeLine = (lineRuns: TextRun[]): LineShape => {
+      const runs: PositionedRun[] = [];
+      let width = 0;
+      for (const run of lineRuns) {
+        // pdfkit draws the space after an Arabic word on its left, so the last word needs one too.
+        const padding = run.script === 'arabic' && run.text.includes(' ') ? ' ' : '';
+        runs.push({
+          text: run.text + padding,
+          fontPath: getFontPath(run.script, isBold),
+          x: width - measureRun({...run, text: padding}),
+        });
+        width += measureRun(run);
+      }
+      return {runs, width, height: getLineHeight(size), size};
+    };
+
+    return splitIntoParagraphs(text).flatMap(paragraph => {
+      const ranges = wrapText(paragraph, maxWidth, part => sumBy(splitByScript(part), measureRun));
+      return reorderLines(paragraph, ranges, this.direction).map(shapeLine);
+    });
+  }
+}

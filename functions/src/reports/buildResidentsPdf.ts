@@ -1,0 +1,108 @@
+import {sortBy, uniqBy} from 'es-toolkit';
+import type {z} from 'zod';
+
+import {Refusal} from '../../../domain/calls/refusal';
+import type {residentsPdfInput, residentsPdfOutput} from '../../../domain/reports/calls';
+import {getPartNumber, getSortKey, planPartBoundaries} from '../../../domain/reports/parts';
+import type {Period} from '../../../domain/reports/period';
+import {queryResidentsLeftSince} from '../../../domain/reports/queries';
+import {queryActiveResidents} from '../../../domain/residents/queries';
+import {type Resident, RESIDENTS} from '../../../domain/residents/resident';
+import type {ResidentScope} from '../../../domain/store/query';
+import type {MemberContext} from '../calls/handler';
+import type {PdfWriter} from '../pdf/pdfWriter';
+import {requireDocument} from '../store/operation';
+import type {Wording} from '../wording/createWording';
+import {addNothingRecorded} from './addListing';
+import {addResidentSection} from './addResidentSection';
+import {createPdf, type DocumentOptions} from './createPdf';
+import {prefetch} from './prefetch';
+import {recordExport} from './recordExport';
+
+/** The number of residents whose records are read while an earlier one is laid out. */
+const PREFETCH_COUNT = 4;
+
+type Records = Record<string, unknown[]>;
+
+/** A document with one section for each resident. */
+export type ResidentsDocument<T extends Records> = DocumentOptions & {
+  period: Period;
+  /** Estimates the size of the document for all residents, which decides the number of parts. */
+  estimateLineCount: (residentCount: number) => Promise<number>;
+  loadRecords: (scope: ResidentScope & Period) => Promise<T>;
+  addRecords: (pdf: PdfWriter, records: T) => void;
+};
+
+type Input = z.output<typeof residentsPdfInput>;
+
+const selectResidents = async (
+  context: MemberContext,
+  {residentId, partBoundaries}: Input,
+  {period, estimateLineCount}: Pick<ResidentsDocument<Records>, 'period' | 'estimateLineCount'>,
+): Promise<{residents: Resident[]; boundaries: string[]}> => {
+  if (residentId) {
+    return {residents: [await requireDocument(context, RESIDENTS, residentId)], boundaries: []};
+  }
+  const facilityId = context.facility.id;
+  const lists = await Promise.all([
+    context.changes.list(queryActiveResidents({facilityId})),
+    context.changes.list(queryResidentsLeftSince({facilityId, since: period.from})),
+  ]);
+  const residents = sortBy(uniqBy(lists.flat(), getSortKey), [getSortKey]);
+  const boundaries =
+    partBoundaries ?? planPartBoundaries(residents, await estimateLineCount(residents.length));
+  return {residents, boundaries};
+};
+
+const formatPeriod = ({formatDate}: Wording, {firstDate, lastDate}: Period): string =>
+  firstDate === lastDate
+    ? formatDate(firstDate)
+    : `${formatDate(firstDate)} – ${formatDate(lastDate)}`;
+
+const isEmpty = (records: Records): boolean =>
+  Object.values(records).every(list => list.length === 0);
+
+/** Builds and audits the requested part. Only a few residents' records are in memory at a time. */
+export const buildResidentsPdf = async <T extends Records>(
+  context: MemberContext,
+  input: Input,
+  document: ResidentsDocument<T>,
+): Promise<z.output<typeof residentsPdfOutput>> => {
+  const {period, loadRecords, addRecords} = document;
+  const {residents, boundaries} = await selectResidents(context, input, document);
+  const partCount = boundaries.length + 1;
+  if (input.part > partCount) {
+    throw new Refusal('invalid-argument', 'outOfRange', {field: 'part'});
+  }
+
+  const pdf = createPdf(context, input.language, document);
+  const periodText = formatPeriod(pdf.wording, period);
+  const sections = prefetch(
+    residents.filter(resident => getPartNumber(resident, boundaries) === input.part),
+    PREFETCH_COUNT,
+    async resident => {
+      const scope = {...period, facilityId: resident.facilityId, residentId: resident.id};
+      return {resident, records: await loadRecords(scope)};
+    },
+  );
+
+  let sectionCount = 0;
+  for await (const {resident, records} of sections) {
+    const isAdmittedLater = resident.admittedAt > period.lastDate && isEmpty(records);
+    if (input.residentId || !isAdmittedLater) {
+      addResidentSection(pdf, resident, periodText, () => addRecords(pdf, records));
+      sectionCount += 1;
+    }
+  }
+  if (sectionCount === 0) {
+    const subject = pdf.wording.terms.billing.allResidents;
+    pdf.addSection({subject, period: periodText}, () => addNothingRecorded(pdf));
+  }
+
+  recordExport(context, residents.find(({id}) => id === input.residentId) ?? null, {
+    startDate: period.firstDate,
+    endDate: period.lastDate,
+    language: input.language,
+  });
+  return {pdfBase64: await pdf.finish(), parts: partCount, partBoundaries: boundaries};
+};

@@ -1,0 +1,28 @@
+import type {Language} from '../../../domain/text/language';
+import type {MemberContext} from '../calls/handler';
+import {type PdfOptions, PdfWriter} from '../pdf/pdfWriter';
+import {createWording, type Wording} from '../wording/createWording';
+
+export type DocumentOptions = Partial<Pick<PdfOptions, 'homeName' | 'isLandscape'>> & {
+  getTitle: (wording: Wording) => string;
+};
+
+/** Starts a document whose footer says who made it and when. */
+export const createPdf = (
+  {facility, member, now}: MemberContext,
+  language: Language,
+  {getTitle, homeName = facility.name, isLandscape}: DocumentOptions,
+): PdfWriter => {
+  const wording = createWording(language, facility.timezone);
+  return new PdfWriter({
+    wording,
+    title: getTitle(wording),
+    homeName,
+    isLandscape,
+    createdAt: now,
+    footerNote: wording.interpolate(wording.terms.pdf.footer, {
+      time: wording.formatInstant(now),
+      name: member.displayName,
+    }),
+  });
+};

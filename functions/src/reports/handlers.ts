@@ -1,0 +1,5 @@
+import {buildMedicationChart} from './chart/buildMedicationChart';
+import {buildReport} from './clinical/buildReport';
+import {buildTransferSheet} from './transfer/buildTransferSheet';
+
+export const REPORT_HANDLERS = [buildReport, buildMedicationChart, buildTransferSheet];

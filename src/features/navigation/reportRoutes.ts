@@ -1,0 +1,6 @@
+import type {DocumentRequest} from '../documents/documentRequest';
+
+export type ReportRoutes = {
+  Reports: {residentId?: string} | undefined;
+  Document: DocumentRequest;
+};
