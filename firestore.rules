@@ -118,6 +118,11 @@ service cloud.firestore {
       return [data.facilityId, 'residents', data.residentId, kind, fileId + '.' + extension].join('/');
     }
 
+    // Counts code points, as the forms do. size() would count an emoji twice.
+    function isTextUpTo(value, maxLength) {
+      return value.matches('(?s).{1,' + string(maxLength) + '}');
+    }
+
     function isOwnUpload(data, ownFields) {
       let fields = ownFields.concat(['facilityId', 'residentId', 'fileKey', 'uploadedBy', 'createdAt']);
       return data.keys().hasOnly(fields)
@@ -130,7 +135,7 @@ service cloud.firestore {
     match /photos/{photoId} {
       function isValidPhoto(data) {
         return isOwnUpload(data, ['caption'])
-          && (data.caption == null || (data.caption is string && data.caption.size() <= 300))
+          && (data.caption == null || isTextUpTo(data.caption, 300))
           && data.fileKey in [
             buildFileKey(data, 'photo', photoId, 'jpg'),
             buildFileKey(data, 'photo', photoId, 'png')
@@ -149,7 +154,7 @@ service cloud.firestore {
         let extensions = {'application/pdf': 'pdf', 'image/jpeg': 'jpg', 'image/png': 'png'};
         return isOwnUpload(data, ['kind', 'title', 'resultDate', 'mime', 'sharedWithFamily'])
           && data.kind in ['lab', 'imaging']
-          && data.title is string && data.title.size() > 0 && data.title.size() <= 120
+          && isTextUpTo(data.title, 120)
           && data.resultDate.matches('(19|20|21)[0-9]{2}-(0[1-9]|1[0-2])-(0[1-9]|[12][0-9]|3[01])')
           && data.sharedWithFamily == false
           && data.fileKey == buildFileKey(data, 'result', resultId, extensions[data.mime]);

@@ -38,14 +38,14 @@ describe.each([
   });
 });
 
-test('a caption of the maximum length is accepted', () =>
-  assertSucceeds(createAsNurse(buildPhoto({caption: 'ص'.repeat(MAX_CAPTION_LENGTH)}))));
+test('a caption with the maximum number of code points is accepted', () =>
+  assertSucceeds(createAsNurse(buildPhoto({caption: '🌸'.repeat(MAX_CAPTION_LENGTH)}))));
 
 test('a longer caption is refused', () =>
   assertFails(createAsNurse(buildPhoto({caption: 'x'.repeat(MAX_CAPTION_LENGTH + 1)}))));
 
-test('a title of the maximum length is accepted', () =>
-  assertSucceeds(createAsNurse(buildResult({title: 'é'.repeat(MAX_NAME_LENGTH)}))));
+test('a title with the maximum number of code points is accepted', () =>
+  assertSucceeds(createAsNurse(buildResult({title: '🩺'.repeat(MAX_NAME_LENGTH)}))));
 
 test.each([
   ['sharedWithFamily set', {sharedWithFamily: true}],

@@ -5,14 +5,11 @@ import {useCreatePhoto} from '../../features/api/photosApi';
 import {useFileUpload} from '../../features/media/useFileUpload';
 import type {AppScreenProps} from '../../features/navigation/routes';
 import {useMember} from '../../features/session/useSession';
-import {Card} from '../../shared/ui/Card';
 import {TextField} from '../../shared/ui/fields/TextField';
 import {FormField} from '../../shared/ui/form/FormField';
-import {FormScreen} from '../../shared/ui/form/FormScreen';
 import {useAppForm} from '../../shared/ui/form/useAppForm';
 import {Notice} from '../../shared/ui/Notice';
-import {FileField} from '../../widgets/media/FileField';
-import {UploadSubject} from '../../widgets/media/UploadSubject';
+import {UploadFormScreen} from '../../widgets/media/UploadFormScreen';
 import {useSubmitUpload} from '../../widgets/media/useSubmitUpload';
 
 export const AddPhotoScreen = ({route}: AppScreenProps<'AddPhoto'>) => {
@@ -28,24 +25,17 @@ export const AddPhotoScreen = ({route}: AppScreenProps<'AddPhoto'>) => {
   });
 
   return (
-    <FormScreen title={t('add.title')} form={form} submitLabel={t('add.submit')}>
-      <UploadSubject residentId={residentId} />
-      <Card>
-        <FormField form={form} name="fileId">
-          {field => (
-            <FileField
-              {...field}
-              upload={upload}
-              label={t('add.photo')}
-              chooseLabel={t('add.choose')}
-            />
-          )}
-        </FormField>
-        <FormField form={form} name="caption">
-          {field => <TextField {...field} label={t('add.caption')} hint={t('add.captionHint')} />}
-        </FormField>
-      </Card>
+    <UploadFormScreen
+      title={t('add.title')}
+      form={form}
+      submitLabel={t('add.submit')}
+      residentId={residentId}
+      fileField={{upload, label: t('add.photo'), chooseLabel: t('add.choose')}}
+    >
+      <FormField form={form} name="caption">
+        {field => <TextField {...field} label={t('add.caption')} hint={t('add.captionHint')} />}
+      </FormField>
       <Notice message={t('add.audience')} />
-    </FormScreen>
+    </UploadFormScreen>
   );
 };

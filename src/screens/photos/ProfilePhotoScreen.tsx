@@ -11,12 +11,8 @@ import type {AppScreenProps} from '../../features/navigation/routes';
 import {useMember} from '../../features/session/useSession';
 import {useServices} from '../../shared/ports/services';
 import {ActionButton} from '../../shared/ui/ActionButton';
-import {Card} from '../../shared/ui/Card';
-import {FormField} from '../../shared/ui/form/FormField';
-import {FormScreen} from '../../shared/ui/form/FormScreen';
 import {useAppForm} from '../../shared/ui/form/useAppForm';
-import {FileField} from '../../widgets/media/FileField';
-import {UploadSubject} from '../../widgets/media/UploadSubject';
+import {UploadFormScreen} from '../../widgets/media/UploadFormScreen';
 import {useSubmitUpload} from '../../widgets/media/useSubmitUpload';
 
 const profilePhotoSchema = photoFormSchema.pick({fileId: true});
@@ -44,31 +40,28 @@ export const ProfilePhotoScreen = ({route}: AppScreenProps<'ProfilePhoto'>) => {
   });
 
   return (
-    <FormScreen title={t('profile.title')} form={form} submitLabel={t('common:save')}>
-      <UploadSubject residentId={residentId} />
-      <Card>
-        <FormField form={form} name="fileId">
-          {field => (
-            <FileField
-              {...field}
-              upload={upload}
-              label={t('profile.newPhoto')}
-              hint={t('profile.hint')}
-              chooseLabel={t('add.choose')}
-              maxEdgePixels={MAX_PROFILE_PHOTO_EDGE_PIXELS}
-            />
-          )}
-        </FormField>
-        {currentKey && !upload.file ? (
-          <ActionButton
-            label={t('profile.remove')}
-            variant="danger"
-            confirmation={{title: t('remove.title'), message: t('profile.removeMessage')}}
-            successMessage={t('remove.done')}
-            action={() => replacePhoto(null)}
-          />
-        ) : null}
-      </Card>
-    </FormScreen>
+    <UploadFormScreen
+      title={t('profile.title')}
+      form={form}
+      submitLabel={t('common:save')}
+      residentId={residentId}
+      fileField={{
+        upload,
+        label: t('profile.newPhoto'),
+        hint: t('profile.hint'),
+        chooseLabel: t('add.choose'),
+        maxEdgePixels: MAX_PROFILE_PHOTO_EDGE_PIXELS,
+      }}
+    >
+      {currentKey && !upload.file ? (
+        <ActionButton
+          label={t('profile.remove')}
+          variant="danger"
+          confirmation={{title: t('remove.title'), message: t('profile.removeMessage')}}
+          successMessage={t('remove.done')}
+          action={() => replacePhoto(null)}
+        />
+      ) : null}
+    </UploadFormScreen>
   );
 };

@@ -6,16 +6,13 @@ import {useCreateResult} from '../../features/api/resultsApi';
 import {type PickedFile, useFileUpload} from '../../features/media/useFileUpload';
 import type {AppScreenProps} from '../../features/navigation/routes';
 import {useMember, useToday} from '../../features/session/useSession';
-import {Card} from '../../shared/ui/Card';
 import {ChoiceField} from '../../shared/ui/fields/ChoiceField';
 import {DateTimeField} from '../../shared/ui/fields/DateTimeField';
 import {TextField} from '../../shared/ui/fields/TextField';
 import {FormField} from '../../shared/ui/form/FormField';
-import {FormScreen} from '../../shared/ui/form/FormScreen';
 import {useAppForm} from '../../shared/ui/form/useAppForm';
 import {buildOptions} from '../../shared/ui/option';
-import {FileField} from '../../widgets/media/FileField';
-import {UploadSubject} from '../../widgets/media/UploadSubject';
+import {UploadFormScreen} from '../../widgets/media/UploadFormScreen';
 import {useSubmitUpload} from '../../widgets/media/useSubmitUpload';
 
 const getSuggestedTitle = (file: PickedFile | null): string =>
@@ -44,40 +41,37 @@ export const AddResultScreen = ({route}: AppScreenProps<'AddResult'>) => {
   };
 
   return (
-    <FormScreen title={t('add.title')} form={form} submitLabel={t('add.submit')}>
-      <UploadSubject residentId={residentId} />
-      <Card>
-        <FormField form={form} name="fileId">
-          {field => (
-            <FileField
-              {...field}
-              upload={upload}
-              label={t('fields.file')}
-              hint={t('fields.fileHint')}
-              chooseLabel={t('add.choose')}
-              acceptsPdf
-              onPick={handlePick}
-            />
-          )}
-        </FormField>
-        <FormField form={form} name="title">
-          {field => <TextField {...field} label={t('fields.title')} />}
-        </FormField>
-        <FormField form={form} name="kind">
-          {field => (
-            <ChoiceField
-              {...field}
-              label={t('fields.kind')}
-              options={buildOptions(RESULT_KINDS, kind => t(`kinds.${kind}`))}
-            />
-          )}
-        </FormField>
-        <FormField form={form} name="resultDate">
-          {field => (
-            <DateTimeField {...field} label={t('fields.date')} mode="date" initialValue={today} />
-          )}
-        </FormField>
-      </Card>
-    </FormScreen>
+    <UploadFormScreen
+      title={t('add.title')}
+      form={form}
+      submitLabel={t('add.submit')}
+      residentId={residentId}
+      fileField={{
+        upload,
+        label: t('fields.file'),
+        hint: t('fields.fileHint'),
+        chooseLabel: t('add.choose'),
+        acceptsPdf: true,
+        onPick: handlePick,
+      }}
+    >
+      <FormField form={form} name="title">
+        {field => <TextField {...field} label={t('fields.title')} />}
+      </FormField>
+      <FormField form={form} name="kind">
+        {field => (
+          <ChoiceField
+            {...field}
+            label={t('fields.kind')}
+            options={buildOptions(RESULT_KINDS, kind => t(`kinds.${kind}`))}
+          />
+        )}
+      </FormField>
+      <FormField form={form} name="resultDate">
+        {field => (
+          <DateTimeField {...field} label={t('fields.date')} mode="date" initialValue={today} />
+        )}
+      </FormField>
+    </UploadFormScreen>
   );
 };

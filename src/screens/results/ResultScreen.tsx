@@ -15,15 +15,15 @@ export const ResultScreen = ({route}: AppScreenProps<'Result'>) => {
   const result = source.data;
 
   return (
-    <Screen title={result?.title ?? t('title')}>
+    <Screen title={t('title')}>
       <LoadStatus source={source} />
       {result === null && (
         <EmptyState icon={FileX} title={t('missing.title')} message={t('missing.message')} />
       )}
       {result && (
         <>
-          <ResultFileView key={result.id} result={result} />
           <ResultDetails result={result} />
+          <ResultFileView key={result.id} result={result} />
         </>
       )}
     </Screen>

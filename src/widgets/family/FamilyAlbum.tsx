@@ -22,7 +22,7 @@ export const FamilyAlbum = ({residentId}: FamilyAlbumProps) => {
         header={<RelativeSwitch />}
         empty={<NoPhotos />}
         renderItem={({photos}) => (
-          <PhotoRow photos={photos} columnCount={columnCount} onOpen={setOpenPhotoId} />
+          <PhotoRow photos={photos} columnCount={columnCount} hasDates onOpen={setOpenPhotoId} />
         )}
       />
       <PhotoViewer

@@ -7,7 +7,7 @@ import {FieldFrame, type FieldProps} from '../../shared/ui/fields/FieldFrame';
 import {ImageSourceSheet} from './ImageSourceSheet';
 import {PickedFileCard} from './PickedFileCard';
 
-type FileFieldProps = FieldProps<string> & {
+type FileFieldProps = Omit<FieldProps<string>, 'value'> & {
   upload: FileUpload;
   chooseLabel: string;
   acceptsPdf?: boolean;
@@ -15,7 +15,7 @@ type FileFieldProps = FieldProps<string> & {
   onPick?: (file: PickedFile) => void;
 };
 
-/** Picks the file of `upload`; the value is its id. The sheet opens at once, to save a tap. */
+/** Picks the file of `upload` and reports its id. The sheet opens at once, to save a tap. */
 export const FileField = ({
   label,
   hint,

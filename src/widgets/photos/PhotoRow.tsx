@@ -1,9 +1,11 @@
-import {chunk, range} from 'es-toolkit';
+import {chunk, range, upperFirst} from 'es-toolkit';
 import {StyleSheet, View} from 'react-native';
 
 import type {Photo} from '../../../domain/photos/photo';
+import {useFormat} from '../../features/localisation/useFormat';
 import {useIsTablet} from '../../shared/hooks/useIsTablet';
-import {radii} from '../../shared/theme/metrics';
+import {radii, spacing} from '../../shared/theme/metrics';
+import {AppText} from '../../shared/ui/AppText';
 import {Row} from '../../shared/ui/Layout';
 import {Tappable} from '../../shared/ui/Tappable';
 import {StoredImage} from '../media/StoredImage';
@@ -17,13 +19,19 @@ export const splitIntoRows = (
 ): {id: string; photos: Photo[]}[] =>
   chunk(photos, columnCount).map((rowPhotos, index) => ({id: String(index), photos: rowPhotos}));
 
-type PhotoRowProps = {photos: Photo[]; columnCount: number; onOpen: (photoId: string) => void};
+type PhotoRowProps = {
+  photos: Photo[];
+  columnCount: number;
+  hasDates?: boolean;
+  onOpen: (photoId: string) => void;
+};
 
 /** One row of square thumbnails. */
-export const PhotoRow = ({photos, columnCount, onOpen}: PhotoRowProps) => {
+export const PhotoRow = ({photos, columnCount, hasDates, onOpen}: PhotoRowProps) => {
+  const {formatDayTime} = useFormat();
   const getPhotoLabel = usePhotoLabel();
   return (
-    <Row gap="small">
+    <Row gap="small" style={styles.row}>
       {photos.map(photo => (
         <Tappable
           key={photo.id}
@@ -32,6 +40,11 @@ export const PhotoRow = ({photos, columnCount, onOpen}: PhotoRowProps) => {
           onPress={() => onOpen(photo.id)}
         >
           <StoredImage fileKey={photo.fileKey} style={styles.thumbnail} />
+          {hasDates && (
+            <AppText color="muted" isCentered style={styles.date}>
+              {upperFirst(formatDayTime(photo.createdAt))}
+            </AppText>
+          )}
         </Tappable>
       ))}
       {range(photos.length, columnCount).map(index => (
@@ -42,6 +55,8 @@ export const PhotoRow = ({photos, columnCount, onOpen}: PhotoRowProps) => {
 };
 
 const styles = StyleSheet.create({
+  row: {alignItems: 'flex-start'},
   cell: {flex: 1},
+  date: {paddingVertical: spacing.tiny},
   thumbnail: {aspectRatio: 1, borderRadius: radii.tile},
 });

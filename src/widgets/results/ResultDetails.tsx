@@ -1,5 +1,5 @@
 import {useTranslation} from 'react-i18next';
-import {ScrollView, StyleSheet} from 'react-native';
+import {ScrollView, StyleSheet, View} from 'react-native';
 
 import {withdrawResultCall} from '../../../domain/results/calls';
 import type {ResultFile} from '../../../domain/results/resultFile';
@@ -9,10 +9,10 @@ import {useCall} from '../../features/api/useCall';
 import {useFormat} from '../../features/localisation/useFormat';
 import {useAppNavigation} from '../../features/navigation/routes';
 import {useHasRight, useMember} from '../../features/session/useSession';
-import {spacing} from '../../shared/theme/metrics';
 import {ActionButton} from '../../shared/ui/ActionButton';
-import {RowsCard} from '../../shared/ui/Card';
-import {ListRow} from '../../shared/ui/ListRow';
+import {AppText} from '../../shared/ui/AppText';
+import {Card} from '../../shared/ui/Card';
+import {Row} from '../../shared/ui/Layout';
 import {useUploadText} from '../media/useUploadText';
 import {ShareResultCheckbox} from './ShareResultCheckbox';
 
@@ -35,12 +35,20 @@ export const ResultDetails = ({result}: ResultDetailsProps) => {
 
   return (
     <ScrollView tabIndex={0} style={styles.details}>
-      <RowsCard>
-        <ListRow
-          title={joinParts(resident?.fullName, formatDate(result.resultDate))}
-          subtitle={t('added', {details: uploadText})}
-          trailing={
-            canWithdraw && (
+      <Card>
+        <View accessible>
+          <AppText variant="name">{result.title}</AppText>
+          <AppText>{joinParts(resident?.fullName, formatDate(result.resultDate))}</AppText>
+          <AppText variant="caption">{t('added', {details: uploadText})}</AppText>
+        </View>
+        {(canShare || canWithdraw) && (
+          <Row gap="small" isWrapping>
+            {canShare && (
+              <View style={styles.share}>
+                <ShareResultCheckbox result={result} />
+              </View>
+            )}
+            {canWithdraw && (
               <ActionButton
                 label={t('withdraw.action')}
                 variant="danger"
@@ -48,15 +56,15 @@ export const ResultDetails = ({result}: ResultDetailsProps) => {
                 successMessage={t('withdraw.done')}
                 action={handleWithdraw}
               />
-            )
-          }
-        />
-        {canShare && <ShareResultCheckbox result={result} />}
-      </RowsCard>
+            )}
+          </Row>
+        )}
+      </Card>
     </ScrollView>
   );
 };
 
 const styles = StyleSheet.create({
-  details: {flexGrow: 0, maxHeight: '35%', marginBottom: spacing.gutter},
+  details: {flexGrow: 0, maxHeight: '40%'},
+  share: {flexGrow: 1, flexShrink: 1, flexBasis: 190},
 });

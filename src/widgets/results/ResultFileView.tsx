@@ -4,7 +4,7 @@ import {StyleSheet, View} from 'react-native';
 import type {ResultFile} from '../../../domain/results/resultFile';
 import {useStoredFile} from '../../features/media/useStoredFile';
 import {useServices} from '../../shared/ports/services';
-import {radii} from '../../shared/theme/metrics';
+import {radii, spacing} from '../../shared/theme/metrics';
 import {ErrorNotice} from '../../shared/ui/Notice';
 import {Skeleton} from '../../shared/ui/Skeleton';
 import {ZoomableImage} from '../media/ZoomableImage';
@@ -39,4 +39,6 @@ export const ResultFileView = ({result}: ResultFileViewProps) => (
   </View>
 );
 
-const styles = StyleSheet.create({frame: {flex: 1, borderRadius: radii.tile, overflow: 'hidden'}});
+const styles = StyleSheet.create({
+  frame: {flex: 1, marginBottom: spacing.gutter, borderRadius: radii.tile, overflow: 'hidden'},
+});

@@ -1,7 +1,7 @@
-import {queryResults} from '../../../domain/results/queries';
 import {renderPicture} from '../../../dev/demo/demoFiles';
 import {CHEST_X_RAY, GARDEN} from '../../../dev/demo/demoPictures';
-import {pickFile} from '../support/media';
+import {queryResults} from '../../../domain/results/queries';
+import {getThumbnail, pickFile} from '../support/media';
 
 const CARE_TEAM = ['care', 'nurse', 'admin', 'doctor'];
 const RESULT_READERS = ['nurse', 'admin', 'doctor'];
@@ -14,7 +14,7 @@ const buildResultPath = kind => async home => {
   return `/results/${results.find(result => result.kind === kind).id}`;
 };
 
-const openPhoto = page => page.getByRole('button', {name: 'Her favourite bench'}).click();
+const openPhoto = page => getThumbnail(page, 'Her favourite bench').click();
 
 const pickPicture = picture => async (page, t) =>
   pickFile(page, t('media:sources.library'), await renderPicture(picture));
@@ -49,6 +49,11 @@ export const MEDIA_SCREENS = [
     path: buildResidentPath('/add-result'),
     prepare: pickPicture(CHEST_X_RAY),
   },
-  {name: 'resultPdf', roles: ['family', ...RESULT_READERS], path: buildResultPath('lab')},
+  {
+    name: 'resultPdf',
+    roles: ['family', ...RESULT_READERS],
+    path: buildResultPath('lab'),
+    prepare: page => page.locator('canvas[data-page-text]').waitFor(),
+  },
   {name: 'resultImage', roles: ['admin', 'nurse', 'doctor'], path: buildResultPath('imaging')},
 ];
