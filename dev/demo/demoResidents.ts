@@ -12,6 +12,11 @@ export const DEMO_RESIDENTS = {
     allergies: ['Penicillin'],
     history: 'Type 2 diabetes, heart failure, high blood pressure. Speaks Arabic and French.',
     emergencyNotes: 'Call her son Karim first. He lives in Montreal.',
+    resuscitation: 'attempt',
+    contacts: [
+      {name: 'Karim Benaïssa', relationship: 'Son', phone: '+1 514 555 0142'},
+      {name: 'Leila Mansour', relationship: 'Niece', phone: '06 39 98 41 27'},
+    ],
   },
   marcel: {
     fullName: 'Marcel Dubreuil',
@@ -20,6 +25,8 @@ export const DEMO_RESIDENTS = {
     unit: GROUND_FLOOR,
     allergiesAsked: true,
     history: 'COPD, atrial fibrillation. Retired railway engineer.',
+    resuscitation: 'attempt',
+    contacts: [{name: 'Claire Dubreuil', relationship: 'Daughter', phone: '06 39 98 12 60'}],
   },
   odette: {
     fullName: 'Odette Lemaire',
@@ -28,6 +35,8 @@ export const DEMO_RESIDENTS = {
     unit: GROUND_FLOOR,
     allergies: ['Codeine'],
     history: 'Alzheimer’s disease, underactive thyroid. Walks with a frame.',
+    resuscitation: 'doNotAttempt',
+    contacts: [{name: 'Paul Lemaire', relationship: 'Son', phone: '06 39 98 75 03'}],
   },
   marie: {
     fullName: 'Marie-Antoinette de la Villardière',

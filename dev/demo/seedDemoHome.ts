@@ -7,6 +7,7 @@ import {DEMO_LOGINS, SECOND_NURSE_LOGIN} from './logins';
 import {seedAnnouncements} from './seedAnnouncements';
 import {seedMedia} from './seedMedia';
 import {seedMedication} from './seedMedication';
+import {seedRecords} from './seedRecords';
 import {seedMessages} from './seedMessages';
 import {seedSpecialOrders} from './seedSpecialOrders';
 
@@ -14,6 +15,7 @@ const HOME_AGE_DAYS = 200;
 
 const SEED_STEPS: ((home: DemoHome) => Promise<void>)[] = [
   seedMedication,
+  seedRecords,
   seedSpecialOrders,
   seedMedia,
   seedMessages,

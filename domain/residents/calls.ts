@@ -10,13 +10,13 @@ import {
   nameField,
 } from '../calls/fields';
 import {normalizeDigits} from '../text/numbers';
+import {isPhoneNumber} from './phone';
 import {RESIDENT_STATUSES, RESUSCITATION_WISHES} from './resident';
 
 const MAX_LOCATION_LENGTH = 40;
 const MAX_ALLERGY_COUNT = 50;
 const MAX_RELATIONSHIP_LENGTH = 60;
 const MAX_PHONE_LENGTH = 30;
-const PHONE_PATTERN = /^[+(\d][\d\s().+/-]*\d$/;
 
 export const MAX_CONTACT_COUNT = 10;
 
@@ -25,7 +25,7 @@ const contactSchema = z.object({
   relationship: defineText(MAX_RELATIONSHIP_LENGTH),
   phone: defineText(MAX_PHONE_LENGTH)
     .overwrite(phone => normalizeDigits(phone).trim())
-    .refine(phone => phone === '' || PHONE_PATTERN.test(phone), {error: 'invalidPhone'}),
+    .refine(phone => phone === '' || isPhoneNumber(phone), {error: 'invalidPhone'}),
 });
 
 export const residentProfileSchema = z.object({

@@ -4,6 +4,7 @@ import {EditNoteScreen} from '../../screens/notes/EditNoteScreen';
 import {AddResidentScreen} from '../../screens/residents/AddResidentScreen';
 import {EditResidentScreen} from '../../screens/residents/EditResidentScreen';
 import {ResidentScreen} from '../../screens/residents/ResidentScreen';
+import {ReviewScreen} from '../../screens/review/ReviewScreen';
 import {AbnormalVitalsScreen} from '../../screens/vitals/AbnormalVitalsScreen';
 import {AddVitalsScreen} from '../../screens/vitals/AddVitalsScreen';
 import type {ScreenTable} from './screenTable';
@@ -32,4 +33,5 @@ export const RESIDENT_SCREENS: ScreenTable<ResidentRoutes> = {
     path: 'residents/:residentId/notes/:noteId',
     right: 'writeNotes',
   },
+  Review: {component: ReviewScreen, path: 'review', right: 'reviewResidents'},
 };

@@ -8,4 +8,5 @@ export type ResidentRoutes = {
   AbnormalVitals: undefined;
   AddNote: {residentId: string; topic?: string};
   EditNote: {residentId: string; noteId: string};
+  Review: undefined;
 };

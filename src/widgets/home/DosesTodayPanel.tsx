@@ -1,5 +1,4 @@
 import {useTranslation} from 'react-i18next';
-import {StyleSheet} from 'react-native';
 
 import {countDoses, listSummarizedDoses} from '../../../domain/doses/doseSummary';
 import {useDoseSummaries} from '../../features/api/dosesApi';
@@ -10,8 +9,7 @@ import {AppText} from '../../shared/ui/AppText';
 import {Row} from '../../shared/ui/Layout';
 import {ProgressBar} from '../../shared/ui/ProgressBar';
 import {BrandPanel} from '../../shared/ui/screen/BrandScreen';
-import {Tappable} from '../../shared/ui/Tappable';
-import {UNKNOWN_COUNT} from './Tile';
+import {PanelCount} from './PanelCount';
 
 const COUNTED_STATES = ['due', 'late', 'missed'] as const;
 
@@ -45,22 +43,14 @@ export const DosesTodayPanel = () => {
       />
       <Row isWrapping>
         {COUNTED_STATES.map(state => (
-          <Tappable
+          <PanelCount
             key={state}
+            label={t(`today.${state}`)}
+            count={counts?.[state]}
             onPress={() => navigation.navigate('DoseList', {state})}
-            style={styles.count}
-          >
-            <AppText variant="figure" color="onBrand" isCentered>
-              {counts?.[state] ?? UNKNOWN_COUNT}
-            </AppText>
-            <AppText color="onBrand" isCentered>
-              {t(`today.${state}`)}
-            </AppText>
-          </Tappable>
+          />
         ))}
       </Row>
     </BrandPanel>
   );
 };
-
-const styles = StyleSheet.create({count: {flexGrow: 1, minWidth: 72}});

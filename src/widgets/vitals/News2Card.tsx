@@ -23,12 +23,13 @@ const ScoreSection = ({score, previous}: ScoreSectionProps) => {
   const {t} = useTranslation('vitals');
   const {formatDayTime, joinParts} = useFormat();
   const {formatAssessment} = useVitalText();
-  const {formatChange} = useNews2Text();
+  const {formatTotal, formatChange} = useNews2Text();
 
   return (
     <>
       <View accessible>
-        <AppText variant="name">{formatChange(score, previous)}</AppText>
+        <AppText variant="name">{formatTotal(score.total)}</AppText>
+        {previous && <AppText>{formatChange(score, previous)}</AppText>}
         <AppText variant="caption">
           {joinParts(
             upperFirst(formatDayTime(score.takenAt)),

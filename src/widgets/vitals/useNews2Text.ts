@@ -10,17 +10,13 @@ export const useNews2Text = () => {
   const formatTotal = (total: number | null): string =>
     total === null ? t('news2.incomplete') : t('news2.total', {total});
 
-  /** For example "NEWS2 is 6, up from 2 (yesterday 09:40)". */
+  /** For example "Up from 2, yesterday 09:40". Empty without two totals. */
   const formatChange = (latest: News2Score, previous: News2Score | null): string => {
     const change = getScoreChange({latest, previous});
     if (change === null || previous === null) {
-      return formatTotal(latest.total);
+      return '';
     }
-    const values = {
-      total: latest.total,
-      previous: previous.total,
-      time: formatDayTime(previous.takenAt),
-    };
+    const values = {previous: previous.total, time: formatDayTime(previous.takenAt)};
     if (change === 0) {
       return t('news2.unchanged', values);
     }
