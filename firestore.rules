@@ -269,6 +269,14 @@ service cloud.firestore {
       allow read: if isCareTeam(resource.data);
     }
 
+    match /stockEntries/{entryId} {
+      allow read: if isCareTeam(resource.data);
+    }
+
+    match /stockBalances/{prescriptionId} {
+      allow read: if isCareTeam(resource.data);
+    }
+
     match /doseSummaries/{residentId} {
       allow read: if isCareTeam(resource.data);
     }

@@ -1,7 +1,15 @@
 import {DOSE_ENTRIES, DOSE_EVENTS} from '../../domain/doses/dose';
 import {PRN_ENTRIES} from '../../domain/prn/prnEntry';
 import {parseParisTime} from '../support/time';
-import {chooseOption, clickButton, clickTab, getButton, getText} from './support/device';
+import {
+  chooseOption,
+  clickButton,
+  clickTab,
+  fillField,
+  getButton,
+  getText,
+  pickDateTime,
+} from './support/device';
 import {expect, test} from './support/fixtures';
 
 const PRN_ORDER = {drug: 'Paracetamol', prn: true, indication: 'Pain', minIntervalHours: 4};
