@@ -15,7 +15,7 @@ type DemoMessage = {
 
 const CARE_TEAM_MESSAGES: DemoMessage[] = [
   {sender: 'care', minutesAgo: 1075, text: 'Tea time. She showed us how.', picture: MINT_TEA},
-  {sender: 'family', minutesAgo: 96, text: 'شكرًا لكم. كيف نامت أمي الليلة؟ Did she sleep well?'},
+  {sender: 'family', minutesAgo: 96, text: 'شكرًا على الصورة. كيف نامت أمي الليلة؟'},
   {
     sender: 'secondNurse',
     minutesAgo: 41,

@@ -5,7 +5,7 @@ import type {Conversation} from './conversation';
 
 type Participant = Pick<Member, 'id' | 'role' | 'status' | 'residentIds'>;
 
-type ConversationTerms = Pick<Conversation, 'residentId' | 'familyIds'>;
+export type ConversationTerms = Pick<Conversation, 'residentId' | 'familyIds'>;
 
 /** Whether a member of `role` may start a conversation with one of `otherRole`. */
 export const canMessageRole = (role: Role, otherRole: Role): boolean => {

@@ -6,7 +6,10 @@ import {Refusal} from '../../../domain/calls/refusal';
 import {MEMBERS} from '../../../domain/members/member';
 import {openConversationCall} from '../../../domain/messages/calls';
 import {buildConversation, CONVERSATIONS} from '../../../domain/messages/conversation';
-import {resolveConversationTerms} from '../../../domain/messages/membership';
+import {
+  type ConversationTerms,
+  resolveConversationTerms,
+} from '../../../domain/messages/membership';
 import {handleMemberCall} from '../calls/handler';
 import {requireDocument} from '../store/operation';
 import {requireVisibleResident} from './requireVisibleResident';
@@ -14,9 +17,10 @@ import {lockRoster} from './roster';
 
 const CONVERSATION_ID_LENGTH = 32;
 
-const getConversationId = (sortedMemberIds: string[], residentId: string | null): string =>
+/** A member who moves between staff and family gets new threads, not those of their old role. */
+const getConversationId = (memberIds: string[], terms: ConversationTerms): string =>
   createHash('sha256')
-    .update(JSON.stringify([residentId, sortedMemberIds]))
+    .update(JSON.stringify([terms.residentId, [...memberIds].sort(), [...terms.familyIds].sort()]))
     .digest('hex')
     .slice(0, CONVERSATION_ID_LENGTH);
 
@@ -37,7 +41,7 @@ export const openConversation = handleMemberCall(openConversationCall, async (in
   const terms = resolveConversationTerms(opener, others, input.residentId);
 
   const memberIds = [opener.id, ...otherIds].sort();
-  const conversationId = getConversationId(memberIds, input.residentId);
+  const conversationId = getConversationId(memberIds, terms);
   if (!(await changes.get(CONVERSATIONS, conversationId))) {
     changes.save(
       CONVERSATIONS,

@@ -22,6 +22,10 @@ const unsentMessageSchema = draftSchema.extend({
 
 export type UnsentMessage = z.output<typeof unsentMessageSchema>;
 
+/** False for a message that is shown as "not sent". */
+export const isBeingSent = (message: UnsentMessage, isOnline: boolean): boolean =>
+  isOnline && message.failureReason === null;
+
 type QueueServices = Pick<Services, 'storage' | 'connectivity' | 'attachmentFiles' | 'mediaStore'>;
 
 /** One member's unsent messages. They outlast a restart and a sign-out, and are sent in order. */

@@ -1,7 +1,8 @@
 import {sortBy} from 'es-toolkit';
 import {useMemo, useSyncExternalStore} from 'react';
 
-import type {UnsentMessage} from './messageQueue';
+import {useIsOnline} from '../../shared/hooks/useIsOnline';
+import {isBeingSent, type UnsentMessage} from './messageQueue';
 import {useMessaging} from './MessagingProvider';
 
 /** The member's unsent messages, oldest first: of one conversation, or of all. */
@@ -15,4 +16,10 @@ export const useUnsentMessages = (conversationId?: string): UnsentMessage[] => {
       ),
     [conversationId, messagesById],
   );
+};
+
+/** The unsent messages that wait for the network or for their author. */
+export const useFailedMessages = (): UnsentMessage[] => {
+  const isOnline = useIsOnline();
+  return useUnsentMessages().filter(message => !isBeingSent(message, isOnline));
 };

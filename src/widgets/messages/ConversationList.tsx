@@ -5,7 +5,7 @@ import {useTranslation} from 'react-i18next';
 
 import {getCareTeamConversationId} from '../../../domain/messages/conversation';
 import {useConversations} from '../../features/api/messagesApi';
-import {useUnsentMessages} from '../../features/messages/useUnsentMessages';
+import {useFailedMessages} from '../../features/messages/useUnsentMessages';
 import {useAppNavigation} from '../../features/navigation/routes';
 import {useMember} from '../../features/session/useSession';
 import {Button} from '../../shared/ui/Button';
@@ -18,7 +18,7 @@ import {EmergencyNote} from './EmergencyNote';
 /** A family's care teams, then threads with unsent messages. Both are known without a network. */
 const usePinnedIds = (): string[] => {
   const careTeamIds = useMember().residentIds.map(getCareTeamConversationId);
-  const unsentIds = useUnsentMessages().map(({conversationId}) => conversationId);
+  const unsentIds = useFailedMessages().map(({conversationId}) => conversationId);
   return union(careTeamIds, unsentIds);
 };
 

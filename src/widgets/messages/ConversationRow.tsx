@@ -1,5 +1,5 @@
 import {useTranslation} from 'react-i18next';
-import {StyleSheet} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 
 import {shortenForPreview} from '../../../domain/messages/activity';
 import type {Conversation} from '../../../domain/messages/conversation';
@@ -9,6 +9,7 @@ import {getLocalDate} from '../../../domain/time/zone';
 import {useConversation} from '../../features/api/messagesApi';
 import {useFormat} from '../../features/localisation/useFormat';
 import {getDraftContent, isDraftBlank} from '../../features/messages/draft';
+import {isBeingSent} from '../../features/messages/messageQueue';
 import {useDraft} from '../../features/messages/useDraft';
 import {useUnreadCount} from '../../features/messages/useUnread';
 import {useUnsentMessages} from '../../features/messages/useUnsentMessages';
@@ -35,7 +36,7 @@ const usePreview = (conversationId: string, conversation: Conversation | null): 
 
   if (unsent) {
     const content = getDraftContent(unsent);
-    const isSending = isOnline && !unsent.failureReason;
+    const isSending = isBeingSent(unsent, isOnline);
     return isSending ? {label: t('you'), content} : {label: t('notSent'), content, color: 'red'};
   }
   if (!isDraftBlank(draft)) {
@@ -44,8 +45,13 @@ const usePreview = (conversationId: string, conversation: Conversation | null): 
   if (!lastMessage) {
     return null;
   }
-  const label = lastMessage.senderId === member.id ? t('you') : lastMessage.senderName;
-  return {label, content: lastMessage};
+  if (lastMessage.senderId === member.id) {
+    return {label: t('you'), content: lastMessage};
+  }
+  return {
+    label: conversation.kind === 'direct' ? '' : lastMessage.senderName,
+    content: lastMessage,
+  };
 };
 
 type ConversationRowProps = {
@@ -76,21 +82,23 @@ export const ConversationRow = ({
 
   const formatPreview = ({label, content}: Preview): string => {
     const text = content.text
-      ? isolateText(shortenForPreview(content.text))
+      ? shortenForPreview(content.text)
       : t(content.kind === 'voice' ? 'voiceMessage' : 'photo');
-    return t('preview', {label, text});
+    return isolateText(label ? t('preview', {label, text}) : text);
   };
 
   return (
     <Tappable onPress={onPress} style={[styles.row, isSelected && styles.selected]}>
       {avatar}
-      <Column gap="none" style={styles.text}>
-        <Row isWrapping isSpread style={styles.titleRow}>
-          <AppText variant="name">{title}</AppText>
+      <Column gap="none" isFilling>
+        <View style={styles.titleRow}>
+          <AppText variant="name" style={styles.title}>
+            {title}
+          </AppText>
           {conversation?.lastMessageAt && (
             <AppText variant="caption">{formatActivityTime(conversation.lastMessageAt)}</AppText>
           )}
-        </Row>
+        </View>
         {subtitle ? <AppText variant="caption">{subtitle}</AppText> : null}
         <Row gap="small" isSpread>
           <AppText color={preview?.color ?? (unreadCount > 0 ? 'ink' : 'muted')}>
@@ -119,6 +127,11 @@ const styles = StyleSheet.create({
     backgroundColor: colors.card,
   },
   selected: {backgroundColor: tints.blue},
-  text: {flex: 1},
-  titleRow: {rowGap: 0},
+  titleRow: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    columnGap: spacing.small,
+  },
+  title: {flexGrow: 1, flexBasis: 130},
 });

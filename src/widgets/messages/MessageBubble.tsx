@@ -1,14 +1,16 @@
 import type {ReactNode} from 'react';
-import {Platform, StyleSheet} from 'react-native';
+import {Platform, StyleSheet, type TextStyle} from 'react-native';
 
 import {getTextDirection} from '../../../domain/text/textDirection';
 import {useMember} from '../../features/session/useSession';
 import {useDirection} from '../../shared/hooks/useLanguage';
 import {colors, tints} from '../../shared/theme/colors';
 import {radii, spacing} from '../../shared/theme/metrics';
-import {TEXT_ALIGN_START} from '../../shared/theme/typography';
 import {AppText} from '../../shared/ui/AppText';
 import {Column} from '../../shared/ui/Layout';
+
+/** The opposite of TEXT_ALIGN_START. */
+const TEXT_ALIGN_END = Platform.select({web: 'end', default: 'right'}) as TextStyle['textAlign'];
 
 type MessageBubbleProps = {isOwn: boolean; children: ReactNode};
 
@@ -57,6 +59,5 @@ const styles = StyleSheet.create({
   },
   ltr: {writingDirection: 'ltr'},
   rtl: {writingDirection: 'rtl'},
-  // Phones align by the layout's direction, where `right` means its end. CSS aligns by the text's.
-  againstLayout: {textAlign: Platform.select({web: TEXT_ALIGN_START, default: 'right'})},
+  againstLayout: {textAlign: TEXT_ALIGN_END},
 });

@@ -3,7 +3,7 @@ import Clock from 'lucide-react-native/icons/clock';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 
-import type {UnsentMessage} from '../../features/messages/messageQueue';
+import {isBeingSent, type UnsentMessage} from '../../features/messages/messageQueue';
 import {useMessaging} from '../../features/messages/MessagingProvider';
 import {useAnnouncement} from '../../shared/hooks/useAnnouncement';
 import {useIsOnline} from '../../shared/hooks/useIsOnline';
@@ -57,7 +57,7 @@ const FailureActions = ({message}: UnsentMessageItemProps) => {
 
 export const UnsentMessageItem = ({message}: UnsentMessageItemProps) => {
   const {t} = useTranslation('messages');
-  const isSending = useIsOnline() && !message.failureReason;
+  const isSending = isBeingSent(message, useIsOnline());
   const color = isSending ? 'muted' : 'red';
   const text = message.text.trim();
 

@@ -9,7 +9,7 @@ import {callMediaStore} from '../../features/media/uploadMedia';
 import {useMessaging} from '../../features/messages/MessagingProvider';
 import {useServices} from '../../shared/ports/services';
 import {colors} from '../../shared/theme/colors';
-import {spacing} from '../../shared/theme/metrics';
+import {radii, spacing} from '../../shared/theme/metrics';
 import {AppText} from '../../shared/ui/AppText';
 import {IconButton} from '../../shared/ui/Button';
 import {Column, Row} from '../../shared/ui/Layout';
@@ -52,7 +52,7 @@ export const VoiceClipPlayer = ({fileKey, durationMs, isLocal}: VoiceClipPlayerP
 
   return (
     <Column gap="small" style={styles.player}>
-      <Row>
+      <Row style={styles.controls}>
         <IconButton
           label={isActive ? t('voice.pause') : t('voice.play', {duration})}
           icon={isActive ? Pause : Play}
@@ -72,6 +72,12 @@ export const VoiceClipPlayer = ({fileKey, durationMs, isLocal}: VoiceClipPlayerP
 
 const styles = StyleSheet.create({
   player: {width: 240, maxWidth: '100%', flexShrink: 1},
+  controls: {
+    padding: spacing.tiny,
+    paddingEnd: spacing.card,
+    borderRadius: radii.card,
+    backgroundColor: colors.card,
+  },
   button: {backgroundColor: colors.blue},
   progress: {paddingTop: spacing.gutter},
 });

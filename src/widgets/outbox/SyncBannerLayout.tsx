@@ -6,6 +6,7 @@ import {StyleSheet, View} from 'react-native';
 import {SafeAreaInsetsContext, useSafeAreaInsets} from 'react-native-safe-area-context';
 
 import {useFormat} from '../../features/localisation/useFormat';
+import {useFailedMessages} from '../../features/messages/useUnsentMessages';
 import {useAppNavigation} from '../../features/navigation/routes';
 import {useOutboxRecords} from '../../features/outbox/useOutbox';
 import {useAppSelector} from '../../features/redux/store';
@@ -18,8 +19,8 @@ import {AppText} from '../../shared/ui/AppText';
 import {Icon} from '../../shared/ui/Icon';
 import {Tappable} from '../../shared/ui/Tappable';
 
-const useBanner = (): {message: string; needsAttention: boolean} => {
-  const {t} = useTranslation('outbox');
+const useBanner = (): {message: string; needsAttention: boolean; isAboutMessages: boolean} => {
+  const {t} = useTranslation(['outbox', 'messages']);
   const {joinParts} = useFormat();
   const member = useMember();
   const isOnline = useIsOnline();
@@ -27,6 +28,7 @@ const useBanner = (): {message: string; needsAttention: boolean} => {
   const hasUnreadableRecords = useAppSelector(state => state.outbox.hasUnreadableRecords);
   const pending = useOutboxRecords(record => record.status === 'pending');
   const rejectedCount = useOutboxRecords(record => record.status === 'rejected').length;
+  const messageCount = useFailedMessages().length;
 
   // A link can be up but dead, which only a failed attempt to send reveals.
   const isOffline = !isOnline || (isRetrying && pending.length > 0);
@@ -37,8 +39,11 @@ const useBanner = (): {message: string; needsAttention: boolean} => {
     !isOffline && colleagueCount > 0 && t('banner.colleagues', {entryCount: colleagueCount}),
     rejectedCount > 0 && t('banner.rejected', {entryCount: rejectedCount}),
     hasUnreadableRecords && t('banner.unreadable'),
+    messageCount > 0 && t('messages:banner', {count: messageCount}),
   );
-  return {message, needsAttention: rejectedCount > 0 || hasUnreadableRecords};
+  const needsAttention = rejectedCount > 0 || hasUnreadableRecords;
+  const isAboutMessages = messageCount > 0 && pending.length === 0 && !needsAttention;
+  return {message, needsAttention, isAboutMessages};
 };
 
 type SyncBannerLayoutProps = {children: ReactNode};
@@ -47,18 +52,23 @@ type SyncBannerLayoutProps = {children: ReactNode};
 export const SyncBannerLayout = ({children}: SyncBannerLayoutProps) => {
   const navigation = useAppNavigation();
   const insets = useSafeAreaInsets();
-  const {message, needsAttention} = useBanner();
+  const {message, needsAttention, isAboutMessages} = useBanner();
   const isShown = message !== '';
   const tone = needsAttention ? 'red' : 'amber';
   const contentInsets = useMemo(() => (isShown ? {...insets, top: 0} : insets), [insets, isShown]);
   useAnnouncement(message);
+
+  const handlePress = () =>
+    isAboutMessages
+      ? navigation.navigate('Tabs', {screen: 'Messages'}, {pop: true})
+      : navigation.navigate('Outbox');
 
   return (
     <>
       <View role="status" aria-live="polite">
         {isShown && (
           <Tappable
-            onPress={() => navigation.navigate('Outbox')}
+            onPress={handlePress}
             style={[styles.banner, {paddingTop: insets.top, backgroundColor: tints[tone]}]}
           >
             <Icon icon={needsAttention ? TriangleAlert : CloudOff} color={tone} size={20} />
