@@ -112,6 +112,12 @@ module.exports = typescript.config(
     },
   },
   {
+    // Tests are not type-checked, so the linter finds their undefined names.
+    files: TEST_FILES,
+    languageOptions: {globals: {...globals.node, ...globals.jest, ...globals.browser}},
+    rules: {'no-undef': 'error'},
+  },
+  {
     files: ['*.config.js', '.prettierrc.js'],
     languageOptions: {globals: globals.node},
     rules: {'@typescript-eslint/no-require-imports': 'off'},

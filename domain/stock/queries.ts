@@ -1,5 +1,5 @@
 import type {PrescriptionScope} from '../prescriptions/prescription';
-import type {FacilityScope, Query} from '../store/query';
+import type {FacilityScope, Query, ResidentScope} from '../store/query';
 import {STOCK_BALANCES, STOCK_ENTRIES, type StockBalance, type StockEntry} from './stock';
 
 export const queryStockEntries = ({
@@ -21,6 +21,21 @@ export const queryStockEntriesAfter = ({
   const allEntries = queryStockEntries(scope);
   return {...allEntries, filters: [...allEntries.filters, ['at', '>', after]]};
 };
+
+/** Everything before `to`, oldest first, from which a period's opening balance follows. */
+export const queryResidentStockEntries = ({
+  facilityId,
+  residentId,
+  to,
+}: ResidentScope & {to: Date}): Query<StockEntry> => ({
+  collection: STOCK_ENTRIES,
+  filters: [
+    ['facilityId', '==', facilityId],
+    ['residentId', '==', residentId],
+    ['at', '<', to],
+  ],
+  orderBy: [['at', 'asc']],
+});
 
 /** A query, because an order has no balance document before its first entry. */
 export const queryStockBalance = ({

@@ -27,6 +27,8 @@ type Records = Record<string, unknown[]>;
 /** A document with one section for each resident. */
 export type ResidentsDocument<T extends Records> = DocumentOptions & {
   period: Period;
+  /** Leaves residents without records out of a document for all residents. */
+  omitsEmptySections?: boolean;
   /** Estimates the size of the document for all residents, which decides the number of parts. */
   estimateLineCount: (residentCount: number) => Promise<number>;
   loadRecords: (scope: ResidentScope & Period) => Promise<T>;
@@ -88,8 +90,8 @@ export const buildResidentsPdf = async <T extends Records>(
 
   let sectionCount = 0;
   for await (const {resident, records} of sections) {
-    const isAdmittedLater = resident.admittedAt > period.lastDate && isEmpty(records);
-    if (input.residentId || !isAdmittedLater) {
+    const isOptional = document.omitsEmptySections || resident.admittedAt > period.lastDate;
+    if (input.residentId || !isOptional || !isEmpty(records)) {
       addResidentSection(pdf, resident, periodText, () => addRecords(pdf, records));
       sectionCount += 1;
     }

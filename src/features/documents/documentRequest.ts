@@ -4,7 +4,12 @@ import type {LocalDate} from '../../../domain/time/localDate';
 import type {LocalMonth} from '../../../domain/time/localMonth';
 
 /** The documents on the Reports screen, in order. */
-export const REPORT_KINDS = ['clinicalReport', 'medicationChart', 'transferSheet'] as const;
+export const REPORT_KINDS = [
+  'clinicalReport',
+  'medicationChart',
+  'transferSheet',
+  'register',
+] as const;
 
 export type ReportKind = (typeof REPORT_KINDS)[number];
 

@@ -7,6 +7,7 @@ import {
   buildReportCall,
   buildTransferSheetCall,
 } from '../../../domain/reports/calls';
+import {buildRegisterCall} from '../../../domain/stock/calls';
 import type {DocumentKind} from './documentRequest';
 
 export type BuiltDocument = {pdfBase64: string; parts?: number; partBoundaries?: string[]};
@@ -29,5 +30,6 @@ export const DOCUMENT_TYPES: Record<DocumentKind, DocumentType> = {
     timeRange: 'month',
   },
   transferSheet: {call: buildTransferSheetCall},
+  register: {call: buildRegisterCall, allowsAllResidents: true, timeRange: 'period'},
   invoice: {call: buildInvoicePdfCall},
 };

@@ -23,10 +23,11 @@ const ActiveKeeper = () => {
   const saveTimerRef = useRef<ReturnType<typeof setTimeout>>(undefined);
   const hasReportedFailureRef = useRef(false);
 
-  const targets = listOfflineTargets(useFacility(), useNow());
+  const now = useNow();
+  const targets = listOfflineTargets(useFacility(), now);
   const states = useLiveStates(targets);
   // Targets load one after another, so that tomorrow's rounds never delay the open screen.
-  const loadingIndex = states.findIndex(state => state?.documents === undefined);
+  const loadingIndex = states.findIndex(state => !state?.documents && !state?.hasError);
   useSubscriptions(loadingIndex === -1 ? targets : targets.slice(0, loadingIndex + 1));
 
   useEffect(() => {
@@ -48,6 +49,11 @@ const ActiveKeeper = () => {
       clearTimeout(saveTimerRef.current);
     };
   }, [copyStore, liveStore]);
+
+  const restartFailedListeners = useEffectEvent(() =>
+    targets.forEach(target => liveStore.ensureListening(target)),
+  );
+  useEffect(() => restartFailedListeners(), [now]);
 
   const saveCopy = useEffectEvent(async () => {
     saveTimerRef.current = undefined;

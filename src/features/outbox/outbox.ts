@@ -60,6 +60,7 @@ export class Outbox {
   /** Only the signed-in member's own entries are sent. Everyone else's stay queued. */
   setAuthor(author: OutboxAuthor | null): void {
     this.author = author;
+    this.failureCount = 0;
     this.drain();
   }
 

@@ -46,8 +46,10 @@ export const waitUntilSettled = page =>
     )
     .toBe(true);
 
+export const resolvePath = ({path}, home) => (typeof path === 'string' ? path : path(home));
+
 export const showScreen = async (page, screen, home, translate) => {
-  await navigateTo(page, typeof screen.path === 'string' ? screen.path : await screen.path(home));
+  await navigateTo(page, await resolvePath(screen, home));
   await waitUntilSettled(page);
   if (screen.prepare) {
     await screen.prepare(page, translate);

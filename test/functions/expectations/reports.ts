@@ -3,6 +3,7 @@ import {
   buildReportCall,
   buildTransferSheetCall,
 } from '../../../domain/reports/calls';
+import {buildRegisterCall} from '../../../domain/stock/calls';
 import {MONDAY} from '../../support/time';
 
 const describeReport = (call, input) => ({
@@ -14,5 +15,6 @@ const describeReport = (call, input) => ({
 export const REPORT_EXPECTATIONS = [
   describeReport(buildReportCall, {period: 'day', startDate: MONDAY}),
   describeReport(buildMedicationChartCall, {month: '2026-12'}),
+  describeReport(buildRegisterCall, {period: 'day', startDate: MONDAY}),
   describeReport(buildTransferSheetCall, {}),
 ];

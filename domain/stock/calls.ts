@@ -1,0 +1,4 @@
+import {defineMemberCall} from '../calls/call';
+import {buildReportCall} from '../reports/calls';
+
+export const buildRegisterCall = defineMemberCall({...buildReportCall, name: 'buildRegister'});
