@@ -1,4 +1,8 @@
-const nodeProject = {testEnvironment: 'node', modulePathIgnorePatterns: ['<rootDir>/build/']};
+const nodeProject = {
+  testEnvironment: 'node',
+  modulePathIgnorePatterns: ['<rootDir>/build/'],
+  moduleNameMapper: {'^pdfkit$': '<rootDir>/test/support/nativePdfkit.ts'},
+};
 
 module.exports = {
   testTimeout: 60_000,

@@ -1,8 +1,6 @@
 import createBidi from 'bidi-js';
 
-import {isolateText} from '../../../domain/text/isolate';
-
-export type Direction = 'ltr' | 'rtl';
+import type {Paragraph} from './paragraphs';
 
 export type Script = 'arabic' | 'other';
 
@@ -16,6 +14,7 @@ const bidi = createBidi();
 
 const ARABIC_CHARACTERS = String.raw`\p{Script=Arabic}\u0600-\u06FF`;
 const ARABIC_CHARACTER = new RegExp(`[${ARABIC_CHARACTERS}]`, 'u');
+
 // Vowel marks, the tatweel and the non-joiner belong to a word, but not to the Arabic script.
 const ARABIC_WORD = String.raw`(?:\p{Script=Arabic}|[\u064B-\u065F]|\u0670|\u0640|\u200C)+`;
 const SCRIPT_RUN = new RegExp(
@@ -24,31 +23,6 @@ const SCRIPT_RUN = new RegExp(
 );
 
 const DIRECTION_CONTROLS = /[\u061C\u200E\u200F\u2066-\u2069]/g;
-const ISOLATE = /[\u2066-\u2068]/;
-
-/** A value such as `1-2 tablets` or `38.2 °C`. A space between two numbers ends it. */
-const LATIN_PHRASE =
-  /[\d\p{Script=Latin}](?:[\d\p{Script=Latin}°%µμ₂]|[.,:/+–'’-](?=[\d\p{Script=Latin}])| (?=[\p{Script=Latin}°%µμ])|(?<!\d) (?=\d))*/gu;
-
-/** Normalizes `text`, and splits it at line breaks. */
-export const splitIntoParagraphs = (text: string): string[] =>
-  text
-    .normalize()
-    .split(/\r\n|[\n\r\u2028\u2029]/)
-    .map(paragraph =>
-      paragraph
-        .replace(/\p{Control}/gu, ' ')
-        // An override could make a stored value read as another.
-        .replace(/[\u202A-\u202E]|\p{Variation_Selector}/gu, '')
-        // The fonts have no astral glyphs, and bidi-js would reverse a surrogate pair.
-        .replace(/[\u{10000}-\u{10FFFF}]/gu, '\uFFFD'),
-    )
-    .map(paragraph =>
-      ARABIC_CHARACTER.test(paragraph) ? paragraph.replace(LATIN_PHRASE, isolateText) : paragraph,
-    );
-
-/** For text that repeats on every page, where typed line breaks could fill the page. */
-export const joinParagraphs = (text: string): string => text.replace(/[^\S\u00A0]+/g, ' ');
 
 export const splitByScript = (text: string): TextRun[] =>
   (text.replace(DIRECTION_CONTROLS, '').match(SCRIPT_RUN) ?? []).map(runText => ({
@@ -62,18 +36,14 @@ const restoreLetterOrder = (run: TextRun): TextRun =>
     ? {...run, text: run.text.replace(/[^ ]+/g, word => [...word].reverse().join(''))}
     : run;
 
-/** Returns the runs of each line of `paragraph`, from left to right. */
-export const reorderLines = (
-  paragraph: string,
-  lines: TextRange[],
-  documentDirection: Direction,
-): TextRun[][] => {
-  if (!ARABIC_CHARACTER.test(paragraph) && !ISOLATE.test(paragraph)) {
-    return lines.map(({start, end}) => splitByScript(paragraph.slice(start, end)));
+/** Returns the runs of each line of a paragraph, from left to right. */
+export const reorderLines = ({text, direction}: Paragraph, lines: TextRange[]): TextRun[][] => {
+  if (direction === 'ltr' && !ARABIC_CHARACTER.test(text)) {
+    return lines.map(({start, end}) => splitByScript(text.slice(start, end)));
   }
-  const levels = bidi.getEmbeddingLevels(paragraph, documentDirection === 'rtl' ? 'rtl' : 'auto');
+  const levels = bidi.getEmbeddingLevels(text, direction);
   return lines.map(({start, end}) => {
-    const visualText = bidi.getReorderedString(paragraph, levels, start, end - 1).slice(start, end);
+    const visualText = bidi.getReorderedString(text, levels, start, end - 1).slice(start, end);
     return splitByScript(visualText).map(restoreLetterOrder);
   });
 };

@@ -1,4 +1,4 @@
-import {type Direction, joinParagraphs} from './bidiText';
+import {type Direction, joinParagraphs} from './paragraphs';
 import {COLORS} from './theme';
 import {getTextHeight, type TextLine, type TextStyle, Typesetter} from './typesetter';
 

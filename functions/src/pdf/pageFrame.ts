@@ -1,5 +1,5 @@
-import {joinParagraphs} from './bidiText';
 import {type Canvas, PAGE_MARGIN} from './canvas';
+import {joinParagraphs} from './paragraphs';
 import {COLORS, FONT_SIZES, TINTS, type Tone} from './theme';
 import {getTextHeight, type TextStyle} from './typesetter';
 

@@ -15,7 +15,6 @@ export type PdfOptions = {
   title: string;
   homeName: string;
   footerNote: string;
-  createdAt: Date;
   isLandscape?: boolean;
 };
 
@@ -31,7 +30,7 @@ export class PdfWriter extends Canvas {
   private section: SectionHeader = {subject: '', period: ''};
 
   constructor(options: PdfOptions) {
-    const {wording, title, homeName, createdAt, isLandscape} = options;
+    const {wording, title, homeName, isLandscape} = options;
     const document = new PDFDocument({
       size: 'A4',
       layout: isLandscape ? 'landscape' : 'portrait',
@@ -40,7 +39,7 @@ export class PdfWriter extends Canvas {
       bufferPages: true,
       font: getFontPath('other'),
       lang: wording.language,
-      info: {Title: title, Author: homeName, Creator: 'Laylak', CreationDate: createdAt},
+      info: {Title: title, Author: homeName, Creator: 'Laylak'},
     });
     super(document, getDirection(wording.language));
     this.wording = wording;

@@ -1,7 +1,7 @@
 import {sumBy} from 'es-toolkit';
 
-import {joinParagraphs} from './bidiText';
 import type {Alignment, Span} from './canvas';
+import {joinParagraphs} from './paragraphs';
 import type {PdfWriter} from './pdfWriter';
 import {COLORS, FONT_SIZES, TINTS} from './theme';
 import {getLineHeight, type TextLine, type TextStyle} from './typesetter';
@@ -9,7 +9,7 @@ import {getLineHeight, type TextLine, type TextStyle} from './typesetter';
 const CELL_PADDINGS = {
   list: {horizontal: 5, vertical: 1.5},
   spacious: {horizontal: 6, vertical: 4},
-  grid: {horizontal: 1, vertical: 3.5},
+  grid: {horizontal: 5, vertical: 3.5},
 };
 
 /** A row of up to this many lines moves to the next page whole. A longer one is split. */
@@ -135,7 +135,8 @@ class TableWriter {
 
   private layOutCell(cell: Cell, {start, width, align}: Span & {align?: Alignment}): CellLayout {
     const texts = [cell].flat().map(text => (typeof text === 'string' ? {text} : text));
-    const textWidth = width - 2 * this.padding.horizontal;
+    // Centred text may use the padding, so that initials fit a day's narrow column.
+    const textWidth = align === 'center' ? width : width - 2 * this.padding.horizontal;
     const lines = texts
       .filter(({text}) => text !== '')
       .flatMap(style =>

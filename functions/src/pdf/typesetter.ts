@@ -1,13 +1,8 @@
 import {sumBy} from 'es-toolkit';
 
-import {
-  type Direction,
-  reorderLines,
-  splitByScript,
-  splitIntoParagraphs,
-  type TextRun,
-} from './bidiText';
+import {reorderLines, splitByScript, type TextRun} from './bidiText';
 import {getFontPath} from './fonts';
+import {type Direction, splitIntoParagraphs} from './paragraphs';
 import {type ColorName, COLORS, FONT_SIZES} from './theme';
 import {wrapText} from './wrapText';
 
@@ -88,9 +83,11 @@ export class Typesetter {
       return {runs, width, height: getLineHeight(size), size};
     };
 
-    return splitIntoParagraphs(text).flatMap(paragraph => {
-      const ranges = wrapText(paragraph, maxWidth, part => sumBy(splitByScript(part), measureRun));
-      return reorderLines(paragraph, ranges, this.direction).map(shapeLine);
+    return splitIntoParagraphs(text, this.direction).flatMap(paragraph => {
+      const ranges = wrapText(paragraph.text, maxWidth, part =>
+        sumBy(splitByScript(part), measureRun),
+      );
+      return reorderLines(paragraph, ranges).map(shapeLine);
     });
   }
 }

@@ -19,7 +19,6 @@ export const createPdf = (
     title: getTitle(wording),
     homeName,
     isLandscape,
-    createdAt: now,
     footerNote: wording.interpolate(wording.terms.pdf.footer, {
       time: wording.formatInstant(now),
       name: member.displayName,

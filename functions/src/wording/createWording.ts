@@ -57,7 +57,7 @@ export const createWording = (language: Language, timezone: string): Wording => 
     formatInstant: (instant, impliedDate) => {
       const date = getLocalDate(instant, timezone);
       const time = getLocalTime(instant, timezone);
-      return date === impliedDate ? time : `${formatDate(date)} ${time}`;
+      return date === impliedDate ? time : `${formatDate(date)} ${isolateValue(time)}`;
     },
   };
 };

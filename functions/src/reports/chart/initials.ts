@@ -15,7 +15,7 @@ const getInitials = (name: string): string => {
   return [first, ...others.slice(-1)].join(separator).toUpperCase();
 };
 
-/** Gives each member unique initials. Members who share theirs are numbered. */
+/** Numbers initials that are shared, or that are one letter and could be read as a reason code. */
 export const assignInitials = (signers: Signer[]): (Signer & {initials: string})[] => {
   const members = sortBy(
     uniqBy(signers, signer => signer.memberId),
@@ -25,7 +25,7 @@ export const assignInitials = (signers: Signer[]): (Signer & {initials: string})
 
   return members.map(member => {
     const index = members.filter(({initials}) => initials === member.initials).indexOf(member);
-    return counts[member.initials] === 1
+    return counts[member.initials] === 1 && member.initials.length > 1
       ? member
       : {...member, initials: `${member.initials}${index + 1}`};
   });
