@@ -1,9 +1,11 @@
 import {defineConfig} from '@playwright/test';
 
-import {getOrigin} from './dev/backend/environment';
+import {getOrigin, PORTS} from './dev/backend/environment';
+import {LOOPBACK_HOST} from './dev/settings';
 import {getLaunchOptions} from './test/browser/support/launchOptions';
 
-const VITE_CONFIG = '--config dev/browser/vite.config.mts --configLoader runner';
+const VITE_CONFIG = '--config dev/browser/vite.config.mts';
+const VITE_ADDRESS = `--host ${LOOPBACK_HOST} --port ${PORTS.app} --strictPort`;
 
 export default defineConfig({
   testDir: 'test/browser',
@@ -16,7 +18,7 @@ export default defineConfig({
   forbidOnly: Boolean(process.env.CI),
   use: {baseURL: getOrigin('app'), actionTimeout: 25_000, launchOptions: getLaunchOptions()},
   webServer: {
-    command: `vite build ${VITE_CONFIG} && vite preview ${VITE_CONFIG}`,
+    command: `vite build ${VITE_CONFIG} && vite preview ${VITE_CONFIG} ${VITE_ADDRESS}`,
     url: getOrigin('app'),
     timeout: 240_000,
   },

@@ -1,8 +1,6 @@
 import react from '@vitejs/plugin-react';
 import {defineConfig} from 'vite';
 
-import {getPorts, LOOPBACK_HOST} from '../settings.ts';
-
 // The .web extensions select the libraries' own browser files. The app has none.
 const EXTENSIONS = [
   '.web.tsx',
@@ -16,12 +14,6 @@ const EXTENSIONS = [
   '.json',
 ];
 const MODULE_TYPES = {'.js': 'jsx'} as const;
-
-const address = {
-  host: LOOPBACK_HOST,
-  port: getPorts(process.env.LAYLAK_PORT_OFFSET).app,
-  strictPort: true,
-};
 
 export default defineConfig(({mode}) => {
   const define = {global: 'globalThis', __DEV__: String(mode === 'development')};
@@ -53,7 +45,5 @@ export default defineConfig(({mode}) => {
       chunkSizeWarningLimit: 8000,
       rolldownOptions: {moduleTypes: MODULE_TYPES},
     },
-    server: address,
-    preview: address,
   };
 });

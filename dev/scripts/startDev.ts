@@ -6,6 +6,7 @@ import {startBackend} from '../backend/emulators';
 import {getOrigin, PORTS} from '../backend/environment';
 import {requireFreePort} from '../backend/prerequisites';
 import {seedDemoHome} from '../demo/seedDemoHome';
+import {LOOPBACK_HOST} from '../settings';
 
 const startDev = async (): Promise<void> => {
   await requireFreePort(PORTS.app);
@@ -20,7 +21,7 @@ const startDev = async (): Promise<void> => {
   const {createServer} = await import('vite');
   const vite = await createServer({
     configFile: 'dev/browser/vite.config.mts',
-    configLoader: 'runner',
+    server: {host: LOOPBACK_HOST, port: PORTS.app},
   });
   await vite.listen();
   console.log(`\nLaylak is running at ${getOrigin('app')} (Ctrl-C stops it)`);
