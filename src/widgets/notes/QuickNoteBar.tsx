@@ -1,8 +1,8 @@
 import type {LucideIcon} from 'lucide-react-native';
+import CloudSun from 'lucide-react-native/icons/cloud-sun';
 import CupSoda from 'lucide-react-native/icons/cup-soda';
 import Moon from 'lucide-react-native/icons/moon';
 import ShowerHead from 'lucide-react-native/icons/shower-head';
-import CloudSun from 'lucide-react-native/icons/cloud-sun';
 import Utensils from 'lucide-react-native/icons/utensils';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';

@@ -2,12 +2,12 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 
+import {getLocalDate} from '../../../domain/time/zone';
 import type {LatestVital, LatestVitals} from '../../../domain/vitals/latestVitals';
 import {VITAL_TYPES, type VitalType} from '../../../domain/vitals/vitalTypes';
 import {useFormat} from '../../features/localisation/useFormat';
 import {useFacility, useToday} from '../../features/session/useSession';
 import {useVitalText} from '../../features/vitals/useVitalText';
-import {getLocalDate} from '../../../domain/time/zone';
 import {colors} from '../../shared/theme/colors';
 import {radii, spacing} from '../../shared/theme/metrics';
 import {AppText} from '../../shared/ui/AppText';
@@ -103,7 +103,7 @@ const styles = StyleSheet.create({
     flexGrow: 1,
     maxWidth: '100%',
     justifyContent: 'flex-start',
-    paddingHorizontal: spacing.gutter,
+    paddingHorizontal: spacing.small,
     paddingVertical: spacing.small,
     borderWidth: 2,
     borderColor: colors.card,

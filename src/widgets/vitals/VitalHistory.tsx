@@ -3,18 +3,19 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 
 import type {Resident} from '../../../domain/residents/resident';
+import {getLocalDate} from '../../../domain/time/zone';
 import {CHART_DAY_COUNTS, getChartPeriod} from '../../../domain/vitals/chartScale';
 import {VITAL_UNITS, type VitalType} from '../../../domain/vitals/vitalTypes';
 import {useFacility, useToday} from '../../features/session/useSession';
 import {useReadings} from '../../features/vitals/useReadings';
 import {useVitalText} from '../../features/vitals/useVitalText';
+import {spacing} from '../../shared/theme/metrics';
 import {AppText} from '../../shared/ui/AppText';
 import {Card} from '../../shared/ui/Card';
 import {LoadStatus} from '../../shared/ui/DataView';
 import {Row} from '../../shared/ui/Layout';
 import {buildOptions} from '../../shared/ui/option';
 import {SegmentedControl} from '../../shared/ui/SegmentedControl';
-import {spacing} from '../../shared/theme/metrics';
 import {ReadingsTable} from './ReadingsTable';
 import {VitalChart} from './VitalChart';
 
@@ -35,11 +36,12 @@ export const VitalHistory = ({resident, type, children}: VitalHistoryProps) => {
   const {formatUnit} = useVitalText();
   const {timezone} = useFacility();
   const today = useToday();
+  const lastDate = resident.leftAt ? getLocalDate(resident.leftAt, timezone) : today;
   const [chosenDayCount, setChosenDayCount] = useState<DayCount>();
   const dayCount = chosenDayCount ?? getDefaultDayCount(type);
   const period = useMemo(
-    () => getChartPeriod(today, dayCount, timezone),
-    [today, dayCount, timezone],
+    () => getChartPeriod(lastDate, dayCount, timezone),
+    [lastDate, dayCount, timezone],
   );
   const {source, readings} = useReadings(resident.id, type, period.from);
   const unstruckReadings = useMemo(() => readings.filter(reading => !reading.isStruck), [readings]);

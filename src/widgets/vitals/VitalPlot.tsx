@@ -1,6 +1,13 @@
 import {memo} from 'react';
 import Svg from 'react-native-svg';
-import {VictoryArea, VictoryAxis, VictoryChart, VictoryLine, VictoryScatter} from 'victory-native';
+import {
+  VictoryArea,
+  VictoryAxis,
+  VictoryChart,
+  VictoryLabel,
+  VictoryLine,
+  VictoryScatter,
+} from 'victory-native';
 
 import {formatLocalDate} from '../../../domain/time/formatDate';
 import {getLocalDate} from '../../../domain/time/zone';
@@ -17,6 +24,7 @@ import {getPlotX, PLOT_HEIGHT, PLOT_PADDING} from './plotGeometry';
 
 const TIME_LABEL_WIDTH = 72;
 const VALUE_LABEL_WIDTH = 30;
+const LABEL_OFFSETS = {above: -10, below: 26};
 const DAYS_PER_WEEK = 7;
 
 type VitalPlotProps = {
@@ -50,12 +58,18 @@ export const VitalPlot = memo(({type, readings, period, width}: VitalPlotProps) 
     [...points, ...diastolicPoints].map(point => point.y),
   );
 
-  const formatTimeTick = (epochMs: number): string =>
-    formatLocalDate(
-      getLocalDate(new Date(epochMs), timezone),
+  const formatTimeTick = (epochMs: number): string => {
+    const date = getLocalDate(new Date(epochMs), timezone);
+    // On a phone, SVG text is laid out letter by letter, which would break Arabic words.
+    if (language === 'ar') {
+      return `${Number(date.slice(8))}/${Number(date.slice(5, 7))}`;
+    }
+    return formatLocalDate(
+      date,
       language,
       period.dayCount > DAYS_PER_WEEK ? 'dayMonth' : 'weekdayDay',
     );
+  };
 
   // A label is left out where it would overlap that of the next abnormal reading.
   const abnormalPoints = abnormalReadings.map((reading, index) => {
@@ -64,7 +78,8 @@ export const VitalPlot = memo(({type, readings, period, width}: VitalPlotProps) 
       ? getPlotX(next.takenAt, period, width) - getPlotX(reading.takenAt, period, width)
       : Infinity;
     const label = gap >= VALUE_LABEL_WIDTH ? formatDecimal(reading.value1, language) : undefined;
-    return {...buildPoint(reading), label};
+    const isLow = band !== null && reading.value1 < band.min;
+    return {...buildPoint(reading), label, labelOffset: LABEL_OFFSETS[isLow ? 'below' : 'above']};
   });
 
   return (
@@ -112,6 +127,7 @@ export const VitalPlot = memo(({type, readings, period, width}: VitalPlotProps) 
         <VictoryScatter
           data={abnormalPoints}
           symbol="triangleUp"
+          labelComponent={<VictoryLabel dy={({datum}) => datum.labelOffset} />}
           size={6}
           style={plotStyles.abnormalPoint}
         />
@@ -132,6 +148,6 @@ const plotStyles = {
   diastolicPoint: {data: {fill: colors.card, stroke: colors.violet, strokeWidth: 2}},
   abnormalPoint: {
     data: {fill: colors.red, stroke: colors.red, strokeWidth: 2},
-    labels: {fontFamily: fonts.bold, fontSize: 14, fill: colors.red, padding: 12},
+    labels: {fontFamily: fonts.bold, fontSize: 14, fill: colors.red},
   },
 };
