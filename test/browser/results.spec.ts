@@ -9,6 +9,11 @@ import {pickFile} from './support/media';
 const renderPdf = () =>
   renderLabReport('Blood count', 'Fatima Benaïssa', [['Haemoglobin', '128 g/L', '120 to 160']]);
 
+const addResult = async home => {
+  const upload = {uploader: home.nurse, residentId: home.residentId, file: await renderPdf()};
+  await uploadResult(home.server, upload, RESULT_DETAILS);
+};
+
 const getResultsPath = home => `/residents/${home.residentId}?tab=results`;
 
 const expectPdfOpens = async page => {
@@ -40,8 +45,7 @@ test('an oversized file and a wrong type are refused before upload', async ({ope
 });
 
 test('family see a result only while the admin shares it', async ({openDevice, home}) => {
-  const upload = {uploader: home.nurse, residentId: home.residentId, file: await renderPdf()};
-  await uploadResult(home.server, upload, RESULT_DETAILS);
+  await addResult(home);
   const family = await openDevice(home.family);
   const admin = await openDevice(home.admin, {path: getResultsPath(home)});
   const checkbox = admin.getByRole('checkbox', {name: 'Share with family'});
@@ -54,4 +58,15 @@ test('family see a result only while the admin shares it', async ({openDevice, h
 
   await checkbox.click();
   await expect(getText(family, 'This result is not available')).toBeVisible();
+});
+
+test('a nurse withdraws a result that they filed by mistake', async ({openDevice, home}) => {
+  await addResult(home);
+  const page = await openDevice(home.nurse, {path: getResultsPath(home)});
+  await page.getByRole('button', {name: 'Blood count'}).click();
+
+  await clickButton(page, 'Withdraw');
+  await clickButton(page.getByRole('dialog'), 'Withdraw');
+
+  await expect(getText(page, 'No results yet')).toBeVisible();
 });

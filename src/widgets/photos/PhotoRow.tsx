@@ -2,7 +2,9 @@ import {chunk, range, upperFirst} from 'es-toolkit';
 import {StyleSheet, View} from 'react-native';
 
 import type {Photo} from '../../../domain/photos/photo';
+import {getLocalDate} from '../../../domain/time/zone';
 import {useFormat} from '../../features/localisation/useFormat';
+import {useFacility} from '../../features/session/useSession';
 import {useIsTablet} from '../../shared/hooks/useIsTablet';
 import {radii, spacing} from '../../shared/theme/metrics';
 import {AppText} from '../../shared/ui/AppText';
@@ -28,7 +30,8 @@ type PhotoRowProps = {
 
 /** One row of square thumbnails. */
 export const PhotoRow = ({photos, columnCount, hasDates, onOpen}: PhotoRowProps) => {
-  const {formatDayTime} = useFormat();
+  const {formatDay} = useFormat();
+  const {timezone} = useFacility();
   const getPhotoLabel = usePhotoLabel();
   return (
     <Row gap="small" style={styles.row}>
@@ -42,7 +45,7 @@ export const PhotoRow = ({photos, columnCount, hasDates, onOpen}: PhotoRowProps)
           <StoredImage fileKey={photo.fileKey} style={styles.thumbnail} />
           {hasDates && (
             <AppText color="muted" isCentered style={styles.date}>
-              {upperFirst(formatDayTime(photo.createdAt))}
+              {upperFirst(formatDay(getLocalDate(photo.createdAt, timezone)))}
             </AppText>
           )}
         </Tappable>

@@ -30,7 +30,9 @@ export const ResultDetails = ({result}: ResultDetailsProps) => {
 
   const handleWithdraw = async () => {
     await withdrawResult.mutateAsync({resultId: result.id});
-    navigation.goBack();
+    if (navigation.isFocused()) {
+      navigation.goBack();
+    }
   };
 
   return (
