@@ -5,6 +5,7 @@ import {DEMO_TIMEZONE, type DemoHome} from './demoHome';
 import {DEMO_RESIDENTS} from './demoResidents';
 import {DEMO_LOGINS, SECOND_NURSE_LOGIN} from './logins';
 import {seedAnnouncements} from './seedAnnouncements';
+import {seedBilling} from './seedBilling';
 import {seedMedia} from './seedMedia';
 import {seedMedication} from './seedMedication';
 import {seedRecords} from './seedRecords';
@@ -20,6 +21,7 @@ const SEED_STEPS: ((home: DemoHome) => Promise<void>)[] = [
   seedMedia,
   seedMessages,
   seedAnnouncements,
+  seedBilling,
 ];
 
 const admitResidents = async (

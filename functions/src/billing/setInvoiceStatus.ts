@@ -1,4 +1,4 @@
-import {chunk, uniq} from 'es-toolkit';
+import {chunk, memoize, Mutex, uniq} from 'es-toolkit';
 
 import {issueInvoicesCall, setInvoiceStatusCall} from '../../../domain/billing/calls';
 import {INVOICES} from '../../../domain/billing/invoice';
@@ -8,9 +8,30 @@ import {changeInvoiceStatus} from './changeInvoiceStatus';
 
 const INVOICES_PER_COMMIT = 100;
 
+const getFacilityMutex = memoize<(facilityId: string) => Mutex>(() => new Mutex());
+
+/**
+ * Every status change writes the facility's summary. Queuing an instance's commits keeps a burst
+ * of calls from using up their retries. Correctness does not depend on it.
+ */
+const commitSerially = async (
+  context: MemberContext,
+  body: (context: MemberContext) => Promise<void>,
+): Promise<void> => {
+  const mutex = getFacilityMutex(context.facility.id);
+  await mutex.acquire();
+  try {
+    await context.runSeparately(body);
+  } finally {
+    mutex.release();
+  }
+};
+
 export const setInvoiceStatus = handleMemberCall(setInvoiceStatusCall, async (input, context) => {
-  const invoice = await requireDocument(context, INVOICES, input.invoiceId);
-  await changeInvoiceStatus(context, invoice, input.status);
+  await commitSerially(context, async commitContext => {
+    const invoice = await requireDocument(commitContext, INVOICES, input.invoiceId);
+    await changeInvoiceStatus(commitContext, invoice, input.status);
+  });
   return {};
 });
 
@@ -23,7 +44,7 @@ const issueDrafts = async (context: MemberContext, invoiceIds: string[]): Promis
 
 export const issueInvoices = handleMemberCall(issueInvoicesCall, async (input, context) => {
   for (const invoiceIds of chunk(uniq(input.invoiceIds), INVOICES_PER_COMMIT)) {
-    await context.runSeparately(batchContext => issueDrafts(batchContext, invoiceIds));
+    await commitSerially(context, commitContext => issueDrafts(commitContext, invoiceIds));
   }
   return {};
 });
