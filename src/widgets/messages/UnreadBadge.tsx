@@ -8,6 +8,9 @@ import {colors} from '../../shared/theme/colors';
 import {radii} from '../../shared/theme/metrics';
 import {AppText} from '../../shared/ui/AppText';
 
+/** A larger badge would cover the tab's icon, which does not scale. */
+const MAX_TAB_TEXT_SCALE = 1.3;
+
 type UnreadBadgeProps = {count: number; isOnTab?: boolean};
 
 export const UnreadBadge = ({count, isOnTab}: UnreadBadgeProps) => {
@@ -22,7 +25,12 @@ export const UnreadBadge = ({count, isOnTab}: UnreadBadgeProps) => {
       aria-label={t('unread', {countText})}
       style={[styles.badge, isOnTab && styles.onTab]}
     >
-      <AppText variant={isOnTab ? 'tab' : 'label'} color="onBrand" isCentered>
+      <AppText
+        variant={isOnTab ? 'tab' : 'label'}
+        color="onBrand"
+        isCentered
+        maxFontSizeMultiplier={isOnTab ? MAX_TAB_TEXT_SCALE : undefined}
+      >
         {countText}
       </AppText>
     </View>
