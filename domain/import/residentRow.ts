@@ -94,7 +94,7 @@ export const parseResidentRow = (row: SheetRow, context: RowContext): ParsedRow 
     ...parseAllergyCell(getText('allergies')),
     history: getText('history'),
     emergencyNotes: getText('emergencyNotes'),
-    ...(admission.date && {admittedAt: admission.date}),
+    admittedAt: admission.date ?? context.today,
   });
 
   const reasonByField = new Map(

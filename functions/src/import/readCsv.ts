@@ -1,7 +1,9 @@
 import chardet from 'chardet';
+import {trimEnd} from 'es-toolkit';
 import iconv from 'iconv-lite';
 import Papa from 'papaparse';
 
+import {Refusal} from '../../../domain/calls/refusal';
 import {MAX_IMPORT_ROWS} from '../../../domain/import/calls';
 import {
   buildSheetRow,
@@ -9,17 +11,17 @@ import {
   type Sheet,
   type SheetRow,
 } from '../../../domain/import/sheet';
-import {Refusal} from '../../../domain/calls/refusal';
 
 const DELIMITERS = [';', '\t', ',', '|', '؛'];
 
-// Leaves room for title rows and repeated headers, which do not count toward MAX_IMPORT_ROWS.
+// Leaves room for titles, headers and empty rows, which do not count toward MAX_IMPORT_ROWS.
 const MAX_PARSED_ROWS = 10 * MAX_IMPORT_ROWS;
 
 const parseRows = (text: string, delimiter: string): SheetRow[] => {
   const rows: SheetRow[] = [];
   let rowNumber = 0;
-  Papa.parse<string[]>(text, {
+  // Excel can append a million empty rows to a sheet with formatted columns.
+  Papa.parse<string[]>(trimEnd(text, [...DELIMITERS, '\n']), {
     delimiter,
     newline: '\n',
     step: ({data, errors}) => {
@@ -28,7 +30,7 @@ const parseRows = (text: string, delimiter: string): SheetRow[] => {
       if (countFilledCells(row) > 0) {
         rows.push({...row, hasQuoteError: errors.length > 0});
       }
-      if (rows.length > MAX_PARSED_ROWS) {
+      if (rowNumber > MAX_PARSED_ROWS) {
         throw new Refusal('invalid-argument', 'importTooManyRows', {field: 'fileBase64'});
       }
     },

@@ -31,6 +31,7 @@ describe('CSV', () => {
     ['mixed line endings', `Résidents\r${HEADER}\n${FATIMA_LINE}\r\n`],
     ['titles', `Les Cèdres, Lyon, résidents\r\nÉdité le;08/01/2027\r\n\r\n${CLEAN_CSV}`],
     ['a repeated header and a total', `${CLEAN_CSV}${HEADER}\r\nTotal;1;\r\n`],
+    ['30,000 trailing empty rows', CLEAN_CSV + ';;\r\n'.repeat(30_000)],
     ['a UTF-8 byte order mark', `\uFEFF${CLEAN_CSV}`],
     ['UTF-16', iconv.encode(CLEAN_CSV, 'utf16le', {addBOM: true})],
     ['Windows-1252', iconv.encode(CLEAN_CSV, 'windows-1252')],

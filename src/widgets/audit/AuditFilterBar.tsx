@@ -3,6 +3,7 @@ import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import X from 'lucide-react-native/icons/x';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
 
 import type {AuditFilter} from '../../../domain/audit/auditFilter';
 import type {Resident} from '../../../domain/residents/resident';
@@ -64,6 +65,7 @@ export const AuditFilterBar = ({filter, residents, onChange}: AuditFilterBarProp
             aria-label={t('removeFilter', {filter: formatValue(name, value)})}
             isSelected
             trailingIcon={X}
+            style={styles.chip}
             onPress={() => setValue(name, undefined)}
           />
         ) : (
@@ -71,6 +73,7 @@ export const AuditFilterBar = ({filter, residents, onChange}: AuditFilterBarProp
             key={name}
             label={t(`filters.${name}`)}
             trailingIcon={ChevronDown}
+            style={styles.chip}
             onPress={() => setOpenName(name)}
           />
         );
@@ -95,3 +98,7 @@ export const AuditFilterBar = ({filter, residents, onChange}: AuditFilterBarProp
     </Row>
   );
 };
+
+const styles = StyleSheet.create({
+  chip: {flexGrow: 1, minWidth: 140, justifyContent: 'space-between'},
+});

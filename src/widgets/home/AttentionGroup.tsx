@@ -18,13 +18,12 @@ import {useResidentText} from '../residents/useResidentText';
 type AttentionRowProps = {report: ResidentReport};
 
 const AttentionRow = ({report: {resident, items}}: AttentionRowProps) => {
-  const {t} = useTranslation('dashboard');
   const {formatDayTime, joinParts} = useFormat();
   const {formatRoom} = useResidentText();
   const describeItem = useHandoverText();
   const navigation = useAppNavigation();
 
-  const [item, ...otherItems] = items;
+  const [item] = items;
   if (!item) {
     return null;
   }
@@ -36,7 +35,6 @@ const AttentionRow = ({report: {resident, items}}: AttentionRowProps) => {
       subtitle={joinParts(
         formatRoom(resident),
         formatDayTime(item.kind === 'overdueDoses' ? item.scheduledAt : item.at),
-        otherItems.length > 0 && t('attention.more', {itemCount: otherItems.length}),
       )}
       leading={<ResidentAvatar resident={resident} />}
       trailing={<Badge label={title} tone={tone} icon={icon} />}

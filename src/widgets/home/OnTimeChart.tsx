@@ -28,7 +28,7 @@ export const OnTimeChart = ({days}: OnTimeChartProps) => {
     <Column accessible role="img" aria-label={summary} gap="tiny">
       <Row gap="small" isSpread style={leftToRight}>
         {days.map(day => (
-          <View key={day.date} style={styles.track}>
+          <View key={day.date} style={[styles.track, day.expectedCount === 0 && styles.emptyTrack]}>
             {day.expectedCount > 0 && (
               <>
                 <View style={[styles.offTime, {flex: day.expectedCount - day.onTimeCount}]} />
@@ -57,8 +57,8 @@ const styles = StyleSheet.create({
     height: PLOT_HEIGHT,
     overflow: 'hidden',
     borderRadius: 6,
-    backgroundColor: colors.field,
   },
+  emptyTrack: {height: 6, alignSelf: 'flex-end', backgroundColor: colors.track},
   onTime: {backgroundColor: colors.blue},
   offTime: {backgroundColor: tints.amber},
 });

@@ -25,7 +25,7 @@ type ImportSettingsProps = {
 /** The file and how it is read: its sheet, columns and date order. */
 export const ImportSettings = ({draft, isBusy, onPickFile, onChange}: ImportSettingsProps) => {
   const {t} = useTranslation('residentImport');
-  const {joinList} = useFormat();
+  const {joinList, joinParts} = useFormat();
   const {formatField, formatHeading} = useImportText();
   const [isEditingColumns, setIsEditingColumns] = useState(false);
   const {file, options, preview} = draft;
@@ -45,7 +45,7 @@ export const ImportSettings = ({draft, isBusy, onPickFile, onChange}: ImportSett
     <>
       <RowsCard>
         <ListRow
-          title={file.fileName}
+          title={joinParts(file.fileName)}
           subtitle={t('chooseAnother')}
           leading={<IconDisc icon={FileSpreadsheet} tone="teal" />}
           disabled={isBusy}

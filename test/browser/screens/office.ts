@@ -14,6 +14,8 @@ const showImportPreview = async (page, t) => {
 };
 
 export const OFFICE_SCREENS = [
+  {name: 'auditTrail', roles: ['admin'], path: '/audit'},
+  {name: 'handover', roles: ['nurse', 'care'], path: '/handover'},
   {name: 'import', roles: ['admin'], path: '/import'},
   {name: 'importPreview', roles: ['admin'], path: '/import', prepare: showImportPreview},
   {
