@@ -30,3 +30,8 @@ body {
 textarea {
   field-sizing: content;
 }
+
+/* A browser scrolls a hidden overflow to reveal the focus, which would displace an opening sheet. */
+[aria-modal] [style*='overflow: hidden'] {
+  overflow: clip !important;
+}

@@ -11,6 +11,7 @@ import {useDoseSummaries} from '../../features/api/dosesApi';
 import {useActiveResidents} from '../../features/api/residentsApi';
 import type {AppRoutes} from '../../features/navigation/routes';
 import {useToday} from '../../features/session/useSession';
+import {useIsTablet} from '../../shared/hooks/useIsTablet';
 import {Button} from '../../shared/ui/Button';
 import {combineSources} from '../../shared/ui/DataView';
 import {Row} from '../../shared/ui/Layout';
@@ -28,6 +29,7 @@ import {WeekRow} from '../../widgets/week/WeekRow';
 export const WeekScreen = () => {
   const {params} = useRoute<RouteProp<AppRoutes, 'Week'>>();
   const {t} = useTranslation('doses');
+  const isTablet = useIsTablet();
   const today = useToday();
   const residents = useActiveResidents();
   const summaries = useDoseSummaries();
@@ -42,17 +44,16 @@ export const WeekScreen = () => {
     summaries.data && residents.data?.filter(({id}) => !onlyResidentId || id === onlyResidentId);
   const openResident = rows?.find(({id}) => id === openCell?.residentId);
 
+  const pager = (
+    <WeekPager
+      firstDate={firstDate}
+      onChange={date => setChosenDate(date === today ? undefined : date)}
+    />
+  );
+
   return (
-    <Screen
-      title={t('week.title')}
-      width="full"
-      action={
-        <WeekPager
-          firstDate={firstDate}
-          onChange={date => setChosenDate(date === today ? undefined : date)}
-        />
-      }
-    >
+    <Screen title={t('week.title')} width="full" action={isTablet && pager}>
+      {!isTablet && pager}
       <WeekHeader dates={dates} />
       <DataList
         source={combineSources(rows, [residents, summaries])}

@@ -32,6 +32,7 @@ export const EmptyWeekCell = () => (
 const styles = StyleSheet.create({
   cell: {
     flexGrow: 1,
+    flexBasis: MIN_CELL_WIDTH,
     minWidth: MIN_CELL_WIDTH,
     minHeight: TOUCH_TARGET_SIZE,
     alignItems: 'center',

@@ -37,7 +37,7 @@ export const WeekPager = ({firstDate, onChange}: WeekPagerProps) => {
   });
 
   return (
-    <Row gap="none" style={styles.pager}>
+    <Row gap="none" isSpread style={styles.pager}>
       <IconButton label={t('week.earlier')} icon={ChevronLeft} {...getButtonProps(earlierOffset)} />
       <AppText variant="strong" isCentered>
         {t('week.range', {

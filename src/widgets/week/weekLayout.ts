@@ -27,6 +27,6 @@ export const gridStyles = StyleSheet.create({
   nameColumn: {width: '19%', justifyContent: 'center'},
   slotColumn: {width: 22, alignItems: 'center', justifyContent: 'space-around'},
   day: {flex: 1, gap: 2, padding: 1},
-  wideDay: {flexDirection: 'row', alignItems: 'center', gap: 0, paddingHorizontal: 3},
+  wideDay: {flexDirection: 'row', alignItems: 'center', gap: 1, paddingHorizontal: 2},
   today: {borderRadius: radii.tile, backgroundColor: colors.field},
 });
