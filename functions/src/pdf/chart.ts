@@ -26,7 +26,7 @@ export type Chart = {
 type Plot = {getX: (position: number) => number; getY: (value: number) => number};
 
 /** Returns evenly spaced round values that enclose `values`. */
-export const listValueTicks = (values: number[]): number[] => {
+const listValueTicks = (values: number[]): number[] => {
   const min = Math.min(...values);
   const max = Math.max(...values);
   const roughStep = Math.max(max - min, 1) / TARGET_TICK_COUNT;

@@ -4,8 +4,8 @@ import fc from 'fast-check';
 import {readPdf} from '../../../test/support/pdfText';
 import {createWording} from '../wording/createWording';
 import {addParagraph} from './blocks';
-import {addCharts} from './chart';
 import {PAGE_MARGIN} from './canvas';
+import {addCharts} from './chart';
 import {PdfWriter} from './pdfWriter';
 import {addTable} from './table';
 
@@ -121,7 +121,7 @@ test('any mix of scripts, marks and control characters can be drawn', () => {
       fc.property(fc.string({unit: character, size: 'medium'}), text => {
         expect(() => addParagraph(pdf, text)).not.toThrow();
       }),
-      {seed: 20270111, numRuns: Number(process.env.RUNS ?? 40)},
+      {seed: 20270111, numRuns: 40},
     ),
   );
 });

@@ -12,7 +12,7 @@ const right = 'manageInvoices';
 export const BILLING_SCREENS: ScreenTable<BillingRoutes> = {
   Invoice: {component: InvoiceScreen, path: 'invoices/:invoiceId', right: 'readInvoices'},
   UnpaidInvoices: {component: UnpaidInvoicesScreen, path: 'billing/unpaid', right},
-  EditInvoice: {component: EditInvoiceScreen, path: 'billing/edit/:invoiceId?', right},
+  EditInvoice: {component: EditInvoiceScreen, path: 'billing/edit', right},
   CopyInvoices: {component: CopyInvoicesScreen, path: 'billing/copy', right},
   ExportInvoices: {component: ExportInvoicesScreen, path: 'billing/export', right},
   BillingSettings: {component: BillingSettingsScreen, path: 'billing/settings', right},

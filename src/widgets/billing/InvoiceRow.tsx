@@ -1,5 +1,5 @@
 import {useTranslation} from 'react-i18next';
-import {StyleSheet} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 
 import type {Invoice} from '../../../domain/billing/invoice';
 import {getFirstDate} from '../../../domain/time/localMonth';
@@ -24,6 +24,7 @@ export const InvoiceRow = ({invoice}: InvoiceRowProps) => {
   const formatMoney = useFormatMoney();
   const isAdmin = useHasRight('manageInvoices');
   const monthText = formatDate(getFirstDate(invoice.month), 'monthYear');
+  const detailVariant = isAdmin ? 'caption' : 'body';
   const isPayable = invoice.status === 'draft' || invoice.status === 'issued';
 
   return (
@@ -34,13 +35,16 @@ export const InvoiceRow = ({invoice}: InvoiceRowProps) => {
           <AppText variant="name">{formatMoney(invoice.total, invoice.currency)}</AppText>
         </Row>
         <Row gap="small" isWrapping isSpread>
-          <AppText variant={isAdmin ? 'caption' : 'body'} color="muted" style={styles.details}>
-            {joinParts(
-              invoice.number,
-              isAdmin && monthText,
-              isPayable && t('dueOn', {date: formatDay(invoice.dueDate)}),
+          <View style={styles.details}>
+            <AppText variant={detailVariant} color="muted">
+              {joinParts(invoice.number, isAdmin && monthText)}
+            </AppText>
+            {isPayable && (
+              <AppText variant={detailVariant} color="muted">
+                {t('dueOn', {date: formatDay(invoice.dueDate)})}
+              </AppText>
             )}
-          </AppText>
+          </View>
           <InvoiceStatusBadge invoice={invoice} />
         </Row>
       </Card>
@@ -52,5 +56,5 @@ export const renderInvoiceRow = (invoice: Invoice) => <InvoiceRow invoice={invoi
 
 const styles = StyleSheet.create({
   card: {gap: spacing.tiny},
-  details: {flexGrow: 1, flexBasis: 160},
+  details: {flexShrink: 1},
 });

@@ -98,6 +98,7 @@ export const buildTransferSheet = handleMemberCall(
 
     const pdf = createPdf(context, language, {
       getTitle: ({terms}) => terms.reports.kinds.transferSheet.title,
+      homeAddress: settings?.address,
     });
     const {wording} = pdf;
     const {transfer} = wording.terms.pdf;
@@ -115,9 +116,6 @@ export const buildTransferSheet = handleMemberCall(
         addOrders(transfer.endedMedicines, endedOrders);
       }
       addLatestVitals(pdf, summary?.latestVitals ?? {});
-      if (settings) {
-        addFreeText(pdf, facility.name, settings.address);
-      }
     });
     recordExport(context, resident, {language});
     return {pdfBase64: await pdf.finish()};
