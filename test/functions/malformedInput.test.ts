@@ -12,7 +12,10 @@ import {setUpTestServer} from '../support/testServer';
 const SEED = 20270111;
 const RANDOM_VALUE_COUNT = 3;
 
-const OVERSIZED_VALUES = ['x'.repeat(50_000), Array(5000).fill('x')];
+const listOversizedValues = field => [
+  'x'.repeat(field === 'fileBase64' ? 8_000_000 : 50_000),
+  Array(5000).fill('x'),
+];
 
 const MALFORMED_VALUES = [
   ...[null, '', -1, 1e300, [null], {}],
@@ -55,10 +58,11 @@ const listWrittenPaths = () =>
 /** `submit` resolves to the reason of a refusal, or to undefined if the value was acceptable. */
 const checkEveryField = async (input, submit) => {
   for (const field of Object.keys(input)) {
-    for (const value of [...OVERSIZED_VALUES, ...MALFORMED_VALUES]) {
+    const oversizedValues = listOversizedValues(field);
+    for (const value of [...oversizedValues, ...MALFORMED_VALUES]) {
       jest.clearAllMocks();
       const reason = await submit({...input, [field]: value});
-      if (reason !== undefined || OVERSIZED_VALUES.includes(value)) {
+      if (reason !== undefined || oversizedValues.includes(value)) {
         expect({field, reason, writes: listWrittenPaths()}).toEqual({
           field,
           reason: expect.stringMatching(/^\w+$/),

@@ -1,5 +1,6 @@
 import {range} from 'es-toolkit';
 
+import {Refusal} from '../../../domain/calls/refusal';
 import {createMemoryStorage} from '../../../test/support/memoryStorage';
 import {Outbox} from './outbox';
 
@@ -100,6 +101,18 @@ test('a rejected entry stays with its reason and holds up no other', async () =>
     {status: 'rejected', rejectionReason: 'notAllowed'},
     {status: 'sent'},
   ]);
+});
+
+test('an entry that makes the server fail stays pending and holds up no other', async () => {
+  submitEntries.mockImplementation(async entries => {
+    if (entries.some(entry => entry.clientId === 'id-0')) {
+      throw new Refusal('internal', 'unknown');
+    }
+    return entries.map(({clientId}) => ({clientId, outcome: 'saved'}));
+  });
+  await enqueueAs(AMINA, 3);
+  await advanceTime(5 * 60_000);
+  expect(listStatuses()).toEqual(['pending', 'sent', 'sent']);
 });
 
 test('another member’s entries are kept and not sent', async () => {

@@ -42,6 +42,8 @@ export class Outbox {
   private loading: Promise<void> | null = null;
   private lastSequence = 0;
   private failureCount = 0;
+  /** Client ids of entries that made the server fail. They wait until all others are sent. */
+  private readonly deferredIds = new Set<string>();
   private isDraining = false;
   private retryTimer: ReturnType<typeof setTimeout> | undefined;
 
@@ -153,18 +155,28 @@ export class Outbox {
     }
     // Halving the batch after each failure lets a slow link finish one within the timeout.
     const batchSize = Math.max(1, Math.floor(BATCH_SIZE / 2 ** this.failureCount));
-    return this.state.records
-      .filter(record => record.status === 'pending' && record.memberId === this.author?.memberId)
-      .slice(0, batchSize);
+    const pending = this.state.records.filter(
+      record => record.status === 'pending' && record.memberId === this.author?.memberId,
+    );
+    const undeferred = pending.filter(record => !this.deferredIds.has(getClientId(record)));
+    return (undeferred.length > 0 ? undeferred : pending).slice(0, batchSize);
+  }
+
+  private async submitBatch(batch: OutboxRecord[]): Promise<EntryResult[]> {
+    const entries = batch.map(record => record.entry);
+    try {
+      return await this.dependencies.submitEntries(entries, this.requireAuthor().memberId);
+    } catch (error) {
+      if (entries.length === 1 && error instanceof Refusal && error.reason === 'unknown') {
+        entries.forEach(entry => this.deferredIds.add(entry.clientId));
+      }
+      throw error;
+    }
   }
 
   private async sendBatch(batch: OutboxRecord[]): Promise<void> {
-    const {submitEntries, clock} = this.dependencies;
-    const results = await submitEntries(
-      batch.map(record => record.entry),
-      this.requireAuthor().memberId,
-    );
-    const sentAt = clock.getNow().toISOString();
+    const results = await this.submitBatch(batch);
+    const sentAt = this.dependencies.clock.getNow().toISOString();
 
     const settled = batch.map((record, index): OutboxRecord => {
       const result = results[index];

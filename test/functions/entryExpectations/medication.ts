@@ -13,7 +13,7 @@ const buildPrnEntry = async home => ({
 const buildPrnFollowUp = async (home, role) => {
   const entry = await buildPrnEntry(home);
   const {clientId} = await home.submitEntry(home[role], {kind: 'prn', ...entry});
-  return {prescriptionId: entry.prescriptionId, prnEntryId: clientId, effect: 'helped'};
+  return {prescriptionId: entry.prescriptionId, prnEntryId: clientId};
 };
 
 const buildDelivery = async home => ({
@@ -32,7 +32,11 @@ export const MEDICATION_ENTRY_EXPECTATIONS = [
     }),
   },
   {kind: 'prn', allowedRoles: RECORDERS, buildEntry: buildPrnEntry},
-  {kind: 'prnEffect', allowedRoles: RECORDERS, buildEntry: buildPrnFollowUp},
+  {
+    kind: 'prnEffect',
+    allowedRoles: RECORDERS,
+    buildEntry: async (home, role) => ({...(await buildPrnFollowUp(home, role)), effect: 'helped'}),
+  },
   {kind: 'prnRetraction', allowedRoles: RECORDERS, buildEntry: buildPrnFollowUp},
   {kind: 'stock', allowedRoles: RECORDERS, buildEntry: buildDelivery},
   {
