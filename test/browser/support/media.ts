@@ -9,12 +9,15 @@ export const pickFile = async (page, sourceLabel, {bytes, mime, name = 'file'}) 
   await chooser.setFiles({name, mimeType: mime, buffer: Buffer.from(bytes)});
 };
 
-/** Waits until the image inside `scope` has been decoded. Returns its size and its bytes. */
+/** Waits until the topmost image inside `scope` has been decoded. Returns its size and its bytes. */
 export const readImage = async scope => {
-  const {url, ...size} = await scope.locator('img').evaluate(async image => {
-    await image.decode();
-    return {url: image.src, width: image.naturalWidth, height: image.naturalHeight};
-  });
+  const {url, ...size} = await scope
+    .locator('img')
+    .last()
+    .evaluate(async image => {
+      await image.decode();
+      return {url: image.src, width: image.naturalWidth, height: image.naturalHeight};
+    });
   const response = await fetch(url);
   return {...size, url, bytes: Buffer.from(await response.arrayBuffer())};
 };
