@@ -2,10 +2,12 @@ import {randomUUID} from 'node:crypto';
 
 import {submitEntriesCall} from '../../domain/entries/calls';
 import type {EntryInput} from '../../domain/entries/entryInput';
+import {savePrescriptionCall} from '../../domain/prescriptions/calls';
 import {addMilliseconds, DAY_MS, HOUR_MS, MINUTE_MS} from '../../domain/time/duration';
+import {getLocalDate} from '../../domain/time/zone';
 import type {MeasurementInput} from '../../domain/vitals/measurement';
 import type {MemberCaller} from '../backend/directServer';
-import type {DemoHome} from './demoHome';
+import {DEMO_TIMEZONE, type DemoHome} from './demoHome';
 import {DEMO_NOTES, DEMO_VITALS, type DemoSet} from './demoRecords';
 import type {DemoResidentKey} from './demoResidents';
 
@@ -75,6 +77,19 @@ const listVitalEntries = ({now, residentIds}: DemoHome, key: DemoResidentKey): E
   ];
 };
 
+/** Gives the doctor's review list a course that is about to end. */
+const prescribeShortCourse = ({server, members, now, residentIds}: DemoHome): Promise<unknown> =>
+  server.call(members.doctor, savePrescriptionCall, {
+    residentId: residentIds.giulia,
+    drug: 'Cefixime',
+    strength: '400 mg',
+    dose: '1 tablet',
+    route: 'oral',
+    slots: ['evening'],
+    startDate: getLocalDate(now, DEMO_TIMEZONE),
+    doseCount: 2,
+  });
+
 export const seedRecords = async (home: DemoHome): Promise<void> => {
   const {server, members, now, residentIds} = home;
   server.setNow(now);
@@ -93,5 +108,5 @@ export const seedRecords = async (home: DemoHome): Promise<void> => {
       },
     ]),
   );
-  await Promise.all([...vitalCalls, ...noteCalls]);
+  await Promise.all([...vitalCalls, ...noteCalls, prescribeShortCourse(home)]);
 };

@@ -1,4 +1,4 @@
-import type {FacilityScope, Query, ResidentScope} from '../store/query';
+import type {Query, ResidentScope} from '../store/query';
 import {type Note, type NoteKind, NOTES} from './note';
 
 export const queryResidentNotes = ({facilityId, residentId}: ResidentScope): Query<Note> => ({
@@ -39,16 +39,4 @@ export const queryNotesInPeriod = ({
     ['createdAt', '<', to],
   ],
   orderBy: [['createdAt', 'asc']],
-});
-
-export const queryFacilityNotes = ({
-  facilityId,
-  since,
-}: FacilityScope & {since: Date}): Query<Note> => ({
-  collection: NOTES,
-  filters: [
-    ['facilityId', '==', facilityId],
-    ['createdAt', '>=', since],
-  ],
-  orderBy: [['createdAt', 'desc']],
 });

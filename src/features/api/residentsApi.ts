@@ -20,6 +20,8 @@ import {
   useLiveTargets,
 } from './live/useLive';
 
+const FORMER_PAGE_SIZE = 100;
+
 export const useActiveResidents = (): LiveData<Resident[]> =>
   useLiveQuery(queryActiveResidents(useMember()));
 
@@ -27,7 +29,7 @@ export const useAllResidents = (): LiveData<Resident[]> =>
   useLiveQuery(queryAllResidents(useMember()));
 
 export const useFormerResidents = (): LivePages<Resident> =>
-  useLivePages(queryFormerResidents(useMember()));
+  useLivePages(queryFormerResidents(useMember()), FORMER_PAGE_SIZE);
 
 /** Takes an active resident from the shared list, which also works from the offline copy. */
 export const useResident = (residentId: string): LiveData<Resident> => {

@@ -39,13 +39,19 @@ export const ResidentList = ({selectedId, onSelect}: ResidentListProps) => {
       }
     >
       <SearchField label={t('search')} value={searchText} onChange={setSearchText} />
-      <SegmentedControl
-        label={t('list.filter')}
-        options={buildOptions(FILTERS, name => t(`list.${name}`))}
-        value={filter}
-        onChange={setFilter}
+      <Rows
+        header={
+          <SegmentedControl
+            label={t('list.filter')}
+            options={buildOptions(FILTERS, name => t(`list.${name}`))}
+            value={filter}
+            onChange={setFilter}
+          />
+        }
+        searchText={searchText}
+        selectedId={selectedId}
+        onSelect={onSelect}
       />
-      <Rows searchText={searchText} selectedId={selectedId} onSelect={onSelect} />
     </Screen>
   );
 };

@@ -19,6 +19,7 @@ import {ResidentBadge} from './ResidentBadge';
 import {ResidentRow} from './ResidentRow';
 
 type SelectionProps = {
+  header: ReactElement;
   searchText: string;
   selectedId?: string;
   onSelect: (residentId: string) => void;
@@ -29,7 +30,14 @@ type ResidentRowsProps = SelectionProps & {
   empty: ReactElement;
 };
 
-const ResidentRows = ({residents, empty, searchText, selectedId, onSelect}: ResidentRowsProps) => {
+const ResidentRows = ({
+  residents,
+  header,
+  empty,
+  searchText,
+  selectedId,
+  onSelect,
+}: ResidentRowsProps) => {
   const alerts = useOpenAlerts();
   const summaries = useDoseSummaries();
   const alertsByResident = groupBy(alerts.data ?? [], alert => alert.residentId);
@@ -44,6 +52,7 @@ const ResidentRows = ({residents, empty, searchText, selectedId, onSelect}: Resi
         ...combineSources(matches, [residents, alerts, summaries]),
         loadMore: residents.loadMore,
       }}
+      header={header}
       renderItem={resident => (
         <ResidentRow
           resident={resident}
