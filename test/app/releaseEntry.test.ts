@@ -26,7 +26,7 @@ const startReleaseEntry = missingSettings => {
 
   const [, getComponent] = registerComponent.mock.calls.find(([name]) => name === appName);
   const element = loadModule('react').createElement(getComponent());
-  return loadModule('@testing-library/react-native/pure').render(element);
+  return loadModule('@testing-library/react-native/pure').renderAsync(element);
 };
 
 beforeEach(() => {
@@ -35,20 +35,20 @@ beforeEach(() => {
 });
 
 afterEach(async () => {
-  loadModule('@testing-library/react-native/pure').cleanup();
+  await loadModule('@testing-library/react-native/pure').cleanupAsync();
   const {deleteApp, getApps} = loadModule('firebase/app');
   await Promise.all(getApps().map(deleteApp));
 });
 
-test('a release without settings names them, and starts no Firebase app', () => {
-  const screen = startReleaseEntry(['FIREBASE_API_KEY', 'FIREBASE_REGION']);
+test('a release without settings names them, and starts no Firebase app', async () => {
+  const screen = await startReleaseEntry(['FIREBASE_API_KEY', 'FIREBASE_REGION']);
 
   expect(screen.queryByText(/FIREBASE_API_KEY\s+FIREBASE_REGION/)).not.toBeNull();
   expect(loadModule('firebase/app').getApps()).toEqual([]);
 });
 
 test('a release starts at the sign-in screen of its own Firebase project', async () => {
-  const screen = startReleaseEntry([]);
+  const screen = await startReleaseEntry([]);
 
   await screen.findByRole('button', {name: 'Sign in'}, {timeout: 60_000});
 

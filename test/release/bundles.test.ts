@@ -5,6 +5,8 @@ import {DEMO_PASSWORD} from '../../dev/demo/logins';
 import {API_KEY, PROJECT_ID} from '../../dev/settings';
 import {runCommand, setUpTemporaryDirectory} from './commands';
 
+const PLATFORMS = ['ios', 'android'];
+
 const HERMESC_DIRECTORY = process.platform === 'darwin' ? 'osx-bin' : 'linux64-bin';
 const HERMESC_PATH = `node_modules/hermes-compiler/hermesc/${HERMESC_DIRECTORY}/hermesc`;
 
@@ -12,7 +14,12 @@ const DEV_SOURCE_PATH = /^(dev|test|bench|functions|node_modules\/react-(native-
 
 const outputDirectory = setUpTemporaryDirectory();
 
-describe.each(['ios', 'android'])('the %s release bundle', platform => {
+// On two cores Metro uses one, so the bundles are built side by side.
+beforeAll(() =>
+  Promise.all(PLATFORMS.map(platform => runCommand('npm', ['run', `bundle:${platform}`]))),
+);
+
+describe.each(PLATFORMS)('the %s release bundle', platform => {
   const bundlePath = `build/${platform}.jsbundle`;
 
   test('compiles to Hermes bytecode', async () => {

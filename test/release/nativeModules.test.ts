@@ -17,12 +17,13 @@ const readFileByName = (directory, fileName) => {
 
 const listMatches = (text, pattern) => new Set([...text.matchAll(pattern)].map(([, name]) => name));
 
-const hasNativeCode = packageName =>
+const isNativeLibrary = packageName =>
+  packageName !== 'react-native' &&
   readdirSync(`node_modules/${packageName}`).some(name => name.endsWith('.podspec'));
 
 test('every native dependency is autolinked on both platforms, and nothing else is', async () => {
   const config = JSON.parse(await runCommand('npx', ['react-native', 'config']));
-  const expectedNames = [...Object.keys(dependencies).filter(hasNativeCode), 'laylak-push-token'];
+  const expectedNames = [...Object.keys(dependencies).filter(isNativeLibrary), 'laylak-push-token'];
 
   for (const platform of ['ios', 'android']) {
     const linked = Object.values(config.dependencies).filter(({platforms}) => platforms[platform]);

@@ -2,30 +2,19 @@ import CheckCheck from 'lucide-react-native/icons/check-check';
 import {useTranslation} from 'react-i18next';
 
 import {useAnnouncementsById, useIncompleteReaderships} from '../../features/api/announcementsApi';
-import type {AppScreenProps} from '../../features/navigation/routes';
-import {Button} from '../../shared/ui/Button';
 import {combineSources} from '../../shared/ui/DataView';
 import {EmptyState} from '../../shared/ui/EmptyState';
 import {Screen} from '../../shared/ui/screen/Screen';
 import {AnnouncementList} from '../../widgets/announcements/AnnouncementList';
 
 /** The list behind the dashboard's tile. */
-export const UnreadAnnouncementsScreen = ({navigation}: AppScreenProps<'UnreadAnnouncements'>) => {
-  const {t} = useTranslation(['announcements', 'common']);
+export const UnreadAnnouncementsScreen = () => {
+  const {t} = useTranslation('announcements');
   const readerships = useIncompleteReaderships();
   const announcements = useAnnouncementsById(readerships.data?.map(({id}) => id) ?? []);
 
   return (
-    <Screen
-      title={t('unread.title')}
-      action={
-        <Button
-          label={t('common:seeAll')}
-          variant="secondary"
-          onPress={() => navigation.navigate('Announcements')}
-        />
-      }
-    >
+    <Screen title={t('unread.title')}>
       <AnnouncementList
         source={combineSources(readerships.data && announcements.data, [
           readerships,

@@ -3,12 +3,12 @@ import {useTranslation} from 'react-i18next';
 import type {Announcement} from '../../../domain/announcements/announcement';
 import {useReadReceipt} from '../../features/announcements/useReadReceipt';
 import {useFormat} from '../../features/localisation/useFormat';
-import {AppText} from '../../shared/ui/AppText';
 import {Avatar} from '../../shared/ui/Avatar';
 import {Badge} from '../../shared/ui/Badge';
 import {Card} from '../../shared/ui/Card';
 import {Divider} from '../../shared/ui/Layout';
 import {ListRow} from '../../shared/ui/ListRow';
+import {UserText} from '../../shared/ui/UserText';
 
 type AnnouncementCardProps = {announcement: Announcement};
 
@@ -20,12 +20,10 @@ export const AnnouncementCard = ({announcement}: AnnouncementCardProps) => {
 
   return (
     <Card>
-      <AppText role="heading" aria-level={2} variant="title">
+      <UserText role="heading" aria-level={2} variant="title">
         {announcement.title}
-      </AppText>
-      <AppText variant="large" selectable>
-        {announcement.body}
-      </AppText>
+      </UserText>
+      <UserText variant="large">{announcement.body}</UserText>
       <Divider />
       <ListRow
         title={announcement.authorName}

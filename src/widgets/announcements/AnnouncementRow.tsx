@@ -22,7 +22,7 @@ export const AnnouncementRow = ({announcement, isUnread}: AnnouncementRowProps) 
 
   return (
     <ListRow
-      title={announcement.title}
+      title={joinParts(announcement.title)}
       titleVariant={isFamily ? 'name' : 'strong'}
       subtitle={joinParts(
         upperFirst(formatDayTime(announcement.createdAt)),
