@@ -1,4 +1,4 @@
-import {sortBy, uniqBy} from 'es-toolkit';
+import {chunk, sortBy, uniqBy} from 'es-toolkit';
 import type {z} from 'zod';
 
 import {Refusal} from '../../../domain/calls/refusal';
@@ -16,11 +16,12 @@ import type {Wording} from '../wording/createWording';
 import {addNothingRecorded} from './addListing';
 import {addResidentSection} from './addResidentSection';
 import {createPdf, type DocumentOptions} from './createPdf';
+import {RESIDENTS_PER_QUERY} from './createRecordLoader';
 import {prefetch} from './prefetch';
 import {recordExport} from './recordExport';
 
-/** The number of residents whose records are read while an earlier one is laid out. */
-const PREFETCH_COUNT = 4;
+/** The number of batches of residents that are read while an earlier one is laid out. */
+const PREFETCH_COUNT = 1;
 
 type Records = Record<string, unknown[]>;
 
@@ -79,21 +80,25 @@ export const buildResidentsPdf = async <T extends Records>(
 
   const pdf = createPdf(context, input.language, document);
   const periodText = formatPeriod(pdf.wording, period);
-  const sections = prefetch(
-    residents.filter(resident => getPartNumber(resident, boundaries) === input.part),
-    PREFETCH_COUNT,
-    async resident => {
-      const scope = {...period, facilityId: resident.facilityId, residentId: resident.id};
-      return {resident, records: await loadRecords(scope)};
-    },
+  const loadSection = async (resident: Resident) => {
+    const scope = {...period, facilityId: resident.facilityId, residentId: resident.id};
+    return {resident, records: await loadRecords(scope)};
+  };
+  const partResidents = residents.filter(
+    resident => getPartNumber(resident, boundaries) === input.part,
+  );
+  const batches = prefetch(chunk(partResidents, RESIDENTS_PER_QUERY), PREFETCH_COUNT, batch =>
+    Promise.all(batch.map(loadSection)),
   );
 
   let sectionCount = 0;
-  for await (const {resident, records} of sections) {
-    const isOptional = document.omitsEmptySections || resident.admittedAt > period.lastDate;
-    if (input.residentId || !isOptional || !isEmpty(records)) {
-      addResidentSection(pdf, resident, periodText, () => addRecords(pdf, records));
-      sectionCount += 1;
+  for await (const sections of batches) {
+    for (const {resident, records} of sections) {
+      const isOptional = document.omitsEmptySections || resident.admittedAt > period.lastDate;
+      if (input.residentId || !isOptional || !isEmpty(records)) {
+        addResidentSection(pdf, resident, periodText, () => addRecords(pdf, records));
+        sectionCount += 1;
+      }
     }
   }
   if (sectionCount === 0) {

@@ -4,7 +4,7 @@ import type {StoredDocument} from '../../../domain/store/collection';
 import {decodeDocument} from '../../../domain/store/decodeDocument';
 import type {Query} from '../../../domain/store/query';
 
-const DEFAULT_PAGE_SIZE = 1000;
+const DEFAULT_PAGE_SIZE = 5000;
 
 export const buildQuery = (firestore: Firestore, query: Query<StoredDocument>): FirestoreQuery => {
   let built: FirestoreQuery = firestore.collection(query.collection.path);

@@ -10,13 +10,13 @@ import {useToday} from '../../features/session/useSession';
 import {Button} from '../../shared/ui/Button';
 import {Card} from '../../shared/ui/Card';
 import {CheckboxField} from '../../shared/ui/fields/CheckboxField';
-import {DateTimeField} from '../../shared/ui/fields/DateTimeField';
 import {MonthField} from '../../shared/ui/fields/MonthField';
 import {FormField} from '../../shared/ui/form/FormField';
 import {FormScreen} from '../../shared/ui/form/FormScreen';
 import {useAppForm} from '../../shared/ui/form/useAppForm';
 import {ScrollScreen} from '../../shared/ui/screen/Screen';
 import {CopyResult} from '../../widgets/billing/CopyResult';
+import {DueDateField} from '../../widgets/billing/DueDateField';
 
 export const CopyInvoicesScreen = ({navigation}: AppScreenProps<'CopyInvoices'>) => {
   const {t} = useTranslation(['billing', 'common']);
@@ -59,14 +59,7 @@ export const CopyInvoicesScreen = ({navigation}: AppScreenProps<'CopyInvoices'>)
           )}
         </FormField>
         <FormField form={form} name="dueDate">
-          {field => (
-            <DateTimeField
-              {...field}
-              label={t('fields.dueDate')}
-              mode="date"
-              initialValue={today}
-            />
-          )}
+          {field => <DueDateField {...field} />}
         </FormField>
         {dayCounts.from !== dayCounts.to && (
           <FormField form={form} name="adjustsDayCounts">

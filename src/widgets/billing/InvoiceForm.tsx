@@ -10,7 +10,6 @@ import {useFacility, useToday} from '../../features/session/useSession';
 import {useLanguage} from '../../shared/hooks/useLanguage';
 import {Card} from '../../shared/ui/Card';
 import {ChoiceField} from '../../shared/ui/fields/ChoiceField';
-import {DateTimeField} from '../../shared/ui/fields/DateTimeField';
 import {MonthField} from '../../shared/ui/fields/MonthField';
 import {FormField} from '../../shared/ui/form/FormField';
 import {FormScreen} from '../../shared/ui/form/FormScreen';
@@ -18,6 +17,7 @@ import {useAppForm} from '../../shared/ui/form/useAppForm';
 import {buildOptions} from '../../shared/ui/option';
 import {useToast} from '../../shared/ui/overlay/Toast';
 import {ResidentSelectField} from '../residents/ResidentSelectField';
+import {DueDateField} from './DueDateField';
 import {EMPTY_LINE, InvoiceLinesEditor} from './InvoiceLinesEditor';
 
 const INITIAL_STATUSES = saveInvoiceCall.input.shape.status.unwrap().options;
@@ -66,14 +66,7 @@ export const InvoiceForm = ({title, draft}: InvoiceFormProps) => {
           {field => <MonthField {...field} label={t('fields.month')} today={today} />}
         </FormField>
         <FormField form={form} name="dueDate">
-          {field => (
-            <DateTimeField
-              {...field}
-              label={t('fields.dueDate')}
-              mode="date"
-              initialValue={today}
-            />
-          )}
+          {field => <DueDateField {...field} />}
         </FormField>
       </Card>
       <InvoiceLinesEditor form={form} />

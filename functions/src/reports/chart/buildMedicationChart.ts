@@ -8,12 +8,12 @@ import {addParagraph} from '../../pdf/blocks';
 import type {PdfWriter} from '../../pdf/pdfWriter';
 import {addTable} from '../../pdf/table';
 import {FONT_SIZES} from '../../pdf/theme';
-import {readAll} from '../../store/reads';
 import type {Wording} from '../../wording/createWording';
 import {addListing} from '../addListing';
 import {buildResidentsPdf} from '../buildResidentsPdf';
+import {createRecordLoader} from '../createRecordLoader';
 import {buildDoseTable, buildPrnTable} from '../doses/doseTables';
-import {loadDoses} from '../doses/loadDoses';
+import {createDoseLoader} from '../doses/loadDoses';
 import {EXCEPTION_MARK, isException} from './chartCodes';
 import {buildChartGrid, NO_DOSE_MARK} from './chartGrid';
 import {
@@ -80,6 +80,9 @@ export const buildMedicationChart = handleMemberCall(buildMedicationChartCall, (
   const {firestore} = context.dependencies;
   const period = getPeriod('month', getFirstDate(input.month), facility.timezone);
   const chartContext = {facility, period, now};
+  const loadDoses = createDoseLoader(firestore);
+  const loadPrnEntries = createRecordLoader(firestore, queryPrnEntriesInPeriod);
+  const loadOrders = createRecordLoader(firestore, queryActivePrescriptions);
 
   return buildResidentsPdf(context, input, {
     getTitle: ({terms}) => terms.reports.kinds.medicationChart.title,
@@ -88,9 +91,9 @@ export const buildMedicationChart = handleMemberCall(buildMedicationChartCall, (
     estimateLineCount: async residentCount => residentCount * ESTIMATED_LINES_PER_RESIDENT,
     loadRecords: async scope => {
       const [doses, prnEntries, orders] = await Promise.all([
-        loadDoses(firestore, scope),
-        readAll(firestore, queryPrnEntriesInPeriod(scope)),
-        readAll(firestore, queryActivePrescriptions(scope)),
+        loadDoses(scope),
+        loadPrnEntries(scope),
+        loadOrders(scope),
       ]);
       return {doses, prnEntries, orders: selectCurrentOrders(orders, chartContext)};
     },

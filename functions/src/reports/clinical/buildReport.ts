@@ -11,7 +11,7 @@ import {
   queryFacilityReadingsInPeriod,
   queryPrnEntriesInPeriod,
 } from '../../../../domain/reports/queries';
-import type {FacilityScope, ResidentScope} from '../../../../domain/store/query';
+import type {FacilityScope} from '../../../../domain/store/query';
 import {queryReadingsInPeriod} from '../../../../domain/vitals/queries';
 import type {VitalReading} from '../../../../domain/vitals/vitalReading';
 import {handleMemberCall} from '../../calls/handler';
@@ -20,16 +20,18 @@ import {addCharts} from '../../pdf/chart';
 import type {PdfWriter} from '../../pdf/pdfWriter';
 import {addTable} from '../../pdf/table';
 import {FONT_SIZES} from '../../pdf/theme';
-import {countDocuments, readAll} from '../../store/reads';
+import {countDocuments} from '../../store/reads';
 import {addListing, addNothingRecorded} from '../addListing';
 import {buildResidentsPdf} from '../buildResidentsPdf';
+import {createRecordLoader} from '../createRecordLoader';
 import {buildDoseTable, buildPrnTable} from '../doses/doseTables';
 import {STATE_TONES} from '../doses/doseText';
-import {loadDoses, type PrintedDose} from '../doses/loadDoses';
+import {createDoseLoader, type PrintedDose} from '../doses/loadDoses';
 import {buildNoteTable, buildReadingTable} from './recordTables';
 import {buildVitalCharts} from './vitalCharts';
 
-const ESTIMATED_LINES_PER_NOTE = 4;
+/** Far above a typical note, so that a part of long notes still fits in one answer. */
+const ESTIMATED_LINES_PER_NOTE = 10;
 const ESTIMATED_LINES_PER_SECTION = 50;
 
 const estimateRecordLines = async (
@@ -42,16 +44,6 @@ const estimateRecordLines = async (
     countDocuments(firestore, queryFacilityNotesInPeriod(scope)),
   ]);
   return doseCount + readingCount + noteCount * ESTIMATED_LINES_PER_NOTE;
-};
-
-const loadRecords = async (firestore: Firestore, scope: ResidentScope & Period) => {
-  const [readings, doses, prnEntries, notes] = await Promise.all([
-    readAll(firestore, queryReadingsInPeriod(scope)),
-    loadDoses(firestore, scope),
-    readAll(firestore, queryPrnEntriesInPeriod(scope)),
-    readAll(firestore, queryNotesInPeriod(scope)),
-  ]);
-  return {readings, doses, prnEntries, notes};
 };
 
 const addVitals = (pdf: PdfWriter, readings: VitalReading[], period: Period): void => {
@@ -86,6 +78,10 @@ export const buildReport = handleMemberCall(buildReportCall, (input, context) =>
   const {facility, now} = context;
   const {firestore} = context.dependencies;
   const period = getPeriod(input.period, input.startDate, facility.timezone);
+  const loadReadings = createRecordLoader(firestore, queryReadingsInPeriod);
+  const loadDoses = createDoseLoader(firestore);
+  const loadPrnEntries = createRecordLoader(firestore, queryPrnEntriesInPeriod);
+  const loadNotes = createRecordLoader(firestore, queryNotesInPeriod);
 
   return buildResidentsPdf(context, input, {
     getTitle: ({terms}) => terms.reports.kinds.clinicalReport.title,
@@ -93,7 +89,15 @@ export const buildReport = handleMemberCall(buildReportCall, (input, context) =>
     estimateLineCount: async residentCount =>
       residentCount * ESTIMATED_LINES_PER_SECTION +
       (await estimateRecordLines(firestore, {...period, facilityId: facility.id})),
-    loadRecords: scope => loadRecords(firestore, scope),
+    loadRecords: async scope => {
+      const [readings, doses, prnEntries, notes] = await Promise.all([
+        loadReadings(scope),
+        loadDoses(scope),
+        loadPrnEntries(scope),
+        loadNotes(scope),
+      ]);
+      return {readings, doses, prnEntries, notes};
+    },
     addRecords: (pdf, {readings, doses, prnEntries, notes}) => {
       const {wording} = pdf;
       addVitals(pdf, readings, period);

@@ -2,10 +2,8 @@ import {sortBy} from 'es-toolkit';
 import type {Firestore} from 'firebase-admin/firestore';
 
 import type {DoseEvent} from '../../../../domain/doses/dose';
-import type {Period} from '../../../../domain/reports/period';
 import {queryDosesInPeriod} from '../../../../domain/reports/queries';
-import type {ResidentScope} from '../../../../domain/store/query';
-import {readAll} from '../../store/reads';
+import {createRecordLoader, type RecordLoader} from '../createRecordLoader';
 
 const PRINTED_FIELDS = [
   'prescriptionId',
@@ -22,11 +20,8 @@ const PRINTED_FIELDS = [
 
 export type PrintedDose = Pick<DoseEvent, (typeof PRINTED_FIELDS)[number]>;
 
-/** Returns the resident's doses in order of time. */
-export const loadDoses = async (
-  firestore: Firestore,
-  scope: ResidentScope & Period,
-): Promise<PrintedDose[]> => {
-  const doses = await readAll(firestore, queryDosesInPeriod(scope), PRINTED_FIELDS);
-  return sortBy(doses, ['localDate', 'localTime', 'drug']);
+/** The loader returns a resident's doses in order of time. */
+export const createDoseLoader = (firestore: Firestore): RecordLoader<PrintedDose> => {
+  const loadDoses = createRecordLoader(firestore, queryDosesInPeriod, PRINTED_FIELDS);
+  return async scope => sortBy(await loadDoses(scope), ['localDate', 'localTime', 'drug']);
 };
