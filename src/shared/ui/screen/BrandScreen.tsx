@@ -45,6 +45,7 @@ export const BrandScreen = ({header, action, width = 'page', children}: BrandScr
         bounces={false}
         keyboardShouldPersistTaps="handled"
         showsVerticalScrollIndicator={false}
+        tabIndex={0}
       >
         <View style={styles.brand}>
           <BrandGradient isDiagonal />

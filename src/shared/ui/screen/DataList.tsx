@@ -48,6 +48,7 @@ export const DataList = <Item extends {id: string}>({
       maintainVisibleContentPosition={{disabled: true}}
       keyboardShouldPersistTaps="handled"
       showsVerticalScrollIndicator={false}
+      tabIndex={0}
       contentContainerStyle={styles.content}
     />
   </View>

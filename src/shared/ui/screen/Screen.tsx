@@ -73,6 +73,7 @@ export const ScrollArea = ({children}: ScrollAreaProps) => (
   <ScrollView
     keyboardShouldPersistTaps="handled"
     showsVerticalScrollIndicator={false}
+    tabIndex={0}
     contentContainerStyle={styles.scrollContent}
   >
     {children}
