@@ -1,9 +1,12 @@
-import {Platform, StyleSheet, type TextProps} from 'react-native';
+import {Platform, StyleSheet, type TextProps, type TextStyle} from 'react-native';
 
 import {getTextDirection} from '../../../domain/text/textDirection';
 import {useDirection} from '../hooks/useLanguage';
-import {TEXT_ALIGN_START, type TextVariant} from '../theme/typography';
+import {type TextVariant} from '../theme/typography';
 import {AppText} from './AppText';
+
+/** The opposite of TEXT_ALIGN_START. */
+const TEXT_ALIGN_END = Platform.select({web: 'end', default: 'right'}) as TextStyle['textAlign'];
 
 type UserTextProps = Omit<TextProps, 'style'> & {variant?: TextVariant; children: string};
 
@@ -23,6 +26,5 @@ export const UserText = (props: UserTextProps) => {
 const styles = StyleSheet.create({
   ltr: {writingDirection: 'ltr'},
   rtl: {writingDirection: 'rtl'},
-  // Phones align by the layout's direction, where `right` means its end. CSS aligns by the text's.
-  againstLayout: {textAlign: Platform.select({web: TEXT_ALIGN_START, default: 'right'})},
+  againstLayout: {textAlign: TEXT_ALIGN_END},
 });

@@ -1,16 +1,11 @@
 import type {ReactNode} from 'react';
-import {Platform, StyleSheet, type TextStyle} from 'react-native';
+import {StyleSheet} from 'react-native';
 
-import {getTextDirection} from '../../../domain/text/textDirection';
 import {useMember} from '../../features/session/useSession';
-import {useDirection} from '../../shared/hooks/useLanguage';
 import {colors, tints} from '../../shared/theme/colors';
 import {radii, spacing} from '../../shared/theme/metrics';
-import {AppText} from '../../shared/ui/AppText';
 import {Column} from '../../shared/ui/Layout';
-
-/** The opposite of TEXT_ALIGN_START. */
-const TEXT_ALIGN_END = Platform.select({web: 'end', default: 'right'}) as TextStyle['textAlign'];
+import {UserText} from '../../shared/ui/UserText';
 
 type MessageBubbleProps = {isOwn: boolean; children: ReactNode};
 
@@ -22,20 +17,9 @@ export const MessageBubble = ({isOwn, children}: MessageBubbleProps) => (
 
 type MessageTextProps = {text: string};
 
-/** Runs in the direction of its own language, whatever the reader's. */
-export const MessageText = ({text}: MessageTextProps) => {
-  const layoutDirection = useDirection();
-  const direction = getTextDirection(text) ?? layoutDirection;
-  return (
-    <AppText
-      selectable
-      variant={useMember().role === 'family' ? 'large' : 'body'}
-      style={[styles[direction], direction !== layoutDirection && styles.againstLayout]}
-    >
-      {text}
-    </AppText>
-  );
-};
+export const MessageText = ({text}: MessageTextProps) => (
+  <UserText variant={useMember().role === 'family' ? 'large' : 'body'}>{text}</UserText>
+);
 
 export const PHOTO_STYLE = {
   width: 240,
@@ -57,7 +41,4 @@ const styles = StyleSheet.create({
     borderBottomStartRadius: spacing.small,
     backgroundColor: colors.card,
   },
-  ltr: {writingDirection: 'ltr'},
-  rtl: {writingDirection: 'rtl'},
-  againstLayout: {textAlign: TEXT_ALIGN_END},
 });
