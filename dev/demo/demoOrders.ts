@@ -51,12 +51,12 @@ export const DEMO_ORDERS: Record<DemoResidentKey, DemoOrder[]> = {
     },
   ],
   youssef: [
-    // Every four hours, so that a dose is open at any time of day.
+    // Every three hours, so that a dose can be given on time at any time of day.
     {
       drug: 'Levodopa',
       strength: '100 mg',
       slots: ['custom'],
-      customTimes: ['02:00', '06:00', '10:00', '14:00', '18:00', '22:00'],
+      customTimes: ['01:00', '04:00', '07:00', '10:00', '13:00', '16:00', '19:00', '22:00'],
     },
     {drug: 'Macrogol', strength: '10 g', dose: '1 sachet', slots: ['morning']},
   ],

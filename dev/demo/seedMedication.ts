@@ -2,12 +2,12 @@ import {randomUUID} from 'node:crypto';
 
 import type {DoseEvent} from '../../domain/doses/dose';
 import type {DoseEntryInput} from '../../domain/doses/doseEntryInput';
-import {isOpen} from '../../domain/doses/doseTiming';
+import {getDisplayState} from '../../domain/doses/doseTiming';
 import {queryRoundDoses} from '../../domain/doses/queries';
 import {submitEntriesCall} from '../../domain/entries/calls';
 import {DEFAULT_SLOT_TIMES} from '../../domain/facility/slots';
 import {savePrescriptionCall} from '../../domain/prescriptions/calls';
-import {getRoundAt, isInRound, listRounds} from '../../domain/round/round';
+import {listRounds} from '../../domain/round/round';
 import {addMilliseconds, DAY_MS, MINUTE_MS} from '../../domain/time/duration';
 import {addDays} from '../../domain/time/localDate';
 import {getLocalDate} from '../../domain/time/zone';
@@ -34,17 +34,17 @@ const prescribeOrders = async (
   }
 };
 
-/** Leaves the current round waiting, Odette's open doses late, and one dose of yesterday missed. */
+/** A round under way: Odette is done first, only Edith runs late, and yesterday has one miss. */
 const isLeftUnrecorded = (dose: DoseEvent, {now, residentIds}: DemoHome): boolean => {
   const yesterday = addDays(getLocalDate(now, DEMO_TIMEZONE), -1);
   if (dose.drug === 'Latanoprost' && dose.localDate === yesterday) {
     return true;
   }
-  const isWaiting =
-    isInRound(dose, getRoundAt(now, FACILITY_TIMES)) ||
-    dose.slot === 'custom' ||
-    dose.residentId === residentIds.odette;
-  return isOpen(dose, now) && isWaiting;
+  const state = getDisplayState(dose, now);
+  if (state === 'late') {
+    return dose.residentId === residentIds.edith;
+  }
+  return state === 'due' && dose.residentId !== residentIds.odette;
 };
 
 const buildEntry = (dose: DoseEvent, index: number): DoseEntryInput => {

@@ -2,9 +2,13 @@ import {z} from 'zod';
 
 import {dateField, defineText, MAX_REASON_LENGTH, timeField} from '../calls/fields';
 import {needsReasonToGive} from '../round/round';
+import {getElapsedMs, HOUR_MS} from '../time/duration';
 import {getInstant} from '../time/zone';
 import {type DoseEntry, type DoseEvent, RECORDED_STATES} from './dose';
 import {getDisplayState} from './doseTiming';
+
+/** A time further ahead of its dose is most likely a time after midnight with the wrong date. */
+const MAX_STATED_LEAD_MS = 12 * HOUR_MS;
 
 export type DoseFormContext = {dose: DoseEvent; isCorrection: boolean; now: Date; timezone: string};
 
@@ -34,11 +38,16 @@ export const buildDoseFormSchema = (context: DoseFormContext) =>
       if (!isTimeRequired(state, context)) {
         return;
       }
-      if (time === '' || getInstant(date, time, context.timezone) > context.now) {
-        refinement.addIssue({
-          code: 'custom',
-          message: time ? 'futureTime' : 'required',
-          path: ['time'],
-        });
+      if (time === '') {
+        refinement.addIssue({code: 'custom', message: 'required', path: ['time']});
+        return;
+      }
+      const statedAt = getInstant(date, time, context.timezone);
+      if (statedAt > context.now) {
+        refinement.addIssue({code: 'custom', message: 'futureTime', path: ['time']});
+      }
+      const leadMs = getElapsedMs(statedAt, context.dose.scheduledAt);
+      if (!context.isCorrection && leadMs > MAX_STATED_LEAD_MS) {
+        refinement.addIssue({code: 'custom', message: 'longBeforeDose', path: ['date']});
       }
     });

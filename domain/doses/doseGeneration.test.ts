@@ -4,8 +4,10 @@ import fc from 'fast-check';
 import {
   buildDoses,
   buildPrescription,
+  FACILITY_TIMES,
   PROPERTY_TEST_OPTIONS,
 } from '../../test/support/doseFixtures';
+import {parseParisTime} from '../../test/support/time';
 import {DEFAULT_SLOT_TIMES, SLOTS} from '../facility/slots';
 import {addMilliseconds, DAY_MS} from '../time/duration';
 import {listTimezones} from '../time/zone';
@@ -61,5 +63,24 @@ test('a top-up three days later gives the same future doses as a new order', () 
     expect(listIds(doses.filter(dose => dose.scheduledAt >= later))).toEqual(
       listIds(buildDoses(prescription, later, facility)),
     );
+  });
+});
+
+test('a first dose now is the only dose that day of a once-daily order', () => {
+  const now = parseParisTime('07:00');
+  const prescription = buildPrescription({slots: ['evening'], firstDoseAt: now, doseCount: 3});
+  expect(buildDoses(prescription, now).map(dose => dose.scheduledAt)).toEqual([
+    now,
+    parseParisTime('2027-01-12 20:00'),
+    parseParisTime('2027-01-13 20:00'),
+  ]);
+});
+
+test('replanning a finished course keeps the time of its last dose', () => {
+  const prescription = buildPrescription({doseCount: 2});
+  const now = parseParisTime('2027-01-20 10:00');
+  expect(replanDoses(prescription, buildDoses(prescription), FACILITY_TIMES, now)).toMatchObject({
+    occurrences: [],
+    lastDoseAt: parseParisTime('2027-01-12 08:00'),
   });
 });

@@ -1,4 +1,4 @@
-import {takeRight} from 'es-toolkit';
+import {maxBy, takeRight} from 'es-toolkit';
 
 import type {FacilityTimes} from '../facility/facility';
 import {findNearestSlot} from '../facility/slots';
@@ -97,6 +97,13 @@ export const buildDose = (
   };
 };
 
+/** An open dose of an older version keeps its details, but joins the register of `order`. */
+export const markSuperseded = (dose: DoseEvent, order: Prescription): DoseEvent => ({
+  ...dose,
+  orderChange: 'superseded',
+  unitsPerDose: dose.unitsPerDose ?? order.unitsPerDose,
+});
+
 /** A "first dose now" replaces a regular dose that would follow within half the interval. */
 const isReplacedByFirstDose = (
   regimen: Regimen,
@@ -112,11 +119,18 @@ const isRetained = (occurrence: Occurrence, retainedDoses: DoseEvent[]): boolean
     dose => dose.localDate === occurrence.localDate && parseDoseId(dose.id).key === occurrence.key,
   );
 
-/** Lists a date's remaining occurrences, capped so that a changed schedule repeats no dose. */
-const listRemainingOccurrences = (
-  {regimen, facility, now, retainedDoses}: ScheduleInput,
+/** Lists the "first dose now" if it falls on `date` and is not stored yet. */
+const listNewFirstDoses = (
+  {regimen, facility, retainedDoses}: ScheduleInput,
   date: LocalDate,
 ): Occurrence[] => {
+  const firstDose = getFirstDoseOccurrence(regimen, facility.timezone);
+  return firstDose?.localDate === date && !isRetained(firstDose, retainedDoses) ? [firstDose] : [];
+};
+
+/** Lists a date's remaining occurrences, capped so that a changed schedule repeats no dose. */
+const listRemainingOccurrences = (input: ScheduleInput, date: LocalDate): Occurrence[] => {
+  const {regimen, facility, now, retainedDoses} = input;
   const occurrences = listOccurrences(regimen, date, facility);
   const remaining = occurrences.filter(
     occurrence =>
@@ -127,7 +141,7 @@ const listRemainingOccurrences = (
   const usedCount = retainedDoses.filter(
     dose => dose.localDate === date && (dose.state === 'given' || isOpen(dose, now)),
   ).length;
-  const allowedCount = occurrences.length - usedCount;
+  const allowedCount = occurrences.length - usedCount - listNewFirstDoses(input, date).length;
   return allowedCount > 0 ? takeRight(remaining, allowedCount) : [];
 };
 
@@ -140,9 +154,7 @@ export const planSchedule = (input: ScheduleInput): Schedule => {
 
   const today = getLocalDate(now, facility.timezone);
   const horizonDate = getHorizonDate(now, facility.timezone);
-  const firstDose = getFirstDoseOccurrence(regimen, facility.timezone);
-  const occurrences =
-    firstDose?.localDate === today && !isRetained(firstDose, retainedDoses) ? [firstDose] : [];
+  const occurrences = listNewFirstDoses(input, today);
   const remainingCount =
     regimen.doseCount === null ? null : Math.max(0, regimen.doseCount - retainedDoses.length);
 
@@ -159,7 +171,8 @@ export const planSchedule = (input: ScheduleInput): Schedule => {
     return {occurrences, lastDoseAt: null};
   }
   const course = occurrences.slice(0, remainingCount);
-  return {occurrences: course, lastDoseAt: course.at(-1)?.scheduledAt ?? now};
+  const lastDose = maxBy([...retainedDoses, ...course], dose => dose.scheduledAt.getTime());
+  return {occurrences: course, lastDoseAt: lastDose?.scheduledAt ?? now};
 };
 
 type TopUpInput = {

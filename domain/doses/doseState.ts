@@ -13,8 +13,10 @@ export const listEffectiveEntries = (entries: DoseEntry[]): DoseEntry[] => {
   return sortEntries(byMembers.length > 0 ? byMembers : uncorrected);
 };
 
-export const countGivenEntries = (dose: DoseEvent): number =>
-  listEffectiveEntries(dose.entries).filter(entry => entry.state === 'given').length;
+export const listGivenEntries = (dose: DoseEvent): DoseEntry[] =>
+  listEffectiveEntries(dose.entries).filter(entry => entry.state === 'given');
+
+export const countGivenEntries = (dose: DoseEvent): number => listGivenEntries(dose).length;
 
 /** Returns the entry that sets the dose's state: the earliest given, or else the earliest. */
 export const findDecidingEntry = (entries: DoseEntry[]): DoseEntry | undefined => {

@@ -58,30 +58,6 @@ const checkDuplicates = ({
     )
     .map(other => ({kind: 'duplicate', medicineName: formatMedicineName(other)}));
 
-const checkLastDose = ({
-  order,
-  prescriptionId,
-  occurrences,
-  givenDoses,
-  facility,
-  now,
-}: OrderCheckInput): OrderWarning[] => {
-  // A PRN order's own doses are checked against its limits each time it is given.
-  const relevantDoses = order.prn
-    ? givenDoses.filter(dose => dose.prescriptionId !== prescriptionId)
-    : givenDoses;
-  const lastGivenAt = maxBy(relevantDoses, dose => dose.at.getTime())?.at;
-  const firstDoseAt = order.prn ? now : occurrences[0]?.scheduledAt;
-  if (!lastGivenAt || !firstDoseAt) {
-    return [];
-  }
-  const intervalMs = order.prn
-    ? (order.minIntervalHours ?? 0) * HOUR_MS
-    : getShortestIntervalMs(order, facility.slotTimes);
-  const isTooSoon = getElapsedMs(lastGivenAt, firstDoseAt) < intervalMs * MIN_INTERVAL_FRACTION;
-  return isTooSoon ? [{kind: 'tooSoon', lastGivenAt}] : [];
-};
-
 /** An order that states no strength is treated as the weekly one. */
 const isWeeklyOnly = (order: Order): boolean => {
   const amounts = `${order.drug} ${order.strength}`.match(/\d+(\.\d+)?/g)?.map(Number) ?? [
@@ -93,6 +69,40 @@ const isWeeklyOnly = (order: Order): boolean => {
     const threshold = WEEKLY_FROM_MILLIGRAMS[key];
     return threshold !== undefined && milligrams >= threshold;
   });
+};
+
+const getExpectedIntervalMs = (order: Order, {slotTimes}: FacilityTimes): number => {
+  const orderedMs = order.prn
+    ? (order.minIntervalHours ?? 0) * HOUR_MS
+    : getShortestIntervalMs(order, slotTimes);
+  return isWeeklyOnly(order) ? Math.max(orderedMs, WEEK_DAYS * DAY_MS) : orderedMs;
+};
+
+/** `gapMs` runs from the ingredient's last given dose to the first dose of `order`. */
+export const isTooSoon = (order: Order, gapMs: number, facility: FacilityTimes): boolean =>
+  gapMs < getExpectedIntervalMs(order, facility) * MIN_INTERVAL_FRACTION;
+
+const checkLastDose = ({
+  order,
+  prescriptionId,
+  occurrences,
+  relatedOrders,
+  givenDoses,
+  facility,
+  now,
+}: OrderCheckInput): OrderWarning[] => {
+  // A PRN order's own doses are checked against its limits each time it is given.
+  const remainsPrn = order.prn && relatedOrders.some(({id, prn}) => id === prescriptionId && prn);
+  const relevantDoses = remainsPrn
+    ? givenDoses.filter(dose => dose.prescriptionId !== prescriptionId)
+    : givenDoses;
+  const lastGivenAt = maxBy(relevantDoses, dose => dose.at.getTime())?.at;
+  const firstDoseAt = order.prn ? now : occurrences[0]?.scheduledAt;
+  if (!lastGivenAt || !firstDoseAt) {
+    return [];
+  }
+  const gapMs = getElapsedMs(lastGivenAt, firstDoseAt);
+  return isTooSoon(order, gapMs, facility) ? [{kind: 'tooSoon', lastGivenAt}] : [];
 };
 
 const isMoreOftenThanWeekly = ({order, occurrences, facility}: OrderCheckInput): boolean => {

@@ -52,6 +52,15 @@ export const queryActivePrnOrders = ({facilityId}: FacilityScope): Query<Prescri
   ],
 });
 
+export const queryActiveScheduledOrders = ({facilityId}: FacilityScope): Query<Prescription> => ({
+  collection: PRESCRIPTIONS,
+  filters: [
+    ['facilityId', '==', facilityId],
+    ['prn', '==', false],
+    ['status', '==', 'active'],
+  ],
+});
+
 export const queryPrescriptionVersions = ({
   facilityId,
   prescriptionId,

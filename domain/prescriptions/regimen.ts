@@ -40,6 +40,12 @@ export const listDailyTimes = (regimen: Regimen, slotTimes: SlotTimes): DailyTim
   );
 };
 
+/** Drops custom times equal to a chosen slot's, which would become extra doses if it moved. */
+export const listDistinctCustomTimes = (regimen: Regimen, slotTimes: SlotTimes): LocalTime[] =>
+  listDailyTimes(regimen, slotTimes)
+    .filter(({slot}) => slot === 'custom')
+    .map(({time}) => time);
+
 export const isDoseDay = (regimen: Regimen, date: LocalDate): boolean => {
   if (date < regimen.startDate || (regimen.endDate !== null && date > regimen.endDate)) {
     return false;

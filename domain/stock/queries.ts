@@ -49,6 +49,25 @@ export const queryStockBalance = ({
   ],
 });
 
+export const queryStockEntriesSince = ({
+  facilityId,
+  since,
+}: FacilityScope & {since: Date}): Query<StockEntry> => ({
+  collection: STOCK_ENTRIES,
+  filters: [
+    ['facilityId', '==', facilityId],
+    ['at', '>=', since],
+  ],
+});
+
+export const queryPositiveBalances = ({facilityId}: FacilityScope): Query<StockBalance> => ({
+  collection: STOCK_BALANCES,
+  filters: [
+    ['facilityId', '==', facilityId],
+    ['balance', '>', 0],
+  ],
+});
+
 export const queryUnwitnessedEntries = ({facilityId}: FacilityScope): Query<StockEntry> => ({
   collection: STOCK_ENTRIES,
   filters: [

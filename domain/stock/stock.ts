@@ -26,6 +26,7 @@ export type StockEntry = FacilityDocument & {
   memberId: string;
   memberName: string;
   firstRecordedBy: string | null;
+  firstRecordedByName: string | null;
   witnessId: string | null;
   witnessName: string | null;
   witnessedAt: Date | null;
@@ -67,7 +68,7 @@ export const applyMovement = (
   {movement, quantity}: Pick<StockEntry, 'movement' | 'quantity'>,
 ): number => roundQuantity(balance + SIGN_BY_MOVEMENT[movement] * quantity);
 
-export const revertMovement = (balance: number, entry: StockEntry): number =>
+const revertMovement = (balance: number, entry: StockEntry): number =>
   applyMovement(balance, {...entry, quantity: -entry.quantity});
 
 export type RegisterLine = StockEntry & {balanceAfter: number};
@@ -84,6 +85,9 @@ export const buildRegisterLines = (
     return line;
   });
 };
+
+export const isCountMismatch = (line: RegisterLine): boolean =>
+  line.movement === 'count' && line.quantity !== line.balanceAfter;
 
 export const canWitness = (entry: StockEntry, memberId: string): boolean =>
   entry.memberId !== memberId && entry.firstRecordedBy !== memberId;

@@ -184,6 +184,49 @@ describe('a correction', () => {
   });
 });
 
+describe('a retraction', () => {
+  const retract = ({clientId}, key = 'morning') =>
+    recordDose(prescriptionId, {key, state: 'due', corrects: clientId});
+
+  const changeStrength = strength =>
+    prescribe({
+      slots: ['morning', 'afternoon', 'evening'],
+      strength,
+      prescriptionId,
+      version: 1,
+    });
+
+  test('after a stop holds the dose', async () => {
+    const original = await recordDose(prescriptionId);
+    await stopOrder(prescriptionId);
+    await retract(original);
+    expect(await listDoses()).toMatchObject([{state: 'held', reason: 'stopped'}]);
+  });
+
+  test('after an edit marks an overdue dose as superseded', async () => {
+    const original = await recordDose(prescriptionId);
+    await changeStrength('10 mg');
+    await retract(original);
+    expect(await getMondayDose(prescriptionId)).toMatchObject({
+      state: 'due',
+      strength: '5 mg',
+      orderChange: 'superseded',
+    });
+  });
+
+  test('of an entry against an old version restores the current details', async () => {
+    await changeStrength('10 mg');
+    setTime('14:00');
+    const original = await recordDose(prescriptionId, {key: 'afternoon', prescriptionVersion: 1});
+    await retract(original, 'afternoon');
+    expect(await getMondayDose(prescriptionId, 'afternoon')).toMatchObject({
+      state: 'due',
+      strength: '10 mg',
+      entries: [{}, {}],
+    });
+  });
+});
+
 describe('a PRN dose', () => {
   let prnOrderId;
   const givePrn = (time, details = {}) =>

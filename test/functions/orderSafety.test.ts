@@ -2,6 +2,7 @@ import {PRESCRIPTIONS} from '../../domain/prescriptions/prescription';
 import {saveResidentCall} from '../../domain/residents/calls';
 import {setUpMedicationCase} from '../support/medicationCase';
 import {RESIDENT_PROFILE} from '../support/testHome';
+import {parseParisTime} from '../support/time';
 
 const {
   server,
@@ -61,6 +62,15 @@ test('an allergy added to an active order alerts and warns on its doses', async 
   expect(await getMondayDose(prescriptionId)).toMatchObject({warnings: [{allergy: 'Pénicilline'}]});
 });
 
+test('a retracted dose warns of an allergy that was added while it was recorded', async () => {
+  const prescriptionId = await prescribe({drug: 'Amoxicillin'});
+  const {clientId} = await recordDose(prescriptionId);
+  await addPenicillinAllergy();
+  await recordDose(prescriptionId, {state: 'due', corrects: clientId});
+
+  expect(await getMondayDose(prescriptionId)).toMatchObject({warnings: [{kind: 'allergy'}]});
+});
+
 test('an active order of the same ingredient needs a reason', async () => {
   await prescribe({drug: 'Paracetamol'});
   await expectWarning(prescribe({drug: 'Doliprane'}), 'duplicate');
@@ -74,6 +84,35 @@ test('of two concurrent identical orders only one is saved', async () => {
 test('warfarin given, stopped and ordered again for tonight needs a reason', async () => {
   await stopOrder(await prescribeAndGive({drug: 'Warfarin'}));
   await expectWarning(prescribe({drug: 'Warfarin', slots: ['evening']}), 'tooSoon');
+});
+
+test('warfarin that syncs after a stop and a new order warns on tonight’s dose', async () => {
+  const stoppedId = await prescribe({drug: 'Warfarin'});
+  setTime('09:00');
+  await stopOrder(stoppedId);
+  const replacementId = await prescribe({drug: 'Warfarin', slots: ['evening']});
+  await recordDose(stoppedId, {at: parseParisTime('08:10')});
+
+  expect(await getMondayDose(replacementId, 'evening')).toMatchObject({
+    warnings: [{kind: 'tooSoon', lastGivenAt: parseParisTime('08:10')}],
+  });
+  expect(await listAlertKinds()).toEqual(['doubleDose']);
+});
+
+test('a single dose of methotrexate two days after the last needs a reason', async () => {
+  await stopOrder(await prescribeAndGive({drug: 'Methotrexate', weekdays: [1]}));
+  await expectWarning(
+    prescribe({drug: 'Methotrexate', doseCount: 1, startDate: '2027-01-13'}),
+    'tooSoon',
+  );
+});
+
+test('an order changed to PRN just after a scheduled dose needs a reason', async () => {
+  const prescriptionId = await prescribeAndGive();
+  await expectWarning(
+    prescribe({prn: true, slots: [], minIntervalHours: 4, prescriptionId, version: 1}),
+    'tooSoon',
+  );
 });
 
 test('methotrexate given on Monday and moved to Tuesdays needs a reason', async () => {

@@ -1,4 +1,6 @@
 import {setResidentAwayCall} from '../../domain/absences/calls';
+import {ALERTS} from '../../domain/alerts/alert';
+import {closeAlertCall} from '../../domain/alerts/calls';
 import {setSlotTimesCall} from '../../domain/doses/calls';
 import {DEFAULT_SLOT_TIMES} from '../../domain/facility/slots';
 import {PRESCRIPTION_VERSIONS} from '../../domain/prescriptions/prescription';
@@ -109,6 +111,16 @@ describe('generation', () => {
     expect(await listDoses({state: 'missed'})).toHaveLength(2);
     expect(await listAlertKinds()).toEqual(['missedDose']);
   });
+
+  test('a dose missed after its slot’s alert was closed raises a new alert', async () => {
+    await prescribe({customTimes: ['10:00']});
+    await runJobAt('12:05');
+    const [alert] = await listDocuments(ALERTS);
+    await server.call(state.home.nurse, closeAlertCall, {alertId: alert.id, note: 'Doctor told'});
+    await runJobAt('14:05');
+
+    expect(await listDocuments(ALERTS, {status: 'open'})).toMatchObject([{kind: 'missedDose'}]);
+  });
 });
 
 describe('an edit', () => {
@@ -156,6 +168,24 @@ describe('an edit', () => {
     await recordDose(prescriptionId, {at: parseParisTime('08:10'), prescriptionVersion: 1});
 
     expect((await listDueTimes())[0]).toBe('2027-01-12 20:00');
+  });
+
+  test('keeps a course’s count when a late entry withdraws tonight’s dose', async () => {
+    const prescriptionId = await prescribe({doseCount: 3});
+    setTime('15:00');
+    await prescribe({doseCount: 3, slots: ['evening'], prescriptionId, version: 1});
+    await recordDose(prescriptionId, {at: parseParisTime('08:10'), prescriptionVersion: 1});
+
+    expect(await listDueTimes()).toEqual(['2027-01-12 20:00', '2027-01-13 20:00']);
+  });
+
+  test('that postpones a single dose already given offline does not repeat it', async () => {
+    const prescriptionId = await prescribe({doseCount: 1});
+    await prescribe({doseCount: 1, startDate: '2027-01-12', prescriptionId, version: 1});
+    setTime('08:10');
+    await recordDose(prescriptionId, {prescriptionVersion: 1});
+
+    expect(await listDueTimes()).toEqual([]);
   });
 
   test('leaves an overdue open dose with its old details, marked', async () => {
@@ -238,6 +268,17 @@ describe('a change of slot times', () => {
     await recordDose(prescriptionId);
     await setMorning('09:30');
     expect((await listDueTimes())[0]).toBe('2027-01-12 09:30');
+  });
+
+  test('does not split a custom time from the slot that it equalled', async () => {
+    await prescribe({customTimes: ['08:00']});
+    await setMorning('08:30');
+    expect((await listDueTimes()).slice(0, 2)).toEqual(['2027-01-11 08:30', '2027-01-12 08:30']);
+  });
+
+  test('onto a custom time of the same order is refused', async () => {
+    await prescribe({customTimes: ['09:15']});
+    await expect(setMorning('09:15')).rejects.toMatchObject({reason: 'slotMergesDoses'});
   });
 
   test('to a time that has passed keeps today’s dose', async () => {

@@ -47,6 +47,37 @@ test('a corrected dose returns its units', async () => {
   expect(await getBalance()).toBe(28);
 });
 
+test('a reversal is timed when the correction was made', async () => {
+  const {clientId} = await recordDose(prescriptionId);
+  setTime('10:00');
+  await recordDose(prescriptionId, {
+    state: 'refused',
+    reason: 'nausea',
+    corrects: clientId,
+    correctedTime: parseParisTime('07:50'),
+  });
+  expect(await listDocuments(STOCK_ENTRIES, {movement: 'reversal'})).toMatchObject([
+    {at: parseParisTime('10:00')},
+  ]);
+});
+
+test('two entries against different versions each take their own units', async () => {
+  await prescribe({...MORPHINE, unitsPerDose: 2, prescriptionId, version: 1});
+  await recordDose(prescriptionId, {prescriptionVersion: 2});
+  setTime('08:05');
+  await recordDose(prescriptionId, {prescriptionVersion: 1});
+  expect(await getBalance()).toBe(25);
+});
+
+test('a dose that was open when its order became controlled enters the register', async () => {
+  prescriptionId = await prescribe({drug: 'Zopiclone'});
+  setTime('08:30');
+  await prescribe({drug: 'Zopiclone', unitsPerDose: 1, prescriptionId, version: 1});
+  await recordMovement('delivery', 10);
+  await recordDose(prescriptionId);
+  expect(await getBalance()).toBe(9);
+});
+
 test('concurrent fractional disposals add up exactly', async () => {
   await Promise.all([0.1, 0.2, 0.3].map(quantity => recordMovement('disposal', quantity)));
   expect(await getBalance()).toBe(27.4);
@@ -62,6 +93,12 @@ test('a count that syncs late is compared with the balance at its time', async (
   await recordDose(prescriptionId);
   await recordMovement('count', 28, {at: parseParisTime('07:30')});
   expect(await listAlertKinds()).toEqual([]);
+});
+
+test('a count alerts once an earlier dose that syncs late makes it differ', async () => {
+  await recordMovement('count', 28);
+  await recordDose(prescriptionId, {at: parseParisTime('07:30')});
+  expect(await listAlertKinds()).toEqual(['stockMismatch']);
 });
 
 test('exactly seven days of stock raises no alert', async () => {

@@ -4,7 +4,7 @@ import {buildServerHold, isHeldByAbsence} from '../../../domain/doses/doseState'
 import {getDisplayState} from '../../../domain/doses/doseTiming';
 import {queryOverdueDoses} from '../../../domain/doses/queries';
 import {queryActivePrescriptions} from '../../../domain/prescriptions/queries';
-import {raiseAlert} from '../alerts/raiseAlert';
+import {raiseRecurringAlert} from '../alerts/raiseRecurringAlert';
 import {
   appendDoseEntry,
   type DoseChart,
@@ -21,7 +21,7 @@ const settleOverdueDose = async (chart: DoseChart, dose: DoseEvent): Promise<voi
   } else if (getDisplayState(dose, now) === 'missed') {
     const {localDate, round} = dose;
     await replaceDoses(chart, [dose], [{...dose, state: 'missed'}]);
-    await raiseAlert(chart, resident, `${localDate}_${round}`, {
+    await raiseRecurringAlert(chart, resident, `${localDate}_${round}`, {
       kind: 'missedDose',
       details: {localDate, round},
     });

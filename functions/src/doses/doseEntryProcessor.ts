@@ -2,30 +2,30 @@ import {findCorrectionRefusal} from '../../../domain/doses/corrections';
 import {DOSE_EVENTS, type DoseEntry, type DoseEvent} from '../../../domain/doses/dose';
 import {buildDoseAlert} from '../../../domain/doses/doseAlerts';
 import {doseEntrySchema, type ParsedDoseEntry} from '../../../domain/doses/doseEntryInput';
-import {findExcessDoses} from '../../../domain/doses/doseGeneration';
 import {parseDoseId} from '../../../domain/doses/doseId';
-import {countGivenEntries, findDecidingEntry} from '../../../domain/doses/doseState';
+import {findDecidingEntry} from '../../../domain/doses/doseState';
 import {DOSE_SUMMARIES} from '../../../domain/doses/doseSummary';
 import {
   findEntryConflict,
   listEntryFlags,
   listIrregularities,
 } from '../../../domain/doses/entryChecks';
-import {queryResidentDoses} from '../../../domain/doses/queries';
 import {
   buildVersionId,
   pickMedicine,
-  type Prescription,
   PRESCRIPTION_VERSIONS,
   PRESCRIPTIONS,
 } from '../../../domain/prescriptions/prescription';
-import {FIRST_DOSE_KEY, listDailyTimes} from '../../../domain/prescriptions/regimen';
-import {raiseAlert} from '../alerts/raiseAlert';
+import {raiseRecurringAlert} from '../alerts/raiseRecurringAlert';
 import {defineEntryProcessor, type EntryContext} from '../entries/entryProcessor';
 import {findOrderResidentId} from '../prescriptions/findOrderResidentId';
+import {recheckReplacementOrders} from '../prescriptions/recheckReplacementOrders';
+import {countUsedUnits} from '../stock/countUsedUnits';
 import {recordDoseStock} from '../stock/recordMovement';
 import {requireDocument} from '../store/operation';
 import {appendDoseEntry, type DoseChart, openDoseChart, replaceDoses} from './doseChart';
+import {reapplyDoseLimits} from './reapplyDoseLimits';
+import {reopenDose} from './reopenDose';
 import {restoreDose} from './restoreDose';
 
 const getPrescriptionId = (input: ParsedDoseEntry): string =>
@@ -67,25 +67,6 @@ const applyRecordedVersion = async (chart: DoseChart, dose: DoseEvent): Promise<
   return recorded;
 };
 
-/** The order changed while this dose counted as not given, so the day may have one too many. */
-const reapplyDailyCap = async (
-  chart: DoseChart,
-  prescription: Prescription,
-  dose: DoseEvent,
-): Promise<void> => {
-  const {changes, facility, now, scope} = chart;
-  const residentDoses = await changes.list(
-    queryResidentDoses({...scope, localDate: dose.localDate}),
-  );
-  const doses = residentDoses.filter(({prescriptionId}) => prescriptionId === prescription.id);
-  await replaceDoses(chart, findExcessDoses(doses, prescription, facility, now), []);
-
-  const givenCount = doses.filter(({state}) => state === 'given').length;
-  if (!prescription.prn && givenCount > listDailyTimes(prescription, facility.slotTimes).length) {
-    await raiseAlert(chart, chart.resident, dose.id, buildDoseAlert('doubleDose', dose));
-  }
-};
-
 export const doseEntryProcessor = defineEntryProcessor({
   kind: 'dose',
   right: 'recordDoses',
@@ -121,25 +102,22 @@ export const doseEntryProcessor = defineEntryProcessor({
       prescriptionVersion: input.prescriptionVersion ?? dose.prescriptionVersion,
       flags: listEntryFlags({input, dose, prescription, now, isRestored: storedDose === null}),
     };
-    const updated = await appendDoseEntry(chart, dose, entry);
-    const unitsPerDose = (await applyRecordedVersion(chart, updated)).unitsPerDose ?? 0;
-    const addedGivenCount = countGivenEntries(updated) - countGivenEntries(dose);
-    await recordDoseStock(
-      context,
-      prescription,
-      {...input, at: entry.at},
-      addedGivenCount * unitsPerDose,
-    );
+    const updated = await applyRecordedVersion(chart, await appendDoseEntry(chart, dose, entry));
+    const usedUnits = (await countUsedUnits(chart, updated)) - (await countUsedUnits(chart, dose));
+    await recordDoseStock(context, prescription, {...input, at: entry.at}, usedUnits);
 
     const isOutsideCurrentSchedule =
-      storedDose === null ||
-      dose.prescriptionVersion !== prescription.version ||
-      parseDoseId(dose.id).key === FIRST_DOSE_KEY;
-    if (entry.state === 'given' && isOutsideCurrentSchedule) {
-      await reapplyDailyCap(chart, prescription, updated);
+      storedDose === null || dose.prescriptionVersion !== prescription.version;
+    if (updated.state === 'due') {
+      await reopenDose(chart, prescription, updated);
+    } else if (entry.state === 'given') {
+      await recheckReplacementOrders(chart, prescription, entry.at);
+      if (isOutsideCurrentSchedule) {
+        await reapplyDoseLimits(chart, prescription, updated);
+      }
     }
     for (const kind of listIrregularities(updated, entry)) {
-      await raiseAlert(chart, resident, dose.id, buildDoseAlert(kind, updated));
+      await raiseRecurringAlert(chart, resident, dose.id, buildDoseAlert(kind, updated));
     }
     return findEntryConflict(updated) ? 'conflict' : 'saved';
   },

@@ -1,7 +1,7 @@
 import {partition} from 'es-toolkit';
 
 import type {DoseEvent, HoldCause} from '../../../domain/doses/dose';
-import {buildDose, getHorizonDate} from '../../../domain/doses/doseGeneration';
+import {buildDose, getHorizonDate, markSuperseded} from '../../../domain/doses/doseGeneration';
 import {addEntries, buildServerHold} from '../../../domain/doses/doseState';
 import {isFutureDue} from '../../../domain/doses/doseTiming';
 import {queryPrescriptionDoses} from '../../../domain/doses/queries';
@@ -65,7 +65,7 @@ export const regenerateDoses = async (
   await replaceDoses(
     chart,
     superseded,
-    superseded.map(dose => ({...dose, orderChange: 'superseded'})),
+    superseded.map(dose => markSuperseded(dose, staged)),
   );
 
   if (!staged.prn && (await getSummary(chart)).generatedThrough === null) {

@@ -7,6 +7,7 @@ import {
   PRESCRIPTION_VERSIONS,
   PRESCRIPTIONS,
 } from '../../../domain/prescriptions/prescription';
+import {listDistinctCustomTimes} from '../../../domain/prescriptions/regimen';
 import {handleMemberCall} from '../calls/handler';
 import {advanceDoses} from '../doses/advanceDoses';
 import {type DoseChart, openDoseChart} from '../doses/doseChart';
@@ -46,8 +47,10 @@ export const savePrescription = handleMemberCall(savePrescriptionCall, async (in
   }
   await advanceDoses(chart);
 
+  const requested = buildOrder(input, current, now);
   const order = {
-    ...buildOrder(input, current, now),
+    ...requested,
+    customTimes: listDistinctCustomTimes(requested, chart.facility.slotTimes),
     id: prescriptionId ?? changes.createId(PRESCRIPTIONS),
   };
   const plan = await planOrder(chart, order);

@@ -30,6 +30,8 @@ export type ResidentsDocument<T extends Records> = DocumentOptions & {
   period: Period;
   /** Leaves residents without records out of a document for all residents. */
   omitsEmptySections?: boolean;
+  /** Adds residents to a document for all residents, even if they left before `period`. */
+  listExtraResidentIds?: () => Promise<string[]>;
   /** Estimates the size of the document for all residents, which decides the number of parts. */
   estimateLineCount: (residentCount: number) => Promise<number>;
   loadRecords: (scope: ResidentScope & Period) => Promise<T>;
@@ -41,13 +43,15 @@ type Input = z.output<typeof residentsPdfInput>;
 const selectResidents = async (
   context: MemberContext,
   {residentId, partBoundaries}: Input,
-  {period, estimateLineCount}: Pick<ResidentsDocument<Records>, 'period' | 'estimateLineCount'>,
+  {period, estimateLineCount, listExtraResidentIds}: Omit<ResidentsDocument<Records>, 'addRecords'>,
 ): Promise<{residents: Resident[]; boundaries: string[]}> => {
   if (residentId) {
     return {residents: [await requireDocument(context, RESIDENTS, residentId)], boundaries: []};
   }
   const facilityId = context.facility.id;
+  const extraIds = (await listExtraResidentIds?.()) ?? [];
   const lists = await Promise.all([
+    Promise.all(extraIds.map(id => requireDocument(context, RESIDENTS, id))),
     context.changes.list(queryActiveResidents({facilityId})),
     context.changes.list(queryResidentsLeftSince({facilityId, since: period.from})),
   ]);

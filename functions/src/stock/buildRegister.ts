@@ -1,32 +1,39 @@
-import {groupBy} from 'es-toolkit';
+import {groupBy, uniq} from 'es-toolkit';
 
+import {PRESCRIPTIONS} from '../../../domain/prescriptions/prescription';
 import {getPeriod, type Period} from '../../../domain/reports/period';
 import {buildRegisterCall} from '../../../domain/stock/calls';
-import {queryResidentStockEntries} from '../../../domain/stock/queries';
+import {
+  queryPositiveBalances,
+  queryResidentStockEntries,
+  queryStockEntriesSince,
+} from '../../../domain/stock/queries';
 import {
   applyMovement,
   buildRegisterLines,
+  isCountMismatch,
   type RegisterLine,
   type StockEntry,
 } from '../../../domain/stock/stock';
-import {handleMemberCall} from '../calls/handler';
+import {handleMemberCall, type MemberContext} from '../calls/handler';
 import {addParagraph} from '../pdf/blocks';
 import type {PdfWriter} from '../pdf/pdfWriter';
 import type {Cell, Table} from '../pdf/table';
 import {addListing, addNothingRecorded} from '../reports/addListing';
 import {buildResidentsPdf} from '../reports/buildResidentsPdf';
+import {describeAuthor} from '../reports/describeAuthor';
+import {requireDocument} from '../store/operation';
 import {readAll} from '../store/reads';
 import type {Wording} from '../wording/createWording';
 
 const ESTIMATED_LINES_PER_RESIDENT = 100;
 
-const describeLine = (
-  {terms, interpolate, joinParts, formatInstant}: Wording,
-  line: RegisterLine,
-): Cell[] => {
-  const isMismatch = line.movement === 'count' && line.quantity !== line.balanceAfter;
+const describeLine = (wording: Wording, line: RegisterLine, heading: string): Cell[] => {
+  const {terms, interpolate, joinParts, formatInstant} = wording;
+  const isMismatch = isCountMismatch(line);
   const movement = joinParts(
     interpolate(terms.stock.lines[line.movement], {quantity: line.quantity}),
+    line.medicineName !== heading && line.medicineName,
     isMismatch && terms.prescriptions.alerts.stockMismatch,
     line.note,
   );
@@ -35,12 +42,12 @@ const describeLine = (
     formatInstant(line.at),
     isMismatch ? {text: movement, color: 'red'} : movement,
     {text: joinParts(String(line.balanceAfter)), isBold: true},
-    line.memberName,
+    describeAuthor(wording, line.memberName, line.firstRecordedByName),
     witness ?? {text: terms.stock.witness.waiting, color: 'amber'},
   ];
 };
 
-const buildRegisterTable = (wording: Wording, lines: RegisterLine[]): Table => {
+const buildRegisterTable = (wording: Wording, lines: RegisterLine[], heading: string): Table => {
   const {columns} = wording.terms.pdf;
   return {
     columns: [
@@ -50,7 +57,7 @@ const buildRegisterTable = (wording: Wording, lines: RegisterLine[]): Table => {
       {heading: columns.by, weight: 4},
       {heading: columns.witness, weight: 7},
     ],
-    rows: lines.map(line => ({cells: describeLine(wording, line)})),
+    rows: lines.map(line => ({cells: describeLine(wording, line, heading)})),
   };
 };
 
@@ -78,11 +85,26 @@ const addRegister = (pdf: PdfWriter, lines: RegisterLine[], period: Period): voi
     buildRegisterTable(
       wording,
       lines.filter(line => line.at >= period.from),
+      medicineName,
     ),
   );
   addParagraph(pdf, wording.interpolate(wording.terms.pdf.balances, {opening, closing}), {
     isBold: true,
   });
+};
+
+/** Stock outlasts a stay: what a former resident left is counted and disposed of afterwards. */
+const listResidentIdsWithStock = async (context: MemberContext, since: Date): Promise<string[]> => {
+  const {firestore} = context.dependencies;
+  const facilityId = context.facility.id;
+  const [entries, balances] = await Promise.all([
+    readAll(firestore, queryStockEntriesSince({facilityId, since}), ['residentId', 'at']),
+    readAll(firestore, queryPositiveBalances({facilityId})),
+  ]);
+  const stockedOrders = await Promise.all(
+    balances.map(({prescriptionId}) => requireDocument(context, PRESCRIPTIONS, prescriptionId)),
+  );
+  return uniq([...entries, ...stockedOrders].map(({residentId}) => residentId));
 };
 
 export const buildRegister = handleMemberCall(buildRegisterCall, (input, context) => {
@@ -92,6 +114,7 @@ export const buildRegister = handleMemberCall(buildRegisterCall, (input, context
     getTitle: ({terms}) => terms.reports.kinds.register.title,
     period,
     omitsEmptySections: true,
+    listExtraResidentIds: () => listResidentIdsWithStock(context, period.from),
     estimateLineCount: async residentCount => residentCount * ESTIMATED_LINES_PER_RESIDENT,
     loadRecords: async scope => {
       const entries = await readAll(

@@ -1,3 +1,5 @@
+import {sortBy} from 'es-toolkit';
+
 import {isOpen} from '../../../domain/doses/doseTiming';
 import {queryPrescriptionDoses} from '../../../domain/doses/queries';
 import type {BaseEntry} from '../../../domain/entries/entry';
@@ -6,8 +8,10 @@ import {queryOrderPrnEntries} from '../../../domain/prn/queries';
 import {queryStockEntriesAfter} from '../../../domain/stock/queries';
 import {
   applyMovement,
+  buildRegisterLines,
+  isCountMismatch,
   LOW_STOCK_DAYS,
-  revertMovement,
+  roundQuantity,
   STOCK_BALANCES,
   STOCK_ENTRIES,
   type StockEntry,
@@ -44,21 +48,24 @@ const countUpcomingDoses = async (
   ).length;
 };
 
-/** Compares a count with the balance at its own time, since it may have waited in an outbox. */
-const checkCount = async (
+/**
+ * Compares `entry`, if it is a count, and every later count with the balance at its own time.
+ * Later counts exist if `entry` has waited in an outbox.
+ */
+const checkCounts = async (
   context: EntryContext,
-  count: StockEntry,
+  entry: StockEntry,
   currentBalance: number,
 ): Promise<void> => {
-  const {facilityId, prescriptionId, medicineName} = count;
+  const {facilityId, prescriptionId, medicineName} = entry;
   const laterEntries = await context.changes.list(
-    queryStockEntriesAfter({facilityId, prescriptionId, after: count.at}),
+    queryStockEntriesAfter({facilityId, prescriptionId, after: entry.at}),
   );
-  const balance = laterEntries.reduce(revertMovement, currentBalance);
-  if (balance !== count.quantity) {
+  const newestFirst = sortBy([...laterEntries, entry], [({at}) => -at.getTime()]);
+  for (const count of buildRegisterLines(newestFirst, currentBalance).filter(isCountMismatch)) {
     await raiseAlert(context, context.resident, count.id, {
       kind: 'stockMismatch',
-      details: {prescriptionId, medicineName, counted: count.quantity, balance},
+      details: {prescriptionId, medicineName, counted: count.quantity, balance: count.balanceAfter},
     });
   }
 };
@@ -89,6 +96,7 @@ export const recordMovement = async (
     memberId: member.id,
     memberName: member.displayName,
     firstRecordedBy: input.firstRecordedBy ?? null,
+    firstRecordedByName: context.firstRecordedByName,
     witnessId: null,
     witnessName: null,
     witnessedAt: null,
@@ -106,12 +114,13 @@ export const recordMovement = async (
       details: {prescriptionId, medicineName, balance},
     });
   }
-  if (entry.movement === 'count') {
-    await checkCount(context, entry, balance);
-  }
+  await checkCounts(context, entry, balance);
 };
 
-/** Takes a dose's units out of stock, or returns them if `usedUnits` is negative. */
+/**
+ * Takes a dose's units out of stock, or returns them if `usedUnits` is negative. A reversal is
+ * timed when the correction was made, so that it follows the line that it reverses.
+ */
 export const recordDoseStock = async (
   context: EntryContext,
   order: Prescription,
@@ -122,7 +131,8 @@ export const recordDoseStock = async (
     await recordMovement(context, order, {
       ...entry,
       movement: usedUnits > 0 ? 'dose' : 'reversal',
-      quantity: Math.abs(usedUnits),
+      at: usedUnits > 0 ? entry.at : context.occurredAt,
+      quantity: roundQuantity(Math.abs(usedUnits)),
     });
   }
 };

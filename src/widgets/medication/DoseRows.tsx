@@ -4,11 +4,14 @@ import type {DoseEvent} from '../../../domain/doses/dose';
 import type {Resident} from '../../../domain/residents/resident';
 import {listBulkDoses, type Round, sortDoses} from '../../../domain/round/round';
 import {useCurrentDoses} from '../../features/medication/queuedDoses';
+import type {OutboxRecord} from '../../features/outbox/outboxRecord';
+import {useOutboxRecords} from '../../features/outbox/useOutbox';
 import {useHasRight} from '../../features/session/useSession';
 import {useNow} from '../../shared/hooks/useNow';
 import {DoseRow} from './DoseRow';
 import {DoseSheet} from './DoseSheet';
 import {GiveRemainingButton} from './GiveRemainingButton';
+import {RejectedEntryNotice} from './RejectedEntryNotice';
 
 type DoseRowsProps = {
   resident: Resident;
@@ -16,6 +19,9 @@ type DoseRowsProps = {
   /** Offers "Give the remaining" for this round's doses. */
   round?: Round;
 };
+
+const isRecordOfDose = ({entry}: OutboxRecord, dose: DoseEvent): boolean =>
+  entry.kind === 'dose' && entry.doseEventId === dose.id;
 
 /** One resident's doses with this device's queued entries applied, and the sheet of each. */
 export const DoseRows = ({resident, doses: storedDoses, round}: DoseRowsProps) => {
@@ -26,18 +32,32 @@ export const DoseRows = ({resident, doses: storedDoses, round}: DoseRowsProps) =
   const [openDoseId, setOpenDoseId] = useState<string | null>(null);
   const openDose = doses.find(dose => dose.id === openDoseId);
 
+  const rejectedRecords = useOutboxRecords(
+    record =>
+      record.status === 'rejected' &&
+      doses.some(dose => dose.recordedAt === null && isRecordOfDose(record, dose)),
+  );
+  const hasRejectedEntry = (dose: DoseEvent): boolean =>
+    rejectedRecords.some(record => isRecordOfDose(record, dose));
+
   return (
     <>
+      {rejectedRecords.map(record => (
+        <RejectedEntryNotice key={record.entry.clientId} record={record} />
+      ))}
       {doses.map(dose => (
         <DoseRow
           key={dose.id}
           dose={dose}
-          canRecord={canGiveQuickly}
+          canRecord={canGiveQuickly && !hasRejectedEntry(dose)}
           onOpen={() => setOpenDoseId(dose.id)}
         />
       ))}
       {round && canGiveQuickly && (
-        <GiveRemainingButton resident={resident} doses={listBulkDoses(doses, round, now)} />
+        <GiveRemainingButton
+          resident={resident}
+          doses={listBulkDoses(doses, round, now).filter(dose => !hasRejectedEntry(dose))}
+        />
       )}
       {openDose && (
         <DoseSheet

@@ -21,7 +21,8 @@ export const OutboxRecordCard = ({record}: OutboxRecordCardProps) => {
   const outbox = useOutbox();
   const residentName = useResidentCards([record.residentId]).data?.[0]?.fullName;
   const isOwn = record.memberId === useMember().id;
-  const canTakeOver = useHasRight('recordDoses') && !isOwn;
+  // The server accepts a witness signature only from the member who made it.
+  const canTakeOver = useHasRight('recordDoses') && !isOwn && record.entry.kind !== 'witness';
   const isRejected = record.status === 'rejected';
   const {entry} = record;
 

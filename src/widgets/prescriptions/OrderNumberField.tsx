@@ -8,13 +8,16 @@ import type {AppForm} from '../../shared/ui/form/useAppForm';
 type OrderNumberFieldProps = {
   form: AppForm<OrderFormValues>;
   name: 'unitsPerDose' | 'everyDays' | 'doseCount' | 'minIntervalHours' | 'maxPerDay';
+  hint?: string;
 };
 
-export const OrderNumberField = ({form, name}: OrderNumberFieldProps) => {
+export const OrderNumberField = ({form, name, hint}: OrderNumberFieldProps) => {
   const {t} = useTranslation('prescriptions');
   return (
     <FormField form={form} name={name}>
-      {field => <TextField {...field} label={t(`fields.${name}`)} inputMode="decimal" />}
+      {field => (
+        <TextField {...field} label={t(`fields.${name}`)} hint={hint} inputMode="decimal" />
+      )}
     </FormField>
   );
 };

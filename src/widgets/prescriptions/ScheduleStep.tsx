@@ -100,7 +100,13 @@ export const ScheduleStep = ({form, isNewOrder}: ScheduleStepProps) => {
               )}
             </FormField>
           )}
-          {duration === 'doseCount' && !isPrn && <OrderNumberField form={form} name="doseCount" />}
+          {duration === 'doseCount' && !isPrn && (
+            <OrderNumberField
+              form={form}
+              name="doseCount"
+              hint={isNewOrder ? undefined : t('hints.editedDoseCount')}
+            />
+          )}
         </>
       )}
     </Card>

@@ -32,6 +32,8 @@ export const PrnEntryRow = ({entry}: PrnEntryRowProps) => {
           entry.reason,
           entry.overrideReason,
           entry.memberName,
+          entry.firstRecordedByName &&
+            t('history.firstRecordedBy', {name: entry.firstRecordedByName}),
           entry.effect && t(`prn.effects.${entry.effect}`),
           !entry.receivedAt && t('marks.pending'),
         )}

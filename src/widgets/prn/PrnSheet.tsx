@@ -6,10 +6,12 @@ import type {PrnEntry} from '../../../domain/prn/prnEntry';
 import type {PrnStatus} from '../../../domain/prn/prnLimits';
 import type {Resident} from '../../../domain/residents/resident';
 import {useFormat} from '../../features/localisation/useFormat';
+import {useOutboxRecords} from '../../features/outbox/useOutbox';
 import {useHasRight} from '../../features/session/useSession';
 import {AppText} from '../../shared/ui/AppText';
 import {Notice} from '../../shared/ui/Notice';
 import {Sheet} from '../../shared/ui/overlay/Sheet';
+import {RejectedEntryNotice} from '../medication/RejectedEntryNotice';
 import {useDoseText} from '../medication/useDoseText';
 import {OrderWarningNotices} from '../prescriptions/OrderWarningNotices';
 import {useOrderText} from '../prescriptions/useOrderText';
@@ -33,6 +35,12 @@ export const PrnSheet = ({resident, order, entries, status, onClose}: PrnSheetPr
   const {formatPrnLimits} = useOrderText();
   const {formatUsage, formatNextAllowed} = usePrnText();
   const canRecord = useHasRight('recordDoses');
+  const rejectedRecords = useOutboxRecords(
+    record =>
+      record.status === 'rejected' &&
+      record.entry.kind === 'prn' &&
+      record.entry.prescriptionId === order.id,
+  );
   const block = status?.block;
 
   return (
@@ -50,6 +58,9 @@ export const PrnSheet = ({resident, order, entries, status, onClose}: PrnSheetPr
           )}
         />
       )}
+      {rejectedRecords.map(record => (
+        <RejectedEntryNotice key={record.entry.clientId} record={record} />
+      ))}
       {canRecord && (
         <PrnEntryForm order={order} isPastLimit={Boolean(block)} onRecorded={onClose} />
       )}

@@ -1,0 +1,46 @@
+import type {DoseEvent} from '../../../domain/doses/dose';
+import {buildDose, listDoseWarnings, markSuperseded} from '../../../domain/doses/doseGeneration';
+import {parseDoseId} from '../../../domain/doses/doseId';
+import {buildServerHold} from '../../../domain/doses/doseState';
+import {isOpen} from '../../../domain/doses/doseTiming';
+import type {FacilityTimes} from '../../../domain/facility/facility';
+import type {Prescription} from '../../../domain/prescriptions/prescription';
+import {listOccurrences} from '../../../domain/prescriptions/regimen';
+import {appendDoseEntry, type DoseChart, replaceDoses} from './doseChart';
+
+const applyCurrentOrder = (
+  dose: DoseEvent,
+  order: Prescription,
+  facility: FacilityTimes,
+): DoseEvent => {
+  const {scheduledAt, entries} = dose;
+  const occurrence = listOccurrences(order, dose.localDate, facility).find(
+    ({key}) => key === parseDoseId(dose.id).key,
+  );
+  if (occurrence && scheduledAt > order.orderedAt) {
+    return {...buildDose(order, {...occurrence, scheduledAt}, facility), entries};
+  }
+  return {
+    ...(dose.prescriptionVersion === order.version ? dose : markSuperseded(dose, order)),
+    warnings: listDoseWarnings(order, dose.orderChange),
+    overrideReason: order.overrideReason,
+  };
+};
+
+/**
+ * A stop, an edit and a new allergy skip recorded doses. This applies them to `dose` after a
+ * retraction has made it due again.
+ */
+export const reopenDose = async (
+  chart: DoseChart,
+  order: Prescription,
+  dose: DoseEvent,
+): Promise<void> => {
+  const {facility, now, resident} = chart;
+  if (order.stoppedAt === null) {
+    await replaceDoses(chart, [dose], [applyCurrentOrder(dose, order, facility)]);
+  } else if (isOpen(dose, order.stoppedAt)) {
+    const cause = resident.status === 'active' ? 'stopped' : resident.status;
+    await appendDoseEntry(chart, dose, buildServerHold(dose, cause, now));
+  }
+};
