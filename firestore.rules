@@ -45,6 +45,14 @@ service cloud.firestore {
       return hasRole(data, ['family']) && residentId in getCaller().residentIds;
     }
 
+    // --- Values
+
+    // Counts code points, as the forms do. size() would count an emoji twice.
+    // RE2 limits maxLength to 1000.
+    function isTextUpTo(value, maxLength) {
+      return value.matches('(?s).{1,' + string(maxLength) + '}');
+    }
+
     // --- Facility and members
 
     match /facilities/{facilityId} {
@@ -116,11 +124,6 @@ service cloud.firestore {
     // The key ends in the document's id, so no two documents can name the same file.
     function buildFileKey(data, kind, fileId, extension) {
       return [data.facilityId, 'residents', data.residentId, kind, fileId + '.' + extension].join('/');
-    }
-
-    // Counts code points, as the forms do. size() would count an emoji twice.
-    function isTextUpTo(value, maxLength) {
-      return value.matches('(?s).{1,' + string(maxLength) + '}');
     }
 
     function isOwnUpload(data, ownFields) {
@@ -351,7 +354,7 @@ service cloud.firestore {
             ['facilityId', 'memberId', 'memberName', 'periodHours', 'unit', 'readAt', 'createdAt'])
           && data.memberName == getCaller().displayName
           && data.periodHours in [8, 12, 24]
-          && data.unit is string && data.unit.size() <= 40
+          && (data.unit == '' || isTextUpTo(data.unit, 40))
           && data.readAt is timestamp
           && data.createdAt == request.time;
       }

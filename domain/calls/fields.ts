@@ -26,7 +26,7 @@ export const MAX_BODY_LENGTH = 4000;
 const isSupportedYear = (isoText: string): boolean => isoText >= '1890' && isoText < '2200';
 
 /** Half of an emoji, as a cut paste leaves it, is not valid UTF-8 and Firestore would refuse it. */
-const replaceLoneSurrogates = (text: string): string =>
+export const replaceLoneSurrogates = (text: string): string =>
   text.replace(/[\uD800-\uDBFF][\uDC00-\uDFFF]|[\uD800-\uDFFF]/g, match =>
     match.length === 2 ? match : '\uFFFD',
   );

@@ -4,6 +4,9 @@ import {type Collection, defineCollection, type FacilityDocument} from '../store
 
 export const MAX_MESSAGE_LENGTH = MAX_BODY_LENGTH;
 
+/** Counts UTF-16 code units, as `size()` does in firestore.rules. Positive if `text` is too long. */
+export const getExcessLength = (text: string): number => text.trim().length - MAX_MESSAGE_LENGTH;
+
 export type MessageKind = 'text' | 'photo' | 'voice';
 
 /** The fields that `kind` does not use are null. */

@@ -18,6 +18,9 @@ const createReceipt = overrides =>
 test('a receipt for one unit is accepted', () =>
   assertSucceeds(createReceipt({unit: 'First floor', periodHours: 24})));
 
+test('a unit of 40 characters is accepted if one is an emoji', () =>
+  assertSucceeds(createReceipt({unit: `🌻${'x'.repeat(39)}`})));
+
 test.each([
   ['a colleague’s name', {memberName: 'Name of care'}],
   ['a createdAt that is not the server time', {createdAt: new Date(0)}],

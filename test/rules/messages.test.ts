@@ -47,6 +47,7 @@ beforeEach(() =>
 
 test.each([
   ['Arabic text of the maximum length', {text: 'م'.repeat(MAX_MESSAGE_LENGTH)}],
+  ['emoji of the maximum length', {text: '🌻'.repeat(MAX_MESSAGE_LENGTH / 2)}],
   ['a photo with a caption', {...PHOTO, text: 'In the garden'}],
   ['a clip of the maximum duration', VOICE],
 ])('accepts %s', (_name, overrides) => assertSucceeds(writeMessage(overrides)));

@@ -6,9 +6,9 @@ import {useServices} from '../../shared/ports/services';
 import {createMessage, type NewMessage} from '../api/messagesApi';
 import type {SessionMember} from '../redux/sessionSlice';
 import {useMember} from '../session/useSession';
-import {type Draft, draftSchema, getDraftContent} from './draft';
+import {createDraftMap, type Draft, getDraftContent} from './draft';
 import {MessageQueue, type UnsentMessage} from './messageQueue';
-import {StoredMap} from './storedMap';
+import type {StoredMap} from './storedMap';
 import {VoicePlayer} from './voicePlayer';
 
 type Messaging = {queue: MessageQueue; drafts: StoredMap<Draft>; player: VoicePlayer};
@@ -48,7 +48,7 @@ export const MessagingProvider = ({children}: MessagingProviderProps) => {
           buildMessage(unsent, {...senderRef.current, id: member.id}),
         ),
       ),
-      drafts: new StoredMap(services.storage, `drafts/v1/${member.id}/`, draftSchema),
+      drafts: createDraftMap(services.storage, member.id),
       player: new VoicePlayer(services.audioPlayer),
     }),
     [member.id, services],

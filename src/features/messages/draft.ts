@@ -1,12 +1,15 @@
 import {noop} from 'es-toolkit';
 import {z} from 'zod';
 
+import {replaceLoneSurrogates} from '../../../domain/calls/fields';
 import {Refusal} from '../../../domain/calls/refusal';
 import {EXTENSIONS_BY_MIME, type MediaFile, type MediaMime} from '../../../domain/media/mediaFile';
 import {type ConversationMediaScope, getMediaFileName} from '../../../domain/media/mediaKey';
 import type {MessageContent} from '../../../domain/messages/message';
 import type {AttachmentFiles} from '../../shared/ports/attachmentFiles';
+import type {DeviceStorage} from '../../shared/ports/deviceStorage';
 import {prepareUpload} from '../media/uploadMedia';
+import {StoredMap} from './storedMap';
 
 const attachmentSchema = z.object({
   kind: z.enum(['photo', 'voice']),
@@ -24,12 +27,16 @@ export type Draft = z.output<typeof draftSchema>;
 
 export const EMPTY_DRAFT: Draft = {text: '', attachment: null};
 
+/** One member's drafts, by conversation id. */
+export const createDraftMap = (storage: DeviceStorage, memberId: string): StoredMap<Draft> =>
+  new StoredMap(storage, `drafts/v1/${memberId}/`, draftSchema);
+
 export const isDraftBlank = ({text, attachment}: Draft): boolean =>
   text.trim() === '' && attachment === null;
 
 export const getDraftContent = ({text, attachment}: Draft): MessageContent => ({
   kind: attachment?.kind ?? 'text',
-  text: text.trim() || null,
+  text: replaceLoneSurrogates(text.trim()) || null,
   photoKey: attachment?.kind === 'photo' ? attachment.key : null,
   voiceKey: attachment?.kind === 'voice' ? attachment.key : null,
   durationMs: attachment?.durationMs ?? null,

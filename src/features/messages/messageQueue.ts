@@ -5,6 +5,7 @@ import {z} from 'zod';
 import {getRefusalReason, Refusal} from '../../../domain/calls/refusal';
 import {getMediaFileName} from '../../../domain/media/mediaKey';
 import {SECOND_MS} from '../../../domain/time/duration';
+import type {DeviceStorage} from '../../shared/ports/deviceStorage';
 import type {Services} from '../../shared/ports/services';
 import {uploadMedia} from '../media/uploadMedia';
 import {type Attachment, type Draft, draftSchema, removeAttachment} from './draft';
@@ -21,6 +22,13 @@ const unsentMessageSchema = draftSchema.extend({
 });
 
 export type UnsentMessage = z.output<typeof unsentMessageSchema>;
+
+/** One member's unsent messages, by client id. */
+export const createUnsentMap = (
+  storage: DeviceStorage,
+  memberId: string,
+): StoredMap<UnsentMessage> =>
+  new StoredMap(storage, `unsent/v1/${memberId}/`, unsentMessageSchema);
 
 /** False for a message that is shown as "not sent". */
 export const isBeingSent = (message: UnsentMessage, isOnline: boolean): boolean =>
@@ -40,7 +48,7 @@ export class MessageQueue {
     /** Must be idempotent per `clientId`, and reject after a timeout. */
     private readonly writeMessage: (message: UnsentMessage) => Promise<void>,
   ) {
-    this.unsent = new StoredMap(services.storage, `unsent/v1/${memberId}/`, unsentMessageSchema);
+    this.unsent = createUnsentMap(services.storage, memberId);
   }
 
   /** Returns a function that stops sending. */

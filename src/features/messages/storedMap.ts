@@ -41,4 +41,10 @@ export class StoredMap<Value> {
     this.values.set(omit(this.values.get(), [id]));
     return this.storage.removeMany([this.keyPrefix + id]);
   }
+
+  /** Also removes the stored values that `schema` rejects. */
+  async clear(): Promise<void> {
+    this.values.set({});
+    await this.storage.removeMany(await listStorageKeys(this.storage, this.keyPrefix));
+  }
 }

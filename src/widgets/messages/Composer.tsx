@@ -6,7 +6,7 @@ import {useTranslation} from 'react-i18next';
 import {ScrollView, StyleSheet, View} from 'react-native';
 import {GestureDetector} from 'react-native-gesture-handler';
 
-import {MAX_MESSAGE_LENGTH} from '../../../domain/messages/message';
+import {getExcessLength} from '../../../domain/messages/message';
 import {useHasMediaStore} from '../../features/media/useMediaUrl';
 import {isDraftBlank} from '../../features/messages/draft';
 import {useMessaging} from '../../features/messages/MessagingProvider';
@@ -53,7 +53,7 @@ export const Composer = ({conversationId, isVisible}: ComposerProps) => {
   const isRecording = recorder.status === 'recording';
   const isBlank = isDraftBlank(draft);
   const canRecord = hasMediaStore && (isBlank || recorder.status !== 'idle');
-  const excessLength = draft.text.trim().length - MAX_MESSAGE_LENGTH;
+  const excessLength = getExcessLength(draft.text);
 
   const handlePickPhoto = (image: PickedImage) => {
     setError(null);

@@ -1,8 +1,11 @@
+import {noop} from 'es-toolkit';
 import {useTranslation} from 'react-i18next';
 
 import {reauthenticationSchema} from '../../../domain/members/credentials';
 import {deleteAccount} from '../../features/api/accountApi';
+import {removeLocalMessages} from '../../features/messages/removeLocalMessages';
 import {useOwnUnsentCount} from '../../features/outbox/useOwnUnsentCount';
+import {useMember} from '../../features/session/useSession';
 import {useServices} from '../../shared/ports/services';
 import {AppText} from '../../shared/ui/AppText';
 import {PasswordField} from '../../shared/ui/fields/TextField';
@@ -17,14 +20,17 @@ type DeleteAccountSheetProps = {onClose: () => void};
 
 export const DeleteAccountSheet = ({onClose}: DeleteAccountSheetProps) => {
   const {t} = useTranslation(['settings', 'auth']);
-  const {backend} = useServices();
+  const services = useServices();
+  const member = useMember();
   const {showSuccess} = useToast();
   const unsentCount = useOwnUnsentCount();
   const form = useAppForm({
     schema: reauthenticationSchema,
     defaultValues: {currentPassword: ''},
     onSubmit: async ({currentPassword}) => {
-      await deleteAccount(backend, currentPassword);
+      await deleteAccount(services.backend, currentPassword);
+      // The account no longer exists, so a storage error must not be reported as a failed deletion.
+      await removeLocalMessages(services, member.id).catch(noop);
       showSuccess(t('deleteAccount.done'));
     },
   });
