@@ -45,7 +45,7 @@ const KINDS_BY_URGENCY: HandoverItem['kind'][] = [
 ];
 
 /** Alerts that can mean harm to the resident now. They rank above all other items. */
-const CRITICAL_ALERT_KINDS: Alert['kind'][] = [
+export const CRITICAL_ALERT_KINDS: Alert['kind'][] = [
   'news2',
   'abnormalVital',
   'escalatedNote',

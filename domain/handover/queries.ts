@@ -1,4 +1,6 @@
 import {type Absence, ABSENCES} from '../absences/absence';
+import type {Alert} from '../alerts/alert';
+import {queryOpenAlerts} from '../alerts/queries';
 import {DOSE_EVENTS, type DoseEvent} from '../doses/dose';
 import {type Note, NOTES} from '../notes/note';
 import {
@@ -10,6 +12,7 @@ import {
 import {type Resident, RESIDENTS} from '../residents/resident';
 import type {Collection, FacilityDocument} from '../store/collection';
 import type {FacilityScope, Query, QueryFilter} from '../store/query';
+import {CRITICAL_ALERT_KINDS} from './handoverItem';
 import {HANDOVER_RECEIPTS, type HandoverReceipt} from './handoverReceipt';
 
 type RecentScope = FacilityScope & {since: Date};
@@ -24,6 +27,11 @@ const buildRecentQuery = <T extends FacilityDocument>(
   filters: [['facilityId', '==', facilityId], ...filters, [timeField, '>=', since]],
   orderBy: [[timeField, 'desc']],
 });
+
+export const queryCriticalAlerts = (scope: FacilityScope): Query<Alert> => {
+  const query = queryOpenAlerts(scope);
+  return {...query, filters: [...query.filters, ['kind', 'in', CRITICAL_ALERT_KINDS]]};
+};
 
 export const queryDosesNotGiven = (scope: RecentScope): Query<DoseEvent> =>
   buildRecentQuery(DOSE_EVENTS, 'scheduledAt', scope, [

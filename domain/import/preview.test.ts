@@ -122,3 +122,13 @@ describe('duplicates', () => {
     expect(rows.map(row => row.status)).toEqual(['new', 'repeated']);
   });
 });
+
+test.each([
+  ['fullName', '??? ???;21/03/1938;'],
+  ['allergies', 'Fatima;21/03/1938;ÇáÈäÓáíä'],
+])('a row with garbled %s is reported and left out', (field, line) => {
+  expect(buildPreview(['Name;DOB;Allergies', line])).toMatchObject({
+    rows: [],
+    problems: [{rowNumber: 2, field, reason: 'garbledText'}],
+  });
+});

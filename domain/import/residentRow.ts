@@ -7,6 +7,7 @@ import {parseAllergyCell} from './allergyCell';
 import type {ImportProblem} from './calls';
 import type {ColumnFields, ImportField} from './columns';
 import {type DateOrder, parseDateCell} from './dateCell';
+import {isGarbledName, isGarbledText} from './garbledText';
 import type {SheetRow} from './sheet';
 
 /** Makes a two-digit birth year of 26 mean 1926, not 2026. */
@@ -82,6 +83,13 @@ export const parseResidentRow = (row: SheetRow, context: RowContext): ParsedRow 
   const structuralReason = findStructuralReason(row, context);
   if (structuralReason) {
     return {rowNumber, profile: null, problems: [buildProblem(null, structuralReason)]};
+  }
+
+  const garbledField = isGarbledName(fullName)
+    ? 'fullName'
+    : compact(context.columns).find(field => isGarbledText(getText(field)));
+  if (garbledField) {
+    return {rowNumber, profile: null, problems: [buildProblem(garbledField, 'garbledText')]};
   }
 
   const birth = resolveDate(getLine('birthDate'), MIN_RESIDENT_AGE, context);

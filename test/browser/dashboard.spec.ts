@@ -103,6 +103,22 @@ test('an abnormal reading puts its resident above one with a late dose, live', a
   await expect(rows).toHaveText([/Marcel.*SpO₂ 89/, /Fatima.*1 dose late/]);
 });
 
+test('an abnormal reading stays first behind 33 newer missed-dose alerts', async ({
+  openDevice,
+  home,
+  setClock,
+}) => {
+  const input = buildImportInput(buildResidentsCsv(10), {commit: true});
+  await home.server.call(home.admin, importResidentsCall, input);
+  await logLowSaturation(home, home.residentId);
+  setClock('10:20');
+  await seedMissedDoseAlerts(home, ['morning', 'afternoon', 'evening']);
+
+  const page = await openDevice(home.admin);
+
+  await expect(page.getByRole('button', {name: /Room \d/}).first()).toHaveText(/Fatima.*SpO₂ 89/);
+});
+
 test('the on-time chart has a spoken summary and a table', async ({openDevice, home, setClock}) => {
   const doseEventId = `${await home.prescribe({slots: ['morning', 'afternoon']})}_${MONDAY}_morning`;
   setClock('08:10');

@@ -1,6 +1,6 @@
-import chardet from 'chardet';
 import {trimEnd} from 'es-toolkit';
 import iconv from 'iconv-lite';
+import {detect} from 'jschardet';
 import Papa from 'papaparse';
 
 import {Refusal} from '../../../domain/calls/refusal';
@@ -11,6 +11,9 @@ import {
   type Sheet,
   type SheetRow,
 } from '../../../domain/import/sheet';
+
+/** The encodings of Excel's CSV and text formats in the app's three languages. */
+const ENCODINGS = ['utf-8', 'utf-16', 'windows-1252', 'windows-1256', 'mac-roman', 'cp850'];
 
 const DELIMITERS = [';', '\t', ',', '|', '؛'];
 
@@ -43,7 +46,8 @@ const parseRows = (text: string, delimiter: string): SheetRow[] => {
  * Papa Parse's own guess fails when a title precedes the header.
  */
 export const readCsv = (bytes: Buffer): Sheet[] => {
-  const text = iconv.decode(bytes, String(chardet.detect(bytes))).replace(/\r\n?/g, '\n');
+  const {encoding} = detect(bytes, {detectEncodings: ENCODINGS});
+  const text = iconv.decode(bytes, String(encoding)).replace(/\r\n?/g, '\n');
   if (text.includes('\0')) {
     throw new Error('Expected a text file, found a NUL character');
   }

@@ -39,10 +39,16 @@ describe('CSV', () => {
     await expect(previewFile(content)).resolves.toMatchObject({rows: [FATIMA], problems: []});
   });
 
-  test('Arabic in Windows-1256 is decoded', async () => {
-    const csv = 'الاسم;تاريخ الميلاد\r\nفاطمة بن عيسى;21/03/1938\r\n';
-    const {rows} = await previewFile(iconv.encode(csv, 'windows-1256'));
-    expect(rows).toMatchObject([{fullName: 'فاطمة بن عيسى'}]);
+  test.each([
+    ['windows-1256', 'الاسم;تاريخ الميلاد', 'فاطمة بن عيسى'],
+    ['windows-1256', HEADER, 'فاطمة بن عيسى'],
+    ['windows-1256', 'Name;DOB', 'مريم نصر'],
+    ['windows-1252', 'Name;DOB', 'Éloïse Ângelo'],
+    ['macintosh', HEADER, 'Thérèse Lefèvre'],
+  ])('%s under the headings %s keeps the name %s', async (encoding, header, fullName) => {
+    const csv = `${header}\r\n${fullName};21/03/1938\r\n`;
+    const {rows} = await previewFile(iconv.encode(csv, encoding));
+    expect(rows).toMatchObject([{fullName}]);
   });
 
   test('row numbers include empty rows', async () => {

@@ -38,7 +38,6 @@ export const ImportResidentsScreen = ({navigation}: AppScreenProps<'ImportReside
           />
           <ImportSummary
             preview={draft.preview}
-
             isBusy={isBusy}
             onConfirm={() => commitDraft(draft)}
           />
