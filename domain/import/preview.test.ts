@@ -132,3 +132,23 @@ test.each([
     problems: [{rowNumber: 2, field, reason: 'garbledText'}],
   });
 });
+
+describe('a person on two rows', () => {
+  const buildTwoRows = (first, second) =>
+    buildPreview(['Name;DOB;Allergies', `Fatima;21/03/38;${first}`, `Fatima;21/03/38;${second}`]);
+
+  test('is reported and left out if the second row names a further allergy', () => {
+    expect(buildTwoRows('Penicillin', 'Codeine')).toMatchObject({
+      rows: [],
+      problems: [
+        {rowNumber: 2, reason: 'conflictingAllergies'},
+        {rowNumber: 3, reason: 'conflictingAllergies'},
+      ],
+    });
+  });
+
+  test('is imported once if the first row has every allergy', () => {
+    const preview = buildTwoRows('Penicillin, Codeine', 'CODEINE');
+    expect(listImportableRows(preview)).toMatchObject([{allergies: ['Penicillin', 'Codeine']}]);
+  });
+});

@@ -1,31 +1,16 @@
-import {compact, range} from 'es-toolkit';
+import {compact, differenceBy, range} from 'es-toolkit';
 
 import {Refusal} from '../calls/refusal';
-import type {Resident} from '../residents/resident';
-import {foldText} from '../text/search';
 import type {LocalDate} from '../time/localDate';
-import {
-  type ImportOptions,
-  type ImportPreview,
-  type ImportProblem,
-  type ImportRow,
-  MAX_IMPORT_ROWS,
-} from './calls';
+import {type ImportOptions, type ImportPreview, type ImportProblem, MAX_IMPORT_ROWS} from './calls';
 import {type ColumnFields, type ImportField, NAME_FIELDS, recognizeColumns} from './columns';
 import {inferDateOrder, isOrderDependent} from './dateCell';
-import {buildExcerpt, getFieldText, type ParsedRow, parseResidentRow} from './residentRow';
+import {type Identity, listAllergyConflicts, markDuplicates} from './duplicates';
+import {buildExcerpt, getFieldText, parseResidentRow} from './residentRow';
 import type {Sheet} from './sheet';
 import {findResidentTable, type Table} from './table';
 
-type Identity = Pick<Resident, 'fullName' | 'birthDate'>;
-
 type PreviewContext = ImportOptions & {residents: Identity[]; today: LocalDate};
-
-/** Equal for the same birth date and name, whatever the name's case, accents or word order. */
-export const buildIdentityKey = ({fullName, birthDate}: Identity): string => {
-  const words = compact(foldText(fullName).split(/[\s,.،]+/));
-  return [birthDate, ...words.sort()].join(' ');
-};
 
 const requireTable = (sheets: Sheet[], sheetName: string | undefined): Table => {
   const table = findResidentTable(sheets.filter(sheet => !sheetName || sheet.name === sheetName));
@@ -64,23 +49,6 @@ const buildFileProblem = (field: ImportField, reason: string, value = ''): Impor
   reason,
 });
 
-const markDuplicates = (parsedRows: ParsedRow[], residents: Identity[]): ImportRow[] => {
-  const statusByKey = new Map<string, ImportRow['status']>(
-    residents.map(resident => [buildIdentityKey(resident), 'existing']),
-  );
-  return parsedRows.flatMap(({rowNumber, profile}) => {
-    if (!profile) {
-      return [];
-    }
-    const key = buildIdentityKey(profile);
-    const status = statusByKey.get(key) ?? 'new';
-    if (status === 'new') {
-      statusByKey.set(key, 'repeated');
-    }
-    return [{...profile, rowNumber, status}];
-  });
-};
-
 /** Works out what an import would save. Throws a Refusal if no sheet has an importable table. */
 export const buildImportPreview = (sheets: Sheet[], context: PreviewContext): ImportPreview => {
   const table = requireTable(sheets, context.sheetName);
@@ -112,9 +80,13 @@ export const buildImportPreview = (sheets: Sheet[], context: PreviewContext): Im
     today: context.today,
   };
   const parsedRows = table.rows.map(row => parseResidentRow(row, rowContext));
-  const problems = parsedRows.flatMap(row => row.problems);
+  const markedRows = markDuplicates(parsedRows, context.residents);
+  const conflicts = listAllergyConflicts(markedRows);
+  const rows = differenceBy(markedRows, conflicts, ({rowNumber}) => rowNumber);
+
+  const problems = [...parsedRows.flatMap(row => row.problems), ...conflicts];
   if (ambiguousDate && !dateOrder) {
     problems.unshift(buildFileProblem('birthDate', 'ambiguousDate', ambiguousDate));
   }
-  return {...layout, rows: markDuplicates(parsedRows, context.residents), problems, ambiguousDate};
+  return {...layout, rows, problems, ambiguousDate};
 };

@@ -5,7 +5,8 @@ import {
   type ImportRow,
   listImportableRows,
 } from '../../../domain/import/calls';
-import {buildIdentityKey, buildImportPreview} from '../../../domain/import/preview';
+import {buildIdentityKey} from '../../../domain/import/duplicates';
+import {buildImportPreview} from '../../../domain/import/preview';
 import {queryAllResidents} from '../../../domain/residents/queries';
 import {getLocalDate} from '../../../domain/time/zone';
 import {handleMemberCall} from '../calls/handler';

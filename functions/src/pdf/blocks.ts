@@ -10,8 +10,12 @@ const FIGURE_GAP = 6;
 const FIGURE_PADDING = 7;
 const FIGURE_RADIUS = 10;
 
-export const addHeading = (pdf: PdfWriter, text: string): void => {
-  pdf.reserveHeight(HEADING_RESERVED_HEIGHT);
+export const addHeading = (
+  pdf: PdfWriter,
+  text: string,
+  reservedHeight = HEADING_RESERVED_HEIGHT,
+): void => {
+  pdf.reserveHeight(reservedHeight);
   const area = {start: 0, width: pdf.width, top: pdf.top};
   pdf.top += pdf.drawText(text, area, {size: FONT_SIZES.heading, color: 'violet', isBold: true});
   pdf.top += 3;

@@ -2,6 +2,7 @@ import {range} from 'es-toolkit';
 import fc from 'fast-check';
 
 import {readPdf} from '../../../test/support/pdfText';
+import {addListing} from '../reports/addListing';
 import {createWording} from '../wording/createWording';
 import {addParagraph} from './blocks';
 import {PAGE_MARGIN} from './canvas';
@@ -124,4 +125,12 @@ test('any mix of scripts, marks and control characters can be drawn', () => {
       {seed: 20270111, numRuns: 40},
     ),
   );
+});
+
+test('an empty listing that fits at the end of a page starts no new page', async () => {
+  const {pages} = await renderSection(pdf => {
+    pdf.top += pdf.remainingHeight - 35;
+    addListing(pdf, 'Exceptions', {columns: COLUMNS, rows: []});
+  });
+  expect(pages).toHaveLength(1);
 });
