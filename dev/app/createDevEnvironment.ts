@@ -32,6 +32,7 @@ type DevOptions = {
   ports: Ports;
   persistence: Persistence;
   storage: Services['storage'];
+  projectId?: string;
 };
 
 const realFetch = globalThis.fetch.bind(globalThis);
@@ -41,6 +42,7 @@ export const createDevEnvironment = ({
   ports,
   persistence,
   storage,
+  projectId = PROJECT_ID,
 }: DevOptions): DevEnvironment => {
   const devServerOrigin = `http://${host}:${ports.devServer}`;
   const isOffline = createObservable(false);
@@ -53,7 +55,7 @@ export const createDevEnvironment = ({
       : realFetch(input as RequestInfo, init);
 
   const backend = createBackend(
-    {firebase: {apiKey: API_KEY, projectId: PROJECT_ID}, region: REGION, linkDomain: LINK_DOMAIN},
+    {firebase: {apiKey: API_KEY, projectId}, region: REGION, linkDomain: LINK_DOMAIN},
     persistence,
   );
   connectAuthEmulator(backend.auth, `http://${host}:${ports.auth}`, {disableWarnings: true});

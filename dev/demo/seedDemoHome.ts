@@ -14,7 +14,7 @@ import {seedSpecialOrders} from './seedSpecialOrders';
 
 const HOME_AGE_DAYS = 200;
 
-const SEED_STEPS: ((home: DemoHome) => Promise<void>)[] = [
+export const SEED_STEPS: ((home: DemoHome) => Promise<void>)[] = [
   seedMedication,
   seedRecords,
   seedSpecialOrders,
@@ -37,16 +37,14 @@ const admitResidents = async (
   return Object.fromEntries(entries) as DemoHome['residentIds'];
 };
 
-/**
- * Builds Cedar House through the real handlers, with a history that ends at `now`.
- * `emailPrefix` lets tests create several copies on one backend.
- */
-export const seedDemoHome = async (
+/** Creates the facility, its residents and its members `ageDays` before `now`. */
+export const createDemoHome = async (
   server: DirectServer,
   now: Date,
-  emailPrefix = '',
+  emailPrefix: string,
+  ageDays: number,
 ): Promise<DemoHome> => {
-  server.setNow(addMilliseconds(now, -HOME_AGE_DAYS * DAY_MS));
+  server.setNow(addMilliseconds(now, -ageDays * DAY_MS));
   const admin = await server.createFacility(emailPrefix + DEMO_LOGINS.admin.email, {
     name: 'Cedar House',
     displayName: DEMO_LOGINS.admin.displayName,
@@ -70,7 +68,19 @@ export const seedDemoHome = async (
     }),
   };
 
-  const home = {server, now, facilityId: admin.facilityId, members, residentIds};
+  return {server, now, facilityId: admin.facilityId, members, residentIds};
+};
+
+/**
+ * Builds Cedar House through the real handlers, with a history that ends at `now`.
+ * `emailPrefix` lets tests create several copies on one backend.
+ */
+export const seedDemoHome = async (
+  server: DirectServer,
+  now: Date,
+  emailPrefix = '',
+): Promise<DemoHome> => {
+  const home = await createDemoHome(server, now, emailPrefix, HOME_AGE_DAYS);
   for (const runStep of SEED_STEPS) {
     await runStep(home);
   }

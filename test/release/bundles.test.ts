@@ -19,6 +19,11 @@ beforeAll(() =>
   Promise.all(PLATFORMS.map(platform => runCommand('npm', ['run', `bundle:${platform}`]))),
 );
 
+const listSourcePaths = bundlePath =>
+  JSON.parse(readFileSync(`${bundlePath}.map`, 'utf8')).sources.map(source =>
+    relative('.', source),
+  );
+
 describe.each(PLATFORMS)('the %s release bundle', platform => {
   const bundlePath = `build/${platform}.jsbundle`;
 
@@ -31,11 +36,19 @@ describe.each(PLATFORMS)('the %s release bundle', platform => {
   });
 
   test('holds no dev, test, server or browser module', () => {
-    const {sources} = JSON.parse(readFileSync(`${bundlePath}.map`, 'utf8'));
-    const sourcePaths = sources.map(source => relative('.', source));
+    const sourcePaths = listSourcePaths(bundlePath);
 
     expect(sourcePaths).toContain('App.tsx');
     expect(sourcePaths.filter(path => DEV_SOURCE_PATH.test(path))).toEqual([]);
+  });
+
+  // Each victory package pins its own version of the core, so mixed versions add 300 kB each.
+  test('holds one copy of victory-core', () => {
+    const entryPaths = listSourcePaths(bundlePath).filter(path =>
+      path.endsWith('victory-core/lib/index.js'),
+    );
+
+    expect(entryPaths).toHaveLength(1);
   });
 
   test('holds no demo login, emulator project or dev call', () => {

@@ -32,44 +32,25 @@ export const ORDER = {
 
 export const createEmail = () => `user-${randomUUID().slice(0, 13)}@test.example`;
 
-/** Creates a home in Paris with one resident and a member of each role. It is Monday 07:00. */
-export const createTestHome = async (server, facilitySettings = {}) => {
-  server.setNow(parseParisTime('07:00'));
-  const admin = await server.createFacility(createEmail(), {
-    name: 'Cedar House',
-    displayName: DISPLAY_NAMES.admin,
-    timezone: TIMEZONE,
-    currency: 'EUR',
-    ...facilitySettings,
+const admitResident = async ({server, admin}, profile = {}) =>
+  (await server.call(admin, saveResidentCall, {...RESIDENT_PROFILE, ...profile})).residentId;
+
+const createMember = ({server, admin, residentId}, role, details = {}) =>
+  server.addMember(admin, {
+    role,
+    email: createEmail(),
+    displayName: DISPLAY_NAMES[role],
+    residentIds: [residentId],
+    ...details,
   });
-  const {facilityId} = admin;
 
-  const addResident = async (profile = {}) =>
-    (await server.call(admin, saveResidentCall, {...RESIDENT_PROFILE, ...profile})).residentId;
-  const residentId = await addResident();
-
-  const addMember = (role, details = {}) =>
-    server.addMember(admin, {
-      role,
-      email: createEmail(),
-      displayName: DISPLAY_NAMES[role],
-      residentIds: [residentId],
-      ...details,
-    });
-  const doctor = await addMember('doctor');
-
+/** Adds the functions that set up a test to a home with a resident, an admin and a doctor. */
+export const addHomeActions = home => {
+  const {server, facilityId, residentId, doctor} = home;
   return {
-    server,
-    facilityId,
-    residentId,
-    admin,
-    doctor,
-    nurse: await addMember('nurse'),
-    care: await addMember('care'),
-    general: await addMember('general'),
-    family: await addMember('family'),
-    addResident,
-    addMember,
+    ...home,
+    addResident: profile => admitResident(home, profile),
+    addMember: (role, details) => createMember(home, role, details),
 
     /** Returns the prescription's id. */
     prescribe: async (order = {}) =>
@@ -92,4 +73,27 @@ export const createTestHome = async (server, facilitySettings = {}) => {
       return server.list({collection, filters});
     },
   };
+};
+
+/** Creates a home in Paris with one resident and a member of each role. It is Monday 07:00. */
+export const createTestHome = async (server, facilitySettings = {}) => {
+  server.setNow(parseParisTime('07:00'));
+  const admin = await server.createFacility(createEmail(), {
+    name: 'Cedar House',
+    displayName: DISPLAY_NAMES.admin,
+    timezone: TIMEZONE,
+    currency: 'EUR',
+    ...facilitySettings,
+  });
+  const residentId = await admitResident({server, admin});
+  const home = {server, facilityId: admin.facilityId, residentId, admin};
+
+  return addHomeActions({
+    ...home,
+    doctor: await createMember(home, 'doctor'),
+    nurse: await createMember(home, 'nurse'),
+    care: await createMember(home, 'care'),
+    general: await createMember(home, 'general'),
+    family: await createMember(home, 'family'),
+  });
 };

@@ -5,7 +5,7 @@ import type {DoseEvent} from '../../../../domain/doses/dose';
 import {queryDosesInPeriod} from '../../../../domain/reports/queries';
 import {createRecordLoader, type RecordLoader} from '../createRecordLoader';
 
-const PRINTED_FIELDS = [
+export const PRINTED_FIELDS = [
   'prescriptionId',
   'drug',
   'strength',
