@@ -36,6 +36,15 @@ test('lines added to the history by both editors are both kept', () => {
   expect(merged.history).toBe('COPD\nFall in May\nAnaemia');
 });
 
+test('a remote line that repeats an earlier line of the history is kept', () => {
+  const {merged} = mergeEdits(
+    {history: 'May\nFall'},
+    {history: 'COPD\nMay\nFall'},
+    {history: 'May\nFall\nJune\nFall'},
+  );
+  expect(merged.history).toBe('COPD\nMay\nFall\nJune\nFall');
+});
+
 test('a single value that both changed is a conflict and keeps the local value', () => {
   expect(mergeEdits({}, {room: '14'}, {room: '15'})).toMatchObject({
     merged: {room: '14'},

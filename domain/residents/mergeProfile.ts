@@ -1,4 +1,4 @@
-import {differenceWith, isEqual, pick, unionWith} from 'es-toolkit';
+import {differenceWith, isEqual, pick} from 'es-toolkit';
 
 import type {Resident} from './resident';
 
@@ -37,21 +37,27 @@ export type ProfileMerge = {
 
 export const pickProfile = (resident: Resident): EditableProfile => pick(resident, PROFILE_FIELDS);
 
+const countOccurrences = <Item>(items: Item[], item: Item): number =>
+  items.filter(candidate => isEqual(candidate, item)).length;
+
 /** Applies the remote editor's additions and removals to the local list. */
 const mergeList = <Item>(
-  {base, local, remote}: ProfileVersions,
+  versions: ProfileVersions,
   getItems: (profile: EditableProfile) => Item[],
 ): Item[] => {
-  if (isEqual(getItems(base), getItems(local))) {
-    return getItems(remote);
+  const base = getItems(versions.base);
+  const local = getItems(versions.local);
+  const remote = getItems(versions.remote);
+  if (isEqual(base, local)) {
+    return remote;
   }
-  const removed = differenceWith(getItems(base), getItems(remote), isEqual);
-  const added = differenceWith(
-    getItems(remote),
-    unionWith(getItems(base), getItems(local), isEqual),
-    isEqual,
-  );
-  return [...differenceWith(getItems(local), removed, isEqual), ...added];
+  const removed = differenceWith(base, remote, isEqual);
+  // Occurrences are counted, because a history can repeat a line such as "Fall, no injury".
+  const added = remote.filter((item, index) => {
+    const knownCount = Math.max(countOccurrences(base, item), countOccurrences(local, item));
+    return countOccurrences(remote.slice(0, index + 1), item) > knownCount;
+  });
+  return [...differenceWith(local, removed, isEqual), ...added];
 };
 
 /** A three-way merge. Lists merge by item and long texts by line, so they never conflict. */

@@ -24,18 +24,25 @@ export const foldText = (text: string): string =>
     .replace(/[\s'’_/-]+/g, ' ')
     .trim();
 
+/** Also matches `searchWord` against consecutive words, as "benaissa" against "ben aissa". */
+const containsSearchWord = (words: string[], searchWord: string): boolean =>
+  words.some(
+    (word, index) =>
+      word.includes(searchWord) || words.slice(index).join('').startsWith(searchWord),
+  );
+
 /** Returns the items whose text contains every word of `searchText`. */
 export const filterBySearch = <T>(
   items: readonly T[],
   searchText: string,
   getText: (item: T) => string,
 ): readonly T[] => {
-  const words = foldText(searchText).split(' ').filter(Boolean);
-  if (words.length === 0) {
+  const searchWords = foldText(searchText).split(' ').filter(Boolean);
+  if (searchWords.length === 0) {
     return items;
   }
   return items.filter(item => {
-    const text = foldText(getText(item));
-    return words.every(word => text.includes(word));
+    const words = foldText(getText(item)).split(' ');
+    return searchWords.every(searchWord => containsSearchWord(words, searchWord));
   });
 };

@@ -15,8 +15,15 @@ test.each([
   ['BENAISSA fatima zahra', 'Fatima-Zahra Benaïssa'],
   ['فاطمه', 'فاطمة'],
   ['احمد', 'أَحمد'],
+  ['benaissa', 'Fatima Ben Aïssa'],
+  ['عبدالله', 'محمد عبد الله'],
+  ['oconnor', 'Mary O’Connor'],
 ])('search %j finds %j', (searchText, name) => {
   expect(filterBySearch([name, 'Marcel Dubreuil'], searchText, text => text)).toEqual([name]);
+});
+
+test('a search does not join the end of one word to the start of the next', () => {
+  expect(filterBySearch(['Fatima Lemaire'], 'ale', text => text)).toEqual([]);
 });
 
 test.each(['120/80', '1-2 tablets', '38.2 °C', '500 mg'])('isolates %j left to right', value => {

@@ -1,8 +1,10 @@
 import {noop} from 'es-toolkit';
 import {createContext, type ReactNode, useEffect, useMemo, useRef} from 'react';
 
+import type {Message} from '../../../domain/messages/message';
 import {useRequiredContext} from '../../shared/hooks/useRequiredContext';
 import {useServices} from '../../shared/ports/services';
+import {createObservable, type Observable} from '../../shared/state/observable';
 import {createMessage, type NewMessage} from '../api/messagesApi';
 import type {SessionMember} from '../redux/sessionSlice';
 import {useMember} from '../session/useSession';
@@ -11,7 +13,13 @@ import {MessageQueue, type UnsentMessage} from './messageQueue';
 import type {StoredMap} from './storedMap';
 import {VoicePlayer} from './voicePlayer';
 
-type Messaging = {queue: MessageQueue; drafts: StoredMap<Draft>; player: VoicePlayer};
+type Messaging = {
+  queue: MessageQueue;
+  /** What this session has sent, newest first, with the device's time as `createdAt`. */
+  committedMessages: Observable<Message[]>;
+  drafts: StoredMap<Draft>;
+  player: VoicePlayer;
+};
 
 const MessagingContext = createContext<Messaging | null>(null);
 
@@ -40,19 +48,22 @@ export const MessagingProvider = ({children}: MessagingProviderProps) => {
     senderRef.current = member;
   }, [member]);
 
-  const messaging = useMemo<Messaging>(
-    () => ({
-      queue: new MessageQueue(services, member.id, unsent =>
-        createMessage(
-          services.backend,
-          buildMessage(unsent, {...senderRef.current, id: member.id}),
-        ),
-      ),
+  const messaging = useMemo<Messaging>(() => {
+    const committedMessages = createObservable<Message[]>([]);
+    const writeMessage = async (unsent: UnsentMessage): Promise<void> => {
+      const message = buildMessage(unsent, {...senderRef.current, id: member.id});
+      await createMessage(services.backend, message);
+      const committed = {...message, id: message.clientId, createdAt: services.clock.getNow()};
+      committedMessages.set([committed, ...committedMessages.get()]);
+    };
+
+    return {
+      queue: new MessageQueue(services, member.id, writeMessage),
+      committedMessages,
       drafts: createDraftMap(services.storage, member.id),
       player: new VoicePlayer(services.audioPlayer),
-    }),
-    [member.id, services],
-  );
+    };
+  }, [member.id, services]);
 
   useEffect(() => {
     messaging.drafts.load().catch(noop);

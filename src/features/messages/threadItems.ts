@@ -1,3 +1,5 @@
+import {differenceBy} from 'es-toolkit';
+
 import type {Message} from '../../../domain/messages/message';
 import type {LocalDate} from '../../../domain/time/localDate';
 import {getLocalDate} from '../../../domain/time/zone';
@@ -7,6 +9,18 @@ export type ThreadItem =
   | {type: 'day'; id: LocalDate}
   | {type: 'sent'; id: string; message: Message}
   | {type: 'unsent'; id: string; message: UnsentMessage};
+
+/**
+ * Adds the `committed` messages (newest first) that the listener has not delivered yet.
+ * On a poor connection it lags behind a commit, and a message that vanished would be sent again.
+ */
+export const addCommittedMessages = (newestFirst: Message[], committed: Message[]): Message[] => {
+  const [newest] = newestFirst;
+  const undelivered = differenceBy(committed, newestFirst, ({id}) => id).filter(
+    ({createdAt}) => !newest || createdAt > newest.createdAt,
+  );
+  return [...undelivered, ...newestFirst];
+};
 
 /** Lists a thread oldest first: a mark before each day's messages, and the unsent ones last. */
 export const buildThreadItems = (

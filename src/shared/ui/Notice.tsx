@@ -51,7 +51,7 @@ export const ErrorNotice = ({message, action}: Pick<NoticeProps, 'message' | 'ac
 
 const styles = StyleSheet.create({
   notice: {rowGap: 0, paddingHorizontal: 14, borderRadius: radii.field},
-  message: {flexGrow: 1, flexShrink: 1, flexBasis: 180, paddingVertical: 10},
+  message: {flexGrow: 1, flexShrink: 1, flexBasis: 230, paddingVertical: 10},
   action: {maxWidth: '100%'},
   actionLabel: {textDecorationLine: 'underline'},
 });

@@ -1,10 +1,15 @@
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
 
 import {colors} from '../theme/colors';
 import {radii, spacing} from '../theme/metrics';
 import {AppText} from './AppText';
 import type {Option} from './option';
 import {Tappable} from './Tappable';
+
+const MAX_NARROW_ROW_OPTION_COUNT = 4;
+
+/** From this window width, six options fit in one row of a split view's detail. */
+const WIDE_WINDOW_MIN_WIDTH = 1000;
 
 type SegmentedControlProps<Value> = {
   label: string;
@@ -13,31 +18,37 @@ type SegmentedControlProps<Value> = {
   onChange: (value: Value) => void;
 };
 
+/** In a narrow window, five or more options are laid out in three equal columns. */
 export const SegmentedControl = <Value extends string | number>({
   label,
   options,
   value,
   onChange,
-}: SegmentedControlProps<Value>) => (
-  <View role="tablist" aria-label={label} style={styles.track}>
-    {options.map(option => {
-      const isSelected = option.value === value;
-      return (
-        <Tappable
-          key={option.value}
-          role="tab"
-          aria-selected={isSelected}
-          onPress={() => onChange(option.value)}
-          style={[styles.segment, isSelected && styles.selected]}
-        >
-          <AppText variant="strong" color={isSelected ? 'ink' : 'muted'} isCentered>
-            {option.label}
-          </AppText>
-        </Tappable>
-      );
-    })}
-  </View>
-);
+}: SegmentedControlProps<Value>) => {
+  const {width} = useWindowDimensions();
+  const isGrid = options.length > MAX_NARROW_ROW_OPTION_COUNT && width < WIDE_WINDOW_MIN_WIDTH;
+
+  return (
+    <View role="tablist" aria-label={label} style={styles.track}>
+      {options.map(option => {
+        const isSelected = option.value === value;
+        return (
+          <Tappable
+            key={option.value}
+            role="tab"
+            aria-selected={isSelected}
+            onPress={() => onChange(option.value)}
+            style={[styles.segment, isGrid && styles.gridSegment, isSelected && styles.selected]}
+          >
+            <AppText variant="strong" color={isSelected ? 'ink' : 'muted'} isCentered>
+              {option.label}
+            </AppText>
+          </Tappable>
+        );
+      })}
+    </View>
+  );
+};
 
 const styles = StyleSheet.create({
   track: {
@@ -53,5 +64,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.card,
     borderRadius: radii.field,
   },
+  // A minimum, so that large text widens a segment instead of breaking its label.
+  gridSegment: {minWidth: '33%', paddingHorizontal: spacing.tiny},
   selected: {backgroundColor: colors.card},
 });

@@ -9,7 +9,12 @@ import type {Message} from '../../../domain/messages/message';
 import type {LocalDate} from '../../../domain/time/localDate';
 import type {LivePages} from '../../features/api/live/useLive';
 import {useFormat} from '../../features/localisation/useFormat';
-import {buildThreadItems, type ThreadItem} from '../../features/messages/threadItems';
+import {
+  addCommittedMessages,
+  buildThreadItems,
+  type ThreadItem,
+} from '../../features/messages/threadItems';
+import {useCommittedMessages} from '../../features/messages/useCommittedMessages';
 import {useUnsentMessages} from '../../features/messages/useUnsentMessages';
 import {useFacility} from '../../features/session/useSession';
 import {spacing} from '../../shared/theme/metrics';
@@ -62,9 +67,10 @@ export const MessageList = ({conversationId, messages}: MessageListProps) => {
   const {timezone} = useFacility();
   const listRef = useRef<FlashListRef<ThreadItem>>(null);
   const unsent = useUnsentMessages(conversationId);
+  const committed = useCommittedMessages(conversationId);
   const items = useMemo(
-    () => buildThreadItems(messages.data ?? [], unsent, timezone),
-    [messages.data, timezone, unsent],
+    () => buildThreadItems(addCommittedMessages(messages.data ?? [], committed), unsent, timezone),
+    [committed, messages.data, timezone, unsent],
   );
 
   const newestUnsentId = unsent.at(-1)?.clientId;
