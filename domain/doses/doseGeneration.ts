@@ -97,6 +97,16 @@ export const buildDose = (
   };
 };
 
+/** Returns the regular occurrence that `dose` stands for, if `regimen` still has it. */
+export const findOccurrence = (
+  regimen: Regimen,
+  dose: DoseEvent,
+  facility: FacilityTimes,
+): Occurrence | undefined =>
+  listOccurrences(regimen, dose.localDate, facility).find(
+    ({key}) => key === parseDoseId(dose.id).key,
+  );
+
 /** An open dose of an older version keeps its details, but joins the register of `order`. */
 export const markSuperseded = (dose: DoseEvent, order: Prescription): DoseEvent => ({
   ...dose,

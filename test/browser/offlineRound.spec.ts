@@ -2,6 +2,7 @@ import {range} from 'es-toolkit';
 
 import {DEMO_PASSWORD} from '../../dev/demo/logins';
 import {DOSE_ENTRIES} from '../../domain/doses/dose';
+import {updateMemberCall} from '../../domain/members/calls';
 import {clickButton, clickTab, fillField, getButton, getText, setOffline} from './support/device';
 import {listStorageKeys} from './support/deviceStorage';
 import {expect, test} from './support/fixtures';
@@ -98,6 +99,29 @@ test.describe('on a link that is up but dead', () => {
     await expect(getButton(page, 'Sign in')).toBeVisible();
   };
 
+  const openRoundAs = async member => {
+    await fillField(page, 'E-mail', member.email);
+    await fillField(page, 'Password', DEMO_PASSWORD);
+    await clickButton(page, 'Sign in');
+    await clickTab(page, 'Round');
+  };
+
+  test('an entry refused after a role change takes one-tap Give off its dose', async ({
+    home,
+    server,
+  }) => {
+    await server.call(home.admin, updateMemberCall, {memberId: home.nurse.memberId, role: 'care'});
+    await page.unrouteAll();
+    await expect(getText(page, 'Needs attention: 1')).toBeVisible();
+    await expect(page.getByRole('tab', {name: 'Schedule'})).toBeVisible();
+    await signOutDespiteWarning();
+
+    await openRoundAs(await home.addMember('nurse'));
+
+    await expect(getText(page, /Amina Diallo recorded Amlodipine .+ not accepted/)).toBeVisible();
+    await expect(getButton(page, GIVE_AMLODIPINE)).toHaveCount(0);
+  });
+
   test('the queue drains by itself once the server answers', async ({home}) => {
     await page.unrouteAll();
     await expect.poll(() => home.listDocuments(DOSE_ENTRIES)).toHaveLength(1);
@@ -114,10 +138,7 @@ test.describe('on a link that is up but dead', () => {
     const claire = await home.addMember('nurse', {displayName: 'Claire Moreau'});
     await signOutDespiteWarning();
     await page.unrouteAll();
-    await fillField(page, 'E-mail', claire.email);
-    await fillField(page, 'Password', DEMO_PASSWORD);
-    await clickButton(page, 'Sign in');
-    await clickTab(page, 'Round');
+    await openRoundAs(claire);
     await expect(page.getByRole('group', {name: 'Fatima Benaïssa'})).toContainText(
       /Given 08:0\d.*Pending/,
     );

@@ -12,6 +12,7 @@ const {
   stopOrder,
   recordDose,
   getMondayDose,
+  listDoses,
   listDocuments,
   listAlertKinds,
 } = setUpMedicationCase();
@@ -96,6 +97,18 @@ test('warfarin that syncs after a stop and a new order warns on tonight’s dose
   expect(await getMondayDose(replacementId, 'evening')).toMatchObject({
     warnings: [{kind: 'tooSoon', lastGivenAt: parseParisTime('08:10')}],
   });
+  expect(await listAlertKinds()).toEqual(['doubleDose']);
+});
+
+test('methotrexate recorded on Monday after a move to Tuesdays warns on Tuesday', async () => {
+  const prescriptionId = await prescribe({drug: 'Methotrexate', weekdays: [1]});
+  setTime('09:00');
+  await prescribe({drug: 'Methotrexate', weekdays: [2], prescriptionId, version: 1});
+  await recordDose(prescriptionId);
+
+  expect(await listDoses({state: 'due'})).toMatchObject([
+    {localDate: '2027-01-12', warnings: [{kind: 'tooSoon'}]},
+  ]);
   expect(await listAlertKinds()).toEqual(['doubleDose']);
 });
 

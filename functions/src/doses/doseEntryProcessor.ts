@@ -19,7 +19,7 @@ import {
 import {raiseRecurringAlert} from '../alerts/raiseRecurringAlert';
 import {defineEntryProcessor, type EntryContext} from '../entries/entryProcessor';
 import {findOrderResidentId} from '../prescriptions/findOrderResidentId';
-import {recheckReplacementOrders} from '../prescriptions/recheckReplacementOrders';
+import {recheckEditedOrder, recheckReplacementOrders} from '../prescriptions/recheckDoseInterval';
 import {countUsedUnits} from '../stock/countUsedUnits';
 import {recordDoseStock} from '../stock/recordMovement';
 import {requireDocument} from '../store/operation';
@@ -114,6 +114,7 @@ export const doseEntryProcessor = defineEntryProcessor({
       await recheckReplacementOrders(chart, prescription, entry.at);
       if (isOutsideCurrentSchedule) {
         await reapplyDoseLimits(chart, prescription, updated);
+        await recheckEditedOrder(chart, prescription, updated, entry.at);
       }
     }
     for (const kind of listIrregularities(updated, entry)) {

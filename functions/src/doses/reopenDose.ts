@@ -1,11 +1,14 @@
 import type {DoseEvent} from '../../../domain/doses/dose';
-import {buildDose, listDoseWarnings, markSuperseded} from '../../../domain/doses/doseGeneration';
-import {parseDoseId} from '../../../domain/doses/doseId';
+import {
+  buildDose,
+  findOccurrence,
+  listDoseWarnings,
+  markSuperseded,
+} from '../../../domain/doses/doseGeneration';
 import {buildServerHold} from '../../../domain/doses/doseState';
 import {isOpen} from '../../../domain/doses/doseTiming';
 import type {FacilityTimes} from '../../../domain/facility/facility';
 import type {Prescription} from '../../../domain/prescriptions/prescription';
-import {listOccurrences} from '../../../domain/prescriptions/regimen';
 import {appendDoseEntry, type DoseChart, replaceDoses} from './doseChart';
 
 const applyCurrentOrder = (
@@ -14,9 +17,7 @@ const applyCurrentOrder = (
   facility: FacilityTimes,
 ): DoseEvent => {
   const {scheduledAt, entries} = dose;
-  const occurrence = listOccurrences(order, dose.localDate, facility).find(
-    ({key}) => key === parseDoseId(dose.id).key,
-  );
+  const occurrence = findOccurrence(order, dose, facility);
   if (occurrence && scheduledAt > order.orderedAt) {
     return {...buildDose(order, {...occurrence, scheduledAt}, facility), entries};
   }

@@ -16,6 +16,7 @@ import {raiseAlert} from '../alerts/raiseAlert';
 import {openDoseChart} from '../doses/doseChart';
 import {defineEntryProcessor, type EntryContext} from '../entries/entryProcessor';
 import {findOrderResidentId} from '../prescriptions/findOrderResidentId';
+import {recheckReplacementOrders} from '../prescriptions/recheckDoseInterval';
 import {recordDoseStock} from '../stock/recordMovement';
 import {requireDocument} from '../store/operation';
 
@@ -56,7 +57,7 @@ export const prnEntryProcessor = defineEntryProcessor({
 
   apply: async (input, context) => {
     const {changes, facility, member, now, occurredAt, firstRecordedByName} = context;
-    await openDoseChart(context, context.resident.id);
+    const chart = await openDoseChart(context, context.resident.id);
     const current = await requireDocument(context, PRESCRIPTIONS, input.prescriptionId);
     const versionId = buildVersionId(current.id, input.prescriptionVersion ?? current.version);
     const order = (await changes.get(PRESCRIPTION_VERSIONS, versionId)) ?? current;
@@ -78,6 +79,7 @@ export const prnEntryProcessor = defineEntryProcessor({
       await raisePrnAlert(context, 'prnVersionMismatch', entry);
     }
     await checkLimits(context, order, entry);
+    await recheckReplacementOrders(chart, current, entry.at);
     await recordDoseStock(
       context,
       current,

@@ -24,6 +24,10 @@ export const OutboxRecordCard = ({record}: OutboxRecordCardProps) => {
   // The server accepts a witness signature only from the member who made it.
   const canTakeOver = useHasRight('recordDoses') && !isOwn && record.entry.kind !== 'witness';
   const isRejected = record.status === 'rejected';
+  const rejectionText =
+    !isOwn && record.rejectionReason === 'notAllowed'
+      ? t('colleagueNotAllowed', {name: record.memberName})
+      : getReasonText(record.rejectionReason);
   const {entry} = record;
 
   return (
@@ -38,7 +42,7 @@ export const OutboxRecordCard = ({record}: OutboxRecordCardProps) => {
           />
         }
       />
-      {isRejected && <Notice tone="red" message={getReasonText(record.rejectionReason)} />}
+      {isRejected && <Notice tone="red" message={rejectionText} />}
       {isRejected && isOwn && (
         <>
           <ActionButton

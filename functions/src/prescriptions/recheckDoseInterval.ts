@@ -1,4 +1,6 @@
+import type {DoseEvent} from '../../../domain/doses/dose';
 import {buildDoseAlert} from '../../../domain/doses/doseAlerts';
+import {findOccurrence} from '../../../domain/doses/doseGeneration';
 import {isTooSoon, listRelatedOrders} from '../../../domain/prescriptions/orderChecks';
 import type {OrderWarning, Prescription} from '../../../domain/prescriptions/prescription';
 import {queryActivePrescriptions} from '../../../domain/prescriptions/queries';
@@ -8,26 +10,38 @@ import {raiseAlert} from '../alerts/raiseAlert';
 import {type DoseChart, replaceDoses} from '../doses/doseChart';
 import {listOrderDoses} from '../doses/regenerateDoses';
 
+/** Repeats the "too soon" check of `order`'s current version with a dose that it did not see. */
 const recheckFirstDose = async (
   chart: DoseChart,
   order: Prescription,
   lastGivenAt: Date,
 ): Promise<void> => {
-  const [dose] = sortDoses(await listOrderDoses(chart, order));
+  const doses = sortDoses(await listOrderDoses(chart, order));
+  const dose = doses.find(({prescriptionVersion}) => prescriptionVersion === order.version);
   if (!dose || dose.warnings.some(({kind}) => kind === 'tooSoon')) {
     return;
   }
-  if (isTooSoon(order, getElapsedMs(lastGivenAt, dose.scheduledAt), chart.facility)) {
+  const gapMs = Math.abs(getElapsedMs(lastGivenAt, dose.scheduledAt));
+  if (isTooSoon(order, gapMs, chart.facility)) {
     const warnings: OrderWarning[] = [...dose.warnings, {kind: 'tooSoon', lastGivenAt}];
     await replaceDoses(chart, [dose], [{...dose, warnings, overrideReason: null}]);
     await raiseAlert(chart, chart.resident, dose.id, buildDoseAlert('doubleDose', dose));
   }
 };
 
-/**
- * If `order` was stopped before its dose of `givenAt` synced, later orders of the same ingredient
- * passed their safety check without that dose.
- */
+/** Call it when `dose` is recorded as given after an edit of `order`, which may have moved it. */
+export const recheckEditedOrder = async (
+  chart: DoseChart,
+  order: Prescription,
+  dose: DoseEvent,
+  givenAt: Date,
+): Promise<void> => {
+  if (!findOccurrence(order, dose, chart.facility)) {
+    await recheckFirstDose(chart, order, givenAt);
+  }
+};
+
+/** If `order` is stopped, rechecks the orders of the same ingredient that were saved since. */
 export const recheckReplacementOrders = async (
   chart: DoseChart,
   order: Prescription,
