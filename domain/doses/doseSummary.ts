@@ -89,16 +89,26 @@ export const pruneSummary = (days: SummaryDays, today: LocalDate): SummaryDays =
   return pickBy(days, (_, date) => date >= firstDate) as SummaryDays;
 };
 
-export const listSummarizedDoses = (days: SummaryDays, date: LocalDate): SummarizedDose[] =>
-  splitGroups(days[date]).flatMap(group => {
+/** Uses plain loops because a large home's dashboard decodes 100,000 doses. */
+export const listSummarizedDoses = (days: SummaryDays, date: LocalDate): SummarizedDose[] => {
+  const doses: SummarizedDose[] = [];
+  for (const group of splitGroups(days[date])) {
     const [epochMinute, round, letters = ''] = group.split(':');
     const scheduledAt = new Date(Number(epochMinute) * MINUTE_MS);
-    return [...letters].flatMap(letter => {
-      const state = STATE_BY_LETTER[letter.toUpperCase()];
-      const isOnTime = letter === LETTER_BY_STATE.given;
-      return state ? [{scheduledAt, round: round as Slot, state, isOnTime}] : [];
-    });
-  });
+    for (const letter of letters) {
+      const state = letter === GIVEN_OFF_TIME_LETTER ? 'given' : STATE_BY_LETTER[letter];
+      if (state) {
+        doses.push({
+          scheduledAt,
+          round: round as Slot,
+          state,
+          isOnTime: letter === LETTER_BY_STATE.given,
+        });
+      }
+    }
+  }
+  return doses;
+};
 
 export const countDoses = (
   doses: Pick<DoseEvent, 'state' | 'scheduledAt'>[],

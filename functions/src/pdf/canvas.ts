@@ -1,3 +1,4 @@
+import type {BatchingDocument} from './batchingDocument';
 import {type Direction, joinParagraphs} from './paragraphs';
 import {COLORS} from './theme';
 import {getTextHeight, type TextLine, type TextStyle, Typesetter} from './typesetter';
@@ -20,7 +21,7 @@ export class Canvas {
   readonly typesetter: Typesetter;
 
   constructor(
-    readonly document: PDFKit.PDFDocument,
+    readonly document: BatchingDocument,
     private readonly direction: Direction,
   ) {
     this.typesetter = new Typesetter(document, direction);

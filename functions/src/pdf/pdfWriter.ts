@@ -1,9 +1,8 @@
 import {buffer} from 'node:stream/consumers';
 
-import PDFDocument from 'pdfkit';
-
 import {getDirection} from '../../../domain/text/language';
 import type {Wording} from '../wording/createWording';
+import {BatchingDocument} from './batchingDocument';
 import {Canvas} from './canvas';
 import {getFontPath} from './fonts';
 import {drawFooter, drawHeader, FOOTER_HEIGHT, type PageHeader} from './pageFrame';
@@ -31,7 +30,7 @@ export class PdfWriter extends Canvas {
 
   constructor(options: PdfOptions) {
     const {wording, title, homeName, isLandscape} = options;
-    const document = new PDFDocument({
+    const document = new BatchingDocument({
       size: 'A4',
       layout: isLandscape ? 'landscape' : 'portrait',
       margin: 0,

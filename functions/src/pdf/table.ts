@@ -90,7 +90,7 @@ class TableWriter {
 
     leadingRows.forEach(row => this.drawRow(row));
     if (lineCount <= freeLineCount) {
-      this.drawRow(cells);
+      this.pdf.document.drawBatch(() => this.drawRow(cells));
       return null;
     }
     this.drawRow(cells.map(cell => ({...cell, lines: cell.lines.slice(0, freeLineCount)})));
@@ -139,8 +139,13 @@ class TableWriter {
     const textWidth = align === 'center' ? width : width - 2 * this.padding.horizontal;
     const lines = texts
       .filter(({text}) => text !== '')
-      .flatMap(style =>
-        this.pdf.typesetter.layOutText(style.text, textWidth, {...style, size: this.fontSize}),
+      .flatMap(({text, color, isBold, isStruck}) =>
+        this.pdf.typesetter.layOutText(text, textWidth, {
+          size: this.fontSize,
+          color,
+          isBold,
+          isStruck,
+        }),
       );
     return {start, width, align, lines, fill: texts[0]?.fill};
   }

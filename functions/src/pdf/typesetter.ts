@@ -48,7 +48,7 @@ export class Typesetter {
         this.shapeCache.set(cacheKey, shapes);
       }
     }
-    return shapes.map(shape => ({...shape, style}));
+    return shapes.map(shape => ({style, ...shape}));
   }
 
   drawLine({runs, width, size, style}: TextLine, left: number, top: number): void {
