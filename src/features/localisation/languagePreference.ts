@@ -6,13 +6,6 @@ import {type Services, useServices} from '../../shared/ports/services';
 
 export const LANGUAGE_STORAGE_KEY = 'language';
 
-/** Each language's name in that language. */
-export const LANGUAGE_NAMES: Record<Language, string> = {
-  en: 'English',
-  fr: 'Français',
-  ar: 'العربية',
-};
-
 /** Returns the language chosen on this device, or else the best match for its locale. */
 export const loadLanguage = async ({storage, locale}: Services): Promise<Language> => {
   const stored = await storage.getItem(LANGUAGE_STORAGE_KEY).catch(() => null);

@@ -1,7 +1,7 @@
 import {useTranslation} from 'react-i18next';
 
-import {type Language, LANGUAGES} from '../../../domain/text/language';
-import {LANGUAGE_NAMES, useChangeLanguage} from '../../features/localisation/languagePreference';
+import {type Language, LANGUAGE_NAMES, LANGUAGES} from '../../../domain/text/language';
+import {useChangeLanguage} from '../../features/localisation/languagePreference';
 import {useLanguage} from '../../shared/hooks/useLanguage';
 import {buildOptions} from '../../shared/ui/option';
 import {SegmentedControl} from '../../shared/ui/SegmentedControl';

@@ -1,6 +1,7 @@
 import AxeBuilder from '@axe-core/playwright';
 import {escapeRegExp, flattenObject} from 'es-toolkit';
 
+import {LANGUAGE_NAMES} from '../../../domain/text/language';
 import * as ar from '../../../src/features/localisation/ar';
 import * as en from '../../../src/features/localisation/en';
 
@@ -9,7 +10,8 @@ const WCAG_TAGS = ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'];
 const RAW_KEY =
   /^[a-z]+([A-Z][a-z]+)*([.:][a-zA-Z]\w*)+$|^[a-z]+([A-Z][a-z]{2,})+$|\{\{|undefined|\[object/;
 
-const ARABIC_TEXTS = new Set(Object.values(flattenObject({...ar})));
+// A language picker names each language in that language.
+const ARABIC_TEXTS = new Set(Object.values(flattenObject({...ar, LANGUAGE_NAMES})));
 
 /** Matches any English text of the app, with any values in its placeholders. */
 const ENGLISH_PATTERNS = Object.values(flattenObject({...en}))
