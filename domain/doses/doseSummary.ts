@@ -1,6 +1,6 @@
 import {invert, pickBy} from 'es-toolkit';
 
-import type {Slot} from '../facility/slots';
+import {type Slot, SLOTS} from '../facility/slots';
 import {defineCollection, type FacilityDocument} from '../store/collection';
 import {MINUTE_MS} from '../time/duration';
 import {addDays, type LocalDate} from '../time/localDate';
@@ -119,6 +119,19 @@ export const countDoses = (
     counts[getDisplayState(dose, now)] += 1;
   }
   return counts;
+};
+
+/** Lists the rounds of `date` in which any resident has a dose that shows as `state`. */
+export const listSlotsWithState = (
+  summaries: Pick<DoseSummary, 'days'>[],
+  date: LocalDate,
+  state: DisplayState,
+  now: Date,
+): Slot[] => {
+  const doses = summaries.flatMap(({days}) => listSummarizedDoses(days, date));
+  return SLOTS.filter(slot =>
+    doses.some(dose => dose.round === slot && getDisplayState(dose, now) === state),
+  );
 };
 
 export const findEarliestDueTime = (

@@ -10,6 +10,7 @@ import {
   listEntryFlags,
   listIrregularities,
 } from '../../../domain/doses/entryChecks';
+import {FACILITIES} from '../../../domain/facility/facility';
 import {
   buildVersionId,
   pickMedicine,
@@ -74,7 +75,8 @@ export const doseEntryProcessor = defineEntryProcessor({
 
   findResidentId: (input, context) => findOrderResidentId(parseDoseId(input.doseEventId), context),
 
-  prefetch: (input, changes, residentId) => [
+  prefetch: (input, {changes, facility}, residentId) => [
+    changes.get(FACILITIES, facility.id),
     changes.get(DOSE_SUMMARIES, residentId),
     changes.get(PRESCRIPTIONS, getPrescriptionId(input)),
     changes.get(DOSE_EVENTS, input.doseEventId),

@@ -4,7 +4,6 @@ import type {Right} from '../../../domain/access/rights';
 import type {BaseEntry} from '../../../domain/entries/entry';
 import type {Resident} from '../../../domain/residents/resident';
 import type {MemberContext} from '../calls/handler';
-import type {ChangeSet} from '../store/changeSet';
 
 export type EntryContext = MemberContext & {
   resident: Resident;
@@ -20,7 +19,7 @@ export type EntryProcessor<Entry extends BaseEntry = BaseEntry> = {
   schema: z.ZodType<Entry>;
   findResidentId(entry: NoInfer<Entry>, context: MemberContext): Promise<string>;
   /** Starts the reads that `apply` needs, so that a resident's entries share one round trip. */
-  prefetch?(entry: Entry, changes: ChangeSet, residentId: string): Promise<unknown>[];
+  prefetch?(entry: Entry, context: MemberContext, residentId: string): Promise<unknown>[];
   /** Stages the entry's writes. A thrown Refusal rejects this entry alone. */
   apply(entry: Entry, context: EntryContext): Promise<'saved' | 'conflict'>;
 };

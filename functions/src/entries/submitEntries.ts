@@ -5,7 +5,6 @@ import {parseInput} from '../../../domain/calls/call';
 import {Refusal} from '../../../domain/calls/refusal';
 import {type EntryResult, submitEntriesCall} from '../../../domain/entries/calls';
 import type {BaseEntry} from '../../../domain/entries/entry';
-import {FACILITIES} from '../../../domain/facility/facility';
 import {MEMBERS} from '../../../domain/members/member';
 import {RESIDENTS} from '../../../domain/residents/resident';
 import {handleMemberCall, type MemberContext, requireRight} from '../calls/handler';
@@ -82,10 +81,9 @@ const applyResidentEntries = async (
   const {changes} = context;
   await Promise.all(
     entries.flatMap(({entry, processor, residentId}) => [
-      changes.get(FACILITIES, context.facility.id),
       changes.get(RESIDENTS, residentId),
       changes.get(RECEIPTS, getReceiptId(entry)),
-      ...(processor.prefetch?.(entry, changes, residentId) ?? []),
+      ...(processor.prefetch?.(entry, context, residentId) ?? []),
     ]),
   );
 

@@ -34,7 +34,8 @@ export type ResidentsDocument<T extends Records> = DocumentOptions & {
   listExtraResidentIds?: () => Promise<string[]>;
   /** Estimates the size of the document for all residents, which decides the number of parts. */
   estimateLineCount: (residentCount: number) => Promise<number>;
-  loadRecords: (scope: ResidentScope & Period) => Promise<T>;
+  /** `isWholeFacility` is true if the estimate has just put all residents in one part. */
+  loadRecords: (scope: ResidentScope & Period, isWholeFacility: boolean) => Promise<T>;
   addRecords: (pdf: PdfWriter, records: T) => void;
 };
 
@@ -82,11 +83,12 @@ export const buildResidentsPdf = async <T extends Records>(
     throw new Refusal('invalid-argument', 'outOfRange', {field: 'part'});
   }
 
+  const isWholeFacility = !input.residentId && !input.partBoundaries && partCount === 1;
   const pdf = createPdf(context, input.language, document);
   const periodText = formatPeriod(pdf.wording, period);
   const loadSection = async (resident: Resident) => {
     const scope = {...period, facilityId: resident.facilityId, residentId: resident.id};
-    return {resident, records: await loadRecords(scope)};
+    return {resident, records: await loadRecords(scope, isWholeFacility)};
   };
   const partResidents = residents.filter(
     resident => getPartNumber(resident, boundaries) === input.part,

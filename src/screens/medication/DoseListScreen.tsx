@@ -2,9 +2,10 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import {sumBy} from 'es-toolkit';
 import {useTranslation} from 'react-i18next';
 
+import {listSlotsWithState} from '../../../domain/doses/doseSummary';
 import {getDisplayState} from '../../../domain/doses/doseTiming';
 import {SLOTS} from '../../../domain/facility/slots';
-import {useRoundDoses} from '../../features/api/dosesApi';
+import {useDoseSummaries, useRoundDoses} from '../../features/api/dosesApi';
 import {useActiveResidents} from '../../features/api/residentsApi';
 import {groupDosesByResident} from '../../features/medication/groupDoses';
 import type {AppScreenProps} from '../../features/navigation/routes';
@@ -25,7 +26,10 @@ export const DoseListScreen = ({route}: AppScreenProps<'DoseList'>) => {
   const now = useNow();
   const localDate = useToday();
   const residents = useActiveResidents();
-  const doses = useRoundDoses(SLOTS.map(slot => ({localDate, slot})));
+  // The home screen has already loaded the summaries, unless the app started offline.
+  const summaries = useDoseSummaries().data;
+  const slots = summaries ? listSlotsWithState(summaries, localDate, state, now) : SLOTS;
+  const doses = useRoundDoses(slots.map(slot => ({localDate, slot})));
 
   const matching = doses.data?.filter(dose => getDisplayState(dose, now) === state);
   const groups = residents.data && matching && groupDosesByResident(residents.data, matching);
