@@ -1,6 +1,7 @@
 import './page.css';
 
 import {browserSessionPersistence} from 'firebase/auth';
+import {disableNetwork} from 'firebase/firestore';
 import type {ReactNode} from 'react';
 import {createRoot} from 'react-dom/client';
 
@@ -47,6 +48,9 @@ const signInOnFirstLoad = async (): Promise<void> => {
 isOffline.set(sessionStorage.getItem(TAB_SETTINGS.isOffline) === 'true');
 isOffline.subscribe(() => sessionStorage.setItem(TAB_SETTINGS.isOffline, String(isOffline.get())));
 setTextScale(Number(sessionStorage.getItem(TAB_SETTINGS.textScale) ?? 1));
+
+// The emulator keeps evaluating a closed tab's listeners on every write unless they are ended.
+window.addEventListener('pagehide', () => disableNetwork(environment.services.backend.firestore));
 
 Promise.all([environment.syncClock(), signInOnFirstLoad()]).finally(() => {
   renderInto('app', <App services={createBrowserServices(environment)} />);

@@ -3,7 +3,15 @@ import {range} from 'es-toolkit';
 import {DEMO_PASSWORD} from '../../dev/demo/logins';
 import {DOSE_ENTRIES} from '../../domain/doses/dose';
 import {updateMemberCall} from '../../domain/members/calls';
-import {clickButton, clickTab, fillField, getButton, getText, setOffline} from './support/device';
+import {
+  clickButton,
+  clickTab,
+  fillField,
+  getButton,
+  getText,
+  navigateTo,
+  setOffline,
+} from './support/device';
 import {listStorageKeys} from './support/deviceStorage';
 import {expect, test} from './support/fixtures';
 
@@ -125,6 +133,20 @@ test.describe('on a link that is up but dead', () => {
   test('the queue drains by itself once the server answers', async ({home}) => {
     await page.unrouteAll();
     await expect.poll(() => home.listDocuments(DOSE_ENTRIES)).toHaveLength(1);
+  });
+
+  test('a crashed screen offers a way back and loses no queued entry', async () => {
+    // React logs the error that this test provokes with an invalid date.
+    page.removeAllListeners('console');
+    await navigateTo(page, '/week?firstDate=invalid');
+    await expect(getText(page, 'This screen had a problem')).toBeVisible();
+
+    await clickButton(page, 'Back');
+    await clickTab(page, 'Round');
+
+    await expect(page.getByRole('group', {name: 'Fatima Benaïssa'})).toContainText(
+      /Given.*Pending/,
+    );
   });
 
   test('sign-out wipes the offline copy and keeps the entry', async () => {

@@ -1,7 +1,9 @@
 import {test as base, expect} from '@playwright/test';
 
 import {DirectServer} from '../../../dev/backend/directServer';
+import {getOrigin} from '../../../dev/backend/environment';
 import {setSharedClock} from '../../../dev/backend/sharedClock';
+import {PROJECT_ID} from '../../../dev/settings';
 import {createTestHome} from '../../support/testHome';
 import {parseParisTime} from '../../support/time';
 import {openApp} from './device';
@@ -9,10 +11,22 @@ import {openApp} from './device';
 // The browser logs every refused request, and the SDK logs a lost connection.
 const EXTERNAL_ERROR = /Failed to load resource|Could not reach Cloud Firestore backend/;
 
+let previousSpecFile;
+
+/** The emulator scans a whole collection per query, so earlier files' homes would slow every test. */
+const clearFirestoreBetweenFiles = async specFile => {
+  if (specFile !== previousSpecFile) {
+    previousSpecFile = specFile;
+    const path = `/emulator/v1/projects/${PROJECT_ID}/databases/(default)/documents`;
+    await fetch(getOrigin('firestore') + path, {method: 'DELETE'});
+  }
+};
+
 export const test = base.extend({
   // Playwright requires a destructuring pattern as a fixture's first parameter.
   // eslint-disable-next-line no-empty-pattern
-  server: async ({}, provide) => {
+  server: async ({}, provide, testInfo) => {
+    await clearFirestoreBetweenFiles(testInfo.file);
     const server = new DirectServer();
     setSharedClock(parseParisTime('07:00'));
     await provide(server);
@@ -42,6 +56,10 @@ export const test = base.extend({
     for (const [index, page] of pages.entries()) {
       if (testInfo.status !== 'passed' && !page.isClosed()) {
         await page.screenshot({path: testInfo.outputPath(`device-${index}.png`)});
+      }
+      if (!page.isClosed()) {
+        // Unlike closing the context, navigating fires pagehide, which ends the listeners.
+        await page.goto('about:blank');
       }
       await page.context().close();
     }
