@@ -21,7 +21,7 @@ import {prefetch} from './prefetch';
 import {recordExport} from './recordExport';
 
 /** The number of batches of residents that are read while an earlier one is laid out. */
-const PREFETCH_COUNT = 1;
+const PREFETCH_COUNT = 3;
 
 type Records = Record<string, unknown[]>;
 
@@ -34,8 +34,7 @@ export type ResidentsDocument<T extends Records> = DocumentOptions & {
   listExtraResidentIds?: () => Promise<string[]>;
   /** Estimates the size of the document for all residents, which decides the number of parts. */
   estimateLineCount: (residentCount: number) => Promise<number>;
-  /** `isWholeFacility` is true if the estimate has just put all residents in one part. */
-  loadRecords: (scope: ResidentScope & Period, isWholeFacility: boolean) => Promise<T>;
+  loadRecords: (scope: ResidentScope & Period) => Promise<T>;
   addRecords: (pdf: PdfWriter, records: T) => void;
 };
 
@@ -83,12 +82,11 @@ export const buildResidentsPdf = async <T extends Records>(
     throw new Refusal('invalid-argument', 'outOfRange', {field: 'part'});
   }
 
-  const isWholeFacility = !input.residentId && !input.partBoundaries && partCount === 1;
   const pdf = createPdf(context, input.language, document);
   const periodText = formatPeriod(pdf.wording, period);
   const loadSection = async (resident: Resident) => {
     const scope = {...period, facilityId: resident.facilityId, residentId: resident.id};
-    return {resident, records: await loadRecords(scope, isWholeFacility)};
+    return {resident, records: await loadRecords(scope)};
   };
   const partResidents = residents.filter(
     resident => getPartNumber(resident, boundaries) === input.part,

@@ -8,7 +8,7 @@ import type {Query, QueryFilter, ResidentScope} from '../../../domain/store/quer
 import {readAll} from '../store/reads';
 
 /** Firestore allows an `in` filter 30 values. Fewer keep less in memory. */
-export const RESIDENTS_PER_QUERY = 10;
+export const RESIDENTS_PER_QUERY = 2;
 
 type RecordScope = ResidentScope & Period;
 

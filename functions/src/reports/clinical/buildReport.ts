@@ -26,7 +26,7 @@ import {buildResidentsPdf} from '../buildResidentsPdf';
 import {createRecordLoader} from '../createRecordLoader';
 import {buildDoseTable, buildPrnTable} from '../doses/doseTables';
 import {STATE_TONES} from '../doses/doseText';
-import {createDoseLoader, createFacilityDoseLoader, type PrintedDose} from '../doses/loadDoses';
+import {createDoseLoader, type PrintedDose} from '../doses/loadDoses';
 import {buildNoteTable, buildReadingTable} from './recordTables';
 import {buildVitalCharts} from './vitalCharts';
 
@@ -80,10 +80,6 @@ export const buildReport = handleMemberCall(buildReportCall, (input, context) =>
   const period = getPeriod(input.period, input.startDate, facility.timezone);
   const loadReadings = createRecordLoader(firestore, queryReadingsInPeriod);
   const loadDoses = createDoseLoader(firestore);
-  const loadFacilityDoses = createFacilityDoseLoader(firestore, {
-    ...period,
-    facilityId: facility.id,
-  });
   const loadPrnEntries = createRecordLoader(firestore, queryPrnEntriesInPeriod);
   const loadNotes = createRecordLoader(firestore, queryNotesInPeriod);
 
@@ -93,10 +89,10 @@ export const buildReport = handleMemberCall(buildReportCall, (input, context) =>
     estimateLineCount: async residentCount =>
       residentCount * ESTIMATED_LINES_PER_SECTION +
       (await estimateRecordLines(firestore, {...period, facilityId: facility.id})),
-    loadRecords: async (scope, isWholeFacility) => {
+    loadRecords: async scope => {
       const [readings, doses, prnEntries, notes] = await Promise.all([
         loadReadings(scope),
-        isWholeFacility ? loadFacilityDoses(scope) : loadDoses(scope),
+        loadDoses(scope),
         loadPrnEntries(scope),
         loadNotes(scope),
       ]);
