@@ -59,6 +59,8 @@ export const test = base.extend({
       }
       if (!page.isClosed()) {
         // Unlike closing the context, navigating fires pagehide, which ends the listeners.
+        // The init script throws on a blank page, which has no sessionStorage.
+        page.removeAllListeners('pageerror');
         await page.goto('about:blank');
       }
       await page.context().close();
