@@ -14,10 +14,12 @@ const DEV_SOURCE_PATH = /^(dev|test|bench|functions|node_modules\/react-(native-
 
 const outputDirectory = setUpTemporaryDirectory();
 
+// Gradle and Xcode do not minify either, since Hermes compiles the bundle.
+const buildBundle = platform =>
+  runCommand('npm', ['run', `bundle:${platform}`, '--', '--minify', 'false']);
+
 // On two cores Metro uses one, so the bundles are built side by side.
-beforeAll(() =>
-  Promise.all(PLATFORMS.map(platform => runCommand('npm', ['run', `bundle:${platform}`]))),
-);
+beforeAll(() => Promise.all(PLATFORMS.map(buildBundle)));
 
 const listSourcePaths = bundlePath =>
   JSON.parse(readFileSync(`${bundlePath}.map`, 'utf8')).sources.map(source =>
