@@ -2,30 +2,41 @@
 import {spawn} from 'node:child_process';
 import {once} from 'node:events';
 
+import {range} from 'es-toolkit';
+
 import {startBackend} from '../dev/backend/emulators';
 import {requireChromium} from '../dev/backend/prerequisites';
 
+// The Firestore emulator slows down with every client that it has served.
+const BROWSER_SHARD_COUNT = 4;
+
+const BROWSER_COMMANDS = range(1, BROWSER_SHARD_COUNT + 1).map(shard => [
+  'playwright',
+  'test',
+  '--project=flows',
+  `--shard=${shard}/${BROWSER_SHARD_COUNT}`,
+]);
+
 const COMMANDS_BY_SUITE = {
-  all: [
-    ['jest', '--maxWorkers=2'],
-    ['playwright', 'test', '--project=flows'],
-  ],
+  all: [['jest', '--maxWorkers=2'], ...BROWSER_COMMANDS],
   screenshots: [['playwright', 'test', '--project=screenshots']],
+};
+
+/** Runs a command against emulators of its own. Resolves to its exit code. */
+const runWithBackend = async ([command, ...commandArguments]) => {
+  const backend = await startBackend();
+  const [exitCode] = await once(spawn(command, commandArguments, {stdio: 'inherit'}), 'exit');
+  await backend.stop();
+  return exitCode;
 };
 
 const runSuite = async ([suiteName, ...extraArguments]) => {
   requireChromium();
-  const backend = await startBackend();
-
-  let hasFailed = false;
-  for (const [command, ...commandArguments] of COMMANDS_BY_SUITE[suiteName]) {
-    const child = spawn(command, [...commandArguments, ...extraArguments], {stdio: 'inherit'});
-    const [exitCode] = await once(child, 'exit');
-    hasFailed ||= exitCode !== 0;
+  const exitCodes = [];
+  for (const command of COMMANDS_BY_SUITE[suiteName]) {
+    exitCodes.push(await runWithBackend([...command, ...extraArguments]));
   }
-
-  await backend.stop();
-  process.exit(hasFailed ? 1 : 0);
+  process.exit(exitCodes.every(exitCode => exitCode === 0) ? 0 : 1);
 };
 
 runSuite(process.argv.slice(2));

@@ -50,7 +50,15 @@ export const createRuntime = async (services: Services): Promise<Runtime> => {
   const store = createStore();
   const queryClient = createQueryClient();
   const liveStore = new LiveStore(
-    (target, observer) => listenToTarget(backend.firestore, target, observer),
+    (target, observer) =>
+      listenToTarget(backend.firestore, target, {
+        ...observer,
+        // The refusal of one listener can hold back the member's update from the same commit.
+        onError: error => {
+          observer.onError(error);
+          sessionController.recheckMembership();
+        },
+      }),
     queryClient,
     clock,
   );

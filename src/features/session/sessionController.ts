@@ -35,6 +35,13 @@ export class SessionController {
     };
   }
 
+  /** Reads the member document again, as after a refusal that suggests a change of access. */
+  recheckMembership(): void {
+    if (this.user && this.store.getState().session.status === 'ready') {
+      this.startWatch(this.user);
+    }
+  }
+
   private async handleAccount(user: User | null): Promise<void> {
     this.user = user;
     this.stopWatch();
