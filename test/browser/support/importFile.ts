@@ -1,8 +1,4 @@
-import {clickButton} from './device';
+import {pickFile} from './media';
 
-export const chooseImportFile = async (page, content, buttonName = 'Choose a file') => {
-  const chooser = page.waitForEvent('filechooser');
-  await clickButton(page, buttonName);
-  const file = {name: '2027.csv', mimeType: 'text/csv', buffer: Buffer.from(content)};
-  await (await chooser).setFiles(file);
-};
+export const chooseImportFile = (page, content, buttonName = 'Choose a file') =>
+  pickFile(page, buttonName, {name: '2027.csv', bytes: content});

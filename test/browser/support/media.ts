@@ -1,12 +1,19 @@
+import {writeFileSync} from 'node:fs';
+
+import {test} from '@playwright/test';
+
 import {clickButton} from './device';
 
 /** Taps a source in the add-file sheet, and answers the picker with `file`. */
-export const pickFile = async (page, sourceLabel, {bytes, mime, name = 'file'}) => {
+export const pickFile = async (page, sourceLabel, {bytes, name = 'file'}) => {
   const [chooser] = await Promise.all([
     page.waitForEvent('filechooser'),
     clickButton(page, sourceLabel),
   ]);
-  await chooser.setFiles({name, mimeType: mime, buffer: Buffer.from(bytes)});
+  // A path reaches the browser at once, where a large buffer takes many seconds.
+  const path = test.info().outputPath(name);
+  writeFileSync(path, bytes);
+  await chooser.setFiles(path);
 };
 
 /** Waits until the topmost image inside `scope` has been decoded. Returns its size and its bytes. */
