@@ -5,13 +5,13 @@ import {test} from '@playwright/test';
 import {clickButton} from './device';
 
 /** Taps a source in the add-file sheet, and answers the picker with `file`. */
-export const pickFile = async (page, sourceLabel, {bytes, name = 'file'}) => {
+export const pickFile = async (page, sourceLabel, {bytes, mime, name}) => {
   const [chooser] = await Promise.all([
     page.waitForEvent('filechooser'),
     clickButton(page, sourceLabel),
   ]);
   // A path reaches the browser at once, where a large buffer takes many seconds.
-  const path = test.info().outputPath(name);
+  const path = test.info().outputPath(name ?? mime.replace('/', '.'));
   writeFileSync(path, bytes);
   await chooser.setFiles(path);
 };
