@@ -10,16 +10,17 @@ import {requireChromium} from '../dev/backend/prerequisites';
 // The Firestore emulator slows down with every client that it has served.
 const BROWSER_SHARD_COUNT = 4;
 
-const BROWSER_COMMANDS = range(1, BROWSER_SHARD_COUNT + 1).map(shard => [
-  'playwright',
-  'test',
-  '--project=flows',
-  `--shard=${shard}/${BROWSER_SHARD_COUNT}`,
-]);
+const listShardCommands = projectName =>
+  range(1, BROWSER_SHARD_COUNT + 1).map(shard => [
+    'playwright',
+    'test',
+    `--project=${projectName}`,
+    `--shard=${shard}/${BROWSER_SHARD_COUNT}`,
+  ]);
 
 const COMMANDS_BY_SUITE = {
-  all: [['jest', '--maxWorkers=2'], ...BROWSER_COMMANDS],
-  screenshots: [['playwright', 'test', '--project=screenshots']],
+  all: [['jest', '--maxWorkers=2'], ...listShardCommands('flows')],
+  screenshots: listShardCommands('screenshots'),
 };
 
 /** Runs a command against emulators of its own. Resolves to its exit code. */

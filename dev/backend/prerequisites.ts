@@ -4,7 +4,13 @@ import which from 'which';
 
 import {LOOPBACK_HOST} from '../settings';
 
-const CHROMIUM_COMMANDS = ['chromium', 'chromium-browser', 'google-chrome'];
+// The headless shell comes first: it starts no browser UI process for each context.
+const CHROMIUM_COMMANDS = [
+  'chromium-headless-shell',
+  'chromium',
+  'chromium-browser',
+  'google-chrome',
+];
 
 export const exitWithMessage = (message: string): never => {
   console.error(message);
