@@ -2,7 +2,7 @@ import {range} from 'es-toolkit';
 
 import type {Resident} from '../residents/resident';
 
-export const MAX_LINES_PER_PART = 40_000;
+export const MAX_LINES_PER_PART = 80_000;
 
 type SortableResident = Pick<Resident, 'id' | 'sortName'>;
 

@@ -10,6 +10,9 @@ const variants = [...ROLES, 'visitor'].flatMap(role =>
   LANGUAGES.flatMap(language => ['phone', 'tablet'].map(device => ({role, language, device}))),
 );
 
+// Lets the shards divide this file's tests.
+test.describe.configure({mode: 'parallel'});
+
 for (const {role, language, device} of variants) {
   const screens = SCREENS.filter(
     screen => screen.roles.includes(role) && screenNamePattern.test(screen.name),

@@ -3,7 +3,7 @@ import {setResidentStatusCall} from '../../domain/residents/calls';
 import {readPdf} from '../support/pdfText';
 import {createTestHome} from '../support/testHome';
 import {setUpTestServer} from '../support/testServer';
-import {parseParisTime} from '../support/time';
+import {MONDAY, parseParisTime} from '../support/time';
 
 const server = setUpTestServer();
 let home;
@@ -50,6 +50,30 @@ test('each resident is in exactly one part', async () => {
     ['Fatima Benaïssa'],
     ['Left After', 'Odette Lemaire'],
   ]);
+});
+
+test('a report of one part has the same text as its residents in two parts', async () => {
+  const otherHome = await createTestHome(server);
+  const residentIds = [otherHome.residentId, await otherHome.addResident({fullName: 'Zoé Roux'})];
+  for (const [index, residentId] of residentIds.entries()) {
+    const submitEntry = (time, entry) =>
+      otherHome.submitEntry(otherHome.nurse, {residentId, at: parseParisTime(time), ...entry});
+    await otherHome.prescribe({residentId, strength: `${index + 5} mg`});
+    for (const time of ['06:30', '05:00']) {
+      await submitEntry(time, {kind: 'vital', type: 'pulse', value1: 70 + index});
+      await submitEntry(time, {kind: 'note', noteKind: 'care', body: `Note ${index} at ${time}`});
+    }
+  }
+  const readLines = async overrides => {
+    const input = {period: 'day', startDate: MONDAY, language: 'en', ...overrides};
+    const {pdfBase64} = await server.call(otherHome.admin, buildReportCall, input);
+    return (await readPdf(pdfBase64)).lines;
+  };
+
+  const parts = await Promise.all([1, 2].map(part => readLines({part, partBoundaries: ['m']})));
+
+  expect(parts[1].join()).toContain('Note 1 at 05:00');
+  expect(await readLines({})).toEqual(parts.flat());
 });
 
 test('a part past the last is refused', async () => {

@@ -134,7 +134,9 @@ class TableWriter {
   }
 
   private layOutCell(cell: Cell, {start, width, align}: Span & {align?: Alignment}): CellLayout {
-    const texts = [cell].flat().map(text => (typeof text === 'string' ? {text} : text));
+    const texts = (Array.isArray(cell) ? cell : [cell]).map(text =>
+      typeof text === 'string' ? {text} : text,
+    );
     // Centred text may use the padding, so that initials fit a day's narrow column.
     const textWidth = align === 'center' ? width : width - 2 * this.padding.horizontal;
     const lines = texts

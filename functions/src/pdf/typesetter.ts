@@ -31,7 +31,7 @@ export const getTextHeight = (lines: TextLine[]): number => sumBy(lines, line =>
 /** Wraps, orders and draws text of either direction. pdfkit alone scrambles mixed text. */
 export class Typesetter {
   /** A dose log repeats the same few hundred texts thousands of times. */
-  private readonly shapeCache = new Map<string, LineShape[]>();
+  private readonly lineCache = new Map<string, TextLine[]>();
 
   constructor(
     private readonly document: PDFKit.PDFDocument,
@@ -39,16 +39,16 @@ export class Typesetter {
   ) {}
 
   layOutText(text: string, maxWidth: number, style: TextStyle = {}): TextLine[] {
-    const {size = FONT_SIZES.body, isBold = false} = style;
-    const cacheKey = `${size}|${isBold}|${maxWidth}|${text}`;
-    let shapes = this.shapeCache.get(cacheKey);
-    if (!shapes) {
-      shapes = this.shapeText(text, maxWidth, size, isBold);
+    const {size = FONT_SIZES.body, isBold = false, color, isStruck} = style;
+    const cacheKey = `${size}|${isBold}|${color}|${isStruck}|${maxWidth}|${text}`;
+    let lines = this.lineCache.get(cacheKey);
+    if (!lines) {
+      lines = this.shapeText(text, maxWidth, size, isBold).map(shape => ({style, ...shape}));
       if (text.length <= MAX_CACHED_TEXT_LENGTH) {
-        this.shapeCache.set(cacheKey, shapes);
+        this.lineCache.set(cacheKey, lines);
       }
     }
-    return shapes.map(shape => ({style, ...shape}));
+    return lines;
   }
 
   drawLine({runs, width, size, style}: TextLine, left: number, top: number): void {

@@ -1,4 +1,4 @@
-import {chunk, sortBy, uniqBy} from 'es-toolkit';
+import {chunk, groupBy, mapValues, sortBy, uniqBy} from 'es-toolkit';
 import type {z} from 'zod';
 
 import {Refusal} from '../../../domain/calls/refusal';
@@ -8,7 +8,7 @@ import type {Period} from '../../../domain/reports/period';
 import {queryResidentsLeftSince} from '../../../domain/reports/queries';
 import {queryActiveResidents} from '../../../domain/residents/queries';
 import {type Resident, RESIDENTS} from '../../../domain/residents/resident';
-import type {ResidentScope} from '../../../domain/store/query';
+import {MAX_IN_FILTER_SIZE} from '../../../domain/store/query';
 import type {MemberContext} from '../calls/handler';
 import type {PdfWriter} from '../pdf/pdfWriter';
 import {requireDocument} from '../store/operation';
@@ -16,14 +16,10 @@ import type {Wording} from '../wording/createWording';
 import {addNothingRecorded} from './addListing';
 import {addResidentSection} from './addResidentSection';
 import {createPdf, type DocumentOptions} from './createPdf';
-import {RESIDENTS_PER_QUERY} from './createRecordLoader';
-import {prefetch} from './prefetch';
+import type {ResidentBatch} from './readRecords';
 import {recordExport} from './recordExport';
 
-/** The number of batches of residents that are read while an earlier one is laid out. */
-const PREFETCH_COUNT = 3;
-
-type Records = Record<string, unknown[]>;
+type Records = Record<string, {residentId: string}[]>;
 
 /** A document with one section for each resident. */
 export type ResidentsDocument<T extends Records> = DocumentOptions & {
@@ -34,7 +30,8 @@ export type ResidentsDocument<T extends Records> = DocumentOptions & {
   listExtraResidentIds?: () => Promise<string[]>;
   /** Estimates the size of the document for all residents, which decides the number of parts. */
   estimateLineCount: (residentCount: number) => Promise<number>;
-  loadRecords: (scope: ResidentScope & Period) => Promise<T>;
+  loadRecords: (batch: ResidentBatch) => Promise<T>;
+  /** Lays out one resident's share of what `loadRecords` returned. */
   addRecords: (pdf: PdfWriter, records: T) => void;
 };
 
@@ -69,7 +66,13 @@ const formatPeriod = ({formatDate}: Wording, {firstDate, lastDate}: Period): str
 const isEmpty = (records: Records): boolean =>
   Object.values(records).every(list => list.length === 0);
 
-/** Builds and audits the requested part. Only a few residents' records are in memory at a time. */
+/** Returns a function that selects one resident's share of `records`. */
+const indexByResident = <T extends Records>(records: T): ((residentId: string) => T) => {
+  const groups = mapValues(records, list => groupBy(list, record => record.residentId));
+  return residentId => mapValues(groups, group => group[residentId] ?? []) as T;
+};
+
+/** Builds and audits the requested part. */
 export const buildResidentsPdf = async <T extends Records>(
   context: MemberContext,
   input: Input,
@@ -84,20 +87,24 @@ export const buildResidentsPdf = async <T extends Records>(
 
   const pdf = createPdf(context, input.language, document);
   const periodText = formatPeriod(pdf.wording, period);
-  const loadSection = async (resident: Resident) => {
-    const scope = {...period, facilityId: resident.facilityId, residentId: resident.id};
-    return {resident, records: await loadRecords(scope)};
-  };
   const partResidents = residents.filter(
     resident => getPartNumber(resident, boundaries) === input.part,
   );
-  const batches = prefetch(chunk(partResidents, RESIDENTS_PER_QUERY), PREFETCH_COUNT, batch =>
-    Promise.all(batch.map(loadSection)),
-  );
+  // Only a size estimated in this call shows that the facility's records fit in memory.
+  const isWholeFacility = partCount === 1 && !input.residentId && !input.partBoundaries;
+  const batches = isWholeFacility ? [partResidents] : chunk(partResidents, MAX_IN_FILTER_SIZE);
 
   let sectionCount = 0;
-  for await (const sections of batches) {
-    for (const {resident, records} of sections) {
+  for (const batchResidents of batches) {
+    const batchRecords = await loadRecords({
+      firestore: context.dependencies.firestore,
+      scope: {...period, facilityId: context.facility.id},
+      residentIds: batchResidents.map(resident => resident.id),
+      isWholeFacility,
+    });
+    const selectRecords = indexByResident(batchRecords);
+    for (const resident of batchResidents) {
+      const records = selectRecords(resident.id);
       const isOptional = document.omitsEmptySections || resident.admittedAt > period.lastDate;
       if (input.residentId || !isOptional || !isEmpty(records)) {
         addResidentSection(pdf, resident, periodText, () => addRecords(pdf, records));

@@ -22,11 +22,12 @@ import type {Cell, Table} from '../pdf/table';
 import {addListing, addNothingRecorded} from '../reports/addListing';
 import {buildResidentsPdf} from '../reports/buildResidentsPdf';
 import {describeAuthor} from '../reports/describeAuthor';
+import {readRecords} from '../reports/readRecords';
 import {requireDocument} from '../store/operation';
 import {readAll} from '../store/reads';
 import type {Wording} from '../wording/createWording';
 
-const ESTIMATED_LINES_PER_RESIDENT = 100;
+const ESTIMATED_LINES_PER_RESIDENT = 200;
 
 const describeLine = (wording: Wording, line: RegisterLine, heading: string): Cell[] => {
   const {terms, interpolate, joinParts, formatInstant} = wording;
@@ -61,9 +62,12 @@ const buildRegisterTable = (wording: Wording, lines: RegisterLine[], heading: st
   };
 };
 
-/** Splits a resident's entries, oldest first, into one register per order that was in use. */
+const groupByOrder = <T extends StockEntry>(entries: T[]): T[][] =>
+  Object.values(groupBy(entries, entry => entry.prescriptionId));
+
+/** Splits entries, oldest first, into one register per order that was in use. */
 const listRegisters = (entries: StockEntry[], period: Period): RegisterLine[][] =>
-  Object.values(groupBy(entries, entry => entry.prescriptionId))
+  groupByOrder(entries)
     .map(orderEntries =>
       buildRegisterLines(
         orderEntries.toReversed(),
@@ -116,16 +120,13 @@ export const buildRegister = handleMemberCall(buildRegisterCall, (input, context
     omitsEmptySections: true,
     listExtraResidentIds: () => listResidentIdsWithStock(context, period.from),
     estimateLineCount: async residentCount => residentCount * ESTIMATED_LINES_PER_RESIDENT,
-    loadRecords: async scope => {
-      const entries = await readAll(
-        context.dependencies.firestore,
-        queryResidentStockEntries(scope),
-      );
-      return {registers: listRegisters(entries, period)};
+    loadRecords: async batch => {
+      const entries = await readRecords(batch, {queryResident: queryResidentStockEntries});
+      return {lines: listRegisters(entries, period).flat()};
     },
-    addRecords: (pdf, {registers}) => {
-      registers.forEach(lines => addRegister(pdf, lines, period));
-      if (registers.length === 0) {
+    addRecords: (pdf, {lines}) => {
+      groupByOrder(lines).forEach(orderLines => addRegister(pdf, orderLines, period));
+      if (lines.length === 0) {
         addNothingRecorded(pdf);
       }
     },

@@ -11,9 +11,9 @@ import {FONT_SIZES} from '../../pdf/theme';
 import type {Wording} from '../../wording/createWording';
 import {addListing} from '../addListing';
 import {buildResidentsPdf} from '../buildResidentsPdf';
-import {createRecordLoader} from '../createRecordLoader';
 import {buildDoseTable, buildPrnTable} from '../doses/doseTables';
-import {createDoseLoader} from '../doses/loadDoses';
+import {loadDoses} from '../doses/loadDoses';
+import {readRecords} from '../readRecords';
 import {EXCEPTION_MARK, isException} from './chartCodes';
 import {buildChartGrid, NO_DOSE_MARK} from './chartGrid';
 import {
@@ -25,7 +25,7 @@ import {
 import {assignInitials, type Signer} from './initials';
 
 /** Gives 100 residents to a part. */
-const ESTIMATED_LINES_PER_RESIDENT = 400;
+const ESTIMATED_LINES_PER_RESIDENT = 800;
 
 const listSigners = ({doses, prnEntries}: ChartRecords): Signer[] =>
   [...doses.flatMap(dose => dose.entries), ...prnEntries].flatMap(({memberId, memberName}) =>
@@ -77,23 +77,19 @@ const addChart = (pdf: PdfWriter, records: ChartRecords, context: ChartContext):
 
 export const buildMedicationChart = handleMemberCall(buildMedicationChartCall, (input, context) => {
   const {facility, now} = context;
-  const {firestore} = context.dependencies;
   const period = getPeriod('month', getFirstDate(input.month), facility.timezone);
   const chartContext = {facility, period, now};
-  const loadDoses = createDoseLoader(firestore);
-  const loadPrnEntries = createRecordLoader(firestore, queryPrnEntriesInPeriod);
-  const loadOrders = createRecordLoader(firestore, queryActivePrescriptions);
 
   return buildResidentsPdf(context, input, {
     getTitle: ({terms}) => terms.reports.kinds.medicationChart.title,
     isLandscape: true,
     period,
     estimateLineCount: async residentCount => residentCount * ESTIMATED_LINES_PER_RESIDENT,
-    loadRecords: async scope => {
+    loadRecords: async batch => {
       const [doses, prnEntries, orders] = await Promise.all([
-        loadDoses(scope),
-        loadPrnEntries(scope),
-        loadOrders(scope),
+        loadDoses(batch),
+        readRecords(batch, {queryResident: queryPrnEntriesInPeriod}),
+        readRecords(batch, {queryResident: queryActivePrescriptions}),
       ]);
       return {doses, prnEntries, orders: selectCurrentOrders(orders, chartContext)};
     },

@@ -1,3 +1,4 @@
+import {sortBy} from 'es-toolkit';
 import type {Firestore} from 'firebase-admin/firestore';
 
 import {countDoses} from '../../../../domain/doses/doseSummary';
@@ -23,15 +24,15 @@ import {FONT_SIZES} from '../../pdf/theme';
 import {countDocuments} from '../../store/reads';
 import {addListing, addNothingRecorded} from '../addListing';
 import {buildResidentsPdf} from '../buildResidentsPdf';
-import {createRecordLoader} from '../createRecordLoader';
 import {buildDoseTable, buildPrnTable} from '../doses/doseTables';
 import {STATE_TONES} from '../doses/doseText';
-import {createDoseLoader, type PrintedDose} from '../doses/loadDoses';
+import {loadDoses, type PrintedDose} from '../doses/loadDoses';
+import {readRecords} from '../readRecords';
 import {buildNoteTable, buildReadingTable} from './recordTables';
 import {buildVitalCharts} from './vitalCharts';
 
 /** Far above a typical note, so that a part of long notes still fits in one answer. */
-const ESTIMATED_LINES_PER_NOTE = 10;
+const ESTIMATED_LINES_PER_NOTE = 20;
 const ESTIMATED_LINES_PER_SECTION = 50;
 
 const estimateRecordLines = async (
@@ -78,10 +79,6 @@ export const buildReport = handleMemberCall(buildReportCall, (input, context) =>
   const {facility, now} = context;
   const {firestore} = context.dependencies;
   const period = getPeriod(input.period, input.startDate, facility.timezone);
-  const loadReadings = createRecordLoader(firestore, queryReadingsInPeriod);
-  const loadDoses = createDoseLoader(firestore);
-  const loadPrnEntries = createRecordLoader(firestore, queryPrnEntriesInPeriod);
-  const loadNotes = createRecordLoader(firestore, queryNotesInPeriod);
 
   return buildResidentsPdf(context, input, {
     getTitle: ({terms}) => terms.reports.kinds.clinicalReport.title,
@@ -89,14 +86,20 @@ export const buildReport = handleMemberCall(buildReportCall, (input, context) =>
     estimateLineCount: async residentCount =>
       residentCount * ESTIMATED_LINES_PER_SECTION +
       (await estimateRecordLines(firestore, {...period, facilityId: facility.id})),
-    loadRecords: async scope => {
+    loadRecords: async batch => {
       const [readings, doses, prnEntries, notes] = await Promise.all([
-        loadReadings(scope),
-        loadDoses(scope),
-        loadPrnEntries(scope),
-        loadNotes(scope),
+        readRecords(batch, {
+          queryResident: queryReadingsInPeriod,
+          queryFacility: queryFacilityReadingsInPeriod,
+        }),
+        loadDoses(batch),
+        readRecords(batch, {queryResident: queryPrnEntriesInPeriod}),
+        readRecords(batch, {
+          queryResident: queryNotesInPeriod,
+          queryFacility: queryFacilityNotesInPeriod,
+        }),
       ]);
-      return {readings, doses, prnEntries, notes};
+      return {readings, doses, prnEntries, notes: sortBy(notes, ['createdAt'])};
     },
     addRecords: (pdf, {readings, doses, prnEntries, notes}) => {
       const {wording} = pdf;

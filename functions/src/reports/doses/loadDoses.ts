@@ -1,11 +1,11 @@
 import {sortBy} from 'es-toolkit';
-import type {Firestore} from 'firebase-admin/firestore';
 
 import type {DoseEvent} from '../../../../domain/doses/dose';
-import {queryDosesInPeriod} from '../../../../domain/reports/queries';
-import {createRecordLoader, type RecordLoader} from '../createRecordLoader';
+import {queryDosesInPeriod, queryFacilityDosesInPeriod} from '../../../../domain/reports/queries';
+import {readRecords, type ResidentBatch} from '../readRecords';
 
 export const PRINTED_FIELDS = [
+  'residentId',
   'prescriptionId',
   'drug',
   'strength',
@@ -20,8 +20,12 @@ export const PRINTED_FIELDS = [
 
 export type PrintedDose = Pick<DoseEvent, (typeof PRINTED_FIELDS)[number]>;
 
-/** The loader returns a resident's doses in order of time. */
-export const createDoseLoader = (firestore: Firestore): RecordLoader<PrintedDose> => {
-  const loadDoses = createRecordLoader(firestore, queryDosesInPeriod, PRINTED_FIELDS);
-  return async scope => sortBy(await loadDoses(scope), ['localDate', 'localTime', 'drug']);
+/** Returns the batch's doses in order of time. */
+export const loadDoses = async (batch: ResidentBatch): Promise<PrintedDose[]> => {
+  const doses = await readRecords(batch, {
+    queryResident: queryDosesInPeriod,
+    queryFacility: queryFacilityDosesInPeriod,
+    fields: PRINTED_FIELDS,
+  });
+  return sortBy(doses, ['localDate', 'localTime', 'drug']);
 };
