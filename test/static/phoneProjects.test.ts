@@ -41,6 +41,19 @@ test.each(readdirSync('assets/fonts').filter(name => name.endsWith('.ttf')))(
   },
 );
 
+test.each(readdirSync('ios/Laylak').filter(name => name.endsWith('.swift')))(
+  'iOS compiles %s',
+  fileName => {
+    expect(xcodeProject).toContain(`${fileName} in Sources */,`);
+  },
+);
+
+test('iOS declares the scene delegate that the iOS 27 SDK requires', () => {
+  expect(infoPlist).toMatch(
+    /<key>UISceneDelegateClassName<\/key>\s*<string>\$\(PRODUCT_MODULE_NAME\)\.SceneDelegate</,
+  );
+});
+
 test('both projects register the scheme of the app’s links', () => {
   const scheme = LINK_PREFIX.replace('://', '');
   expect(infoPlist).toContain(`<string>${scheme}</string>`);

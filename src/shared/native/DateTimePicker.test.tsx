@@ -1,4 +1,5 @@
 import {fireEvent, render, screen} from '@testing-library/react-native';
+import {Modal} from 'react-native';
 
 import {DateTimePicker} from './DateTimePicker';
 
@@ -34,6 +35,12 @@ test('the picker runs in UTC, and its result is read in UTC', () => {
 
   expect(getNativePicker().props.timeZoneName).toBe('UTC');
   expect(onConfirm).toHaveBeenCalledWith('23:45');
+});
+
+test('the picker does not force an iPhone into portrait', () => {
+  renderPicker('date', '2027-01-11');
+
+  expect(screen.UNSAFE_getByType(Modal).props.supportedOrientations).toContain('landscape');
 });
 
 test('cancelling confirms nothing', () => {

@@ -3,6 +3,9 @@ import DateTimePickerModal from 'react-native-modal-datetime-picker';
 
 import type {DateTimePickerProps} from '../ports/dateTimePicker';
 
+// By default, a modal forces an iPhone into portrait.
+const IOS_MODAL_PROPS = {supportedOrientations: ['portrait', 'landscape']};
+
 // The picker runs in UTC, so the device's zone and its clock changes cannot shift a value.
 export const DateTimePicker = ({
   mode,
@@ -32,6 +35,7 @@ export const DateTimePicker = ({
       locale={language === 'en' ? 'en_GB' : language}
       confirmTextIOS={labels.confirm}
       cancelTextIOS={labels.cancel}
+      modalPropsIOS={IOS_MODAL_PROPS}
       onConfirm={handleConfirm}
       onCancel={onCancel}
     />

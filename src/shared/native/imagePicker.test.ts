@@ -21,12 +21,27 @@ beforeEach(() => {
   fakeFiles.set('/app/tmp/c.gif', Buffer.from('GIF89a'));
 });
 
+afterEach(() => jest.useRealTimers());
+
 test('returns the bytes of the picked photo with their real type', async () => {
   launchImageLibrary.mockResolvedValue({assets: [ASSET]});
   expect(await imagePicker.pickImage('library', 2048)).toMatchObject({
     bytes: JPEG_BYTES,
     mime: 'image/jpeg',
   });
+});
+
+test('on iOS, returns a library photo only after the picker’s dismissal animation', async () => {
+  jest.useFakeTimers();
+  launchImageLibrary.mockResolvedValue({assets: [ASSET]});
+  const onPick = jest.fn();
+  imagePicker.pickImage('library', 2048).then(onPick);
+
+  await jest.advanceTimersByTimeAsync(500);
+  expect(onPick).not.toHaveBeenCalled();
+
+  await jest.runAllTimersAsync();
+  expect(onPick).toHaveBeenCalledTimes(1);
 });
 
 test('has a camera photo downscaled and re-encoded', async () => {

@@ -1,3 +1,5 @@
+import {delay} from 'es-toolkit';
+import {Platform} from 'react-native';
 import {type CameraOptions, launchCamera, launchImageLibrary} from 'react-native-image-picker';
 
 import {Refusal} from '../../../domain/calls/refusal';
@@ -13,6 +15,12 @@ const OPTIONS: CameraOptions = {
   presentationStyle: 'fullScreen',
 };
 
+/**
+ * On iOS, launchImageLibrary resolves before the picker's dismissal animation has ended. UIKit
+ * ignores the dismissal of the modal beneath it until then, which leaves the app unresponsive.
+ */
+const IOS_PICKER_DISMISSAL_MS = 700;
+
 export const imagePicker: ImagePicker = {
   pickImage: async (source, maxEdgePixels) => {
     const launchPicker = source === 'camera' ? launchCamera : launchImageLibrary;
@@ -21,6 +29,9 @@ export const imagePicker: ImagePicker = {
       maxWidth: maxEdgePixels,
       maxHeight: maxEdgePixels,
     });
+    if (source === 'library' && Platform.OS === 'ios') {
+      await delay(IOS_PICKER_DISMISSAL_MS);
+    }
     if (didCancel) {
       return null;
     }

@@ -1,9 +1,10 @@
 import type {ReactNode} from 'react';
-import {KeyboardAvoidingView, Modal, StyleSheet} from 'react-native';
+import {KeyboardAvoidingView, Modal, Platform, StyleSheet} from 'react-native';
 import {GestureHandlerRootView} from 'react-native-gesture-handler';
 
 import {useDirection} from '../../hooks/useLanguage';
 import {useServices} from '../../ports/services';
+import {LayerPortal, OverlayLayer, useIsInsideLayer} from './OverlayLayer';
 
 type OverlayProps = {label: string; onClose: () => void; children: ReactNode};
 
@@ -11,6 +12,14 @@ type OverlayProps = {label: string; onClose: () => void; children: ReactNode};
 export const Overlay = ({label, onClose, children}: OverlayProps) => {
   const {DirectionView} = useServices().layoutDirection;
   const direction = useDirection();
+  const isNested = useIsInsideLayer();
+  const layer = <OverlayLayer onClose={onClose}>{children}</OverlayLayer>;
+
+  // If two nested modals unmount together, iOS dismisses only the inner one. The outer one then
+  // blocks every touch, so a nested overlay shares its parent's modal.
+  if (isNested && Platform.OS === 'ios') {
+    return <LayerPortal>{layer}</LayerPortal>;
+  }
   return (
     <Modal
       transparent
@@ -21,12 +30,8 @@ export const Overlay = ({label, onClose, children}: OverlayProps) => {
       onRequestClose={onClose}
     >
       <GestureHandlerRootView style={styles.fill}>
-        <KeyboardAvoidingView
-          behavior="padding"
-          style={styles.fill}
-          onAccessibilityEscape={onClose}
-        >
-          <DirectionView direction={direction}>{children}</DirectionView>
+        <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+          <DirectionView direction={direction}>{layer}</DirectionView>
         </KeyboardAvoidingView>
       </GestureHandlerRootView>
     </Modal>
