@@ -1,6 +1,11 @@
 import {maxBy, sortBy} from 'es-toolkit';
 
-import {MAX_PRN_INTERVAL_HOURS, type PrnLimits} from '../prescriptions/prescription';
+import {shareIngredient} from '../medicines/lookup';
+import {
+  MAX_PRN_INTERVAL_HOURS,
+  type Prescription,
+  type PrnLimits,
+} from '../prescriptions/prescription';
 import {addMilliseconds, DAY_MS, getElapsedMs, HOUR_MS} from '../time/duration';
 import {addDays, listDates, type LocalDate} from '../time/localDate';
 import type {PrnEntry} from './prnEntry';
@@ -15,7 +20,15 @@ export type PrnStatus = {lastGivenAt: Date | null; countIn24Hours: number; block
 
 type TimedEntry = Pick<PrnEntry, 'at' | 'retractedAt'>;
 
-/** Applies an order's limits to a dose at `at`, given the order's earlier entries. */
+/** Other orders of the same ingredient count too, so that a replacement order resets nothing. */
+export const selectCountedEntries = (order: Prescription, entries: PrnEntry[]): PrnEntry[] =>
+  entries.filter(
+    entry =>
+      entry.prescriptionId === order.id ||
+      (entry.residentId === order.residentId && shareIngredient(entry.drug, order.drug)),
+  );
+
+/** Applies an order's limits to a dose at `at`, given the earlier entries that count toward them. */
 export const getPrnStatus = (
   {minIntervalHours, maxPerDay}: PrnLimits,
   entries: TimedEntry[],

@@ -1,5 +1,5 @@
 import type {PrescriptionScope} from '../prescriptions/prescription';
-import type {FacilityScope, Query} from '../store/query';
+import type {FacilityScope, Query, ResidentScope} from '../store/query';
 import type {LocalDate} from '../time/localDate';
 import {PRN_ENTRIES, type PrnEntry} from './prnEntry';
 
@@ -12,6 +12,20 @@ export const queryPrnEntriesOfDate = ({
     ['facilityId', '==', facilityId],
     ['localDate', '==', localDate],
   ],
+});
+
+export const queryResidentPrnEntries = ({
+  facilityId,
+  residentId,
+  from,
+}: ResidentScope & {from: Date}): Query<PrnEntry> => ({
+  collection: PRN_ENTRIES,
+  filters: [
+    ['facilityId', '==', facilityId],
+    ['residentId', '==', residentId],
+    ['at', '>=', from],
+  ],
+  orderBy: [['at', 'asc']],
 });
 
 export const queryLastPrnEntry = ({

@@ -1,6 +1,7 @@
 import {DOSE_EVENTS, type DoseEvent} from '../doses/dose';
 import {type Note, NOTES} from '../notes/note';
-import {PRN_ENTRIES, type PrnEntry} from '../prn/prnEntry';
+import type {PrnEntry} from '../prn/prnEntry';
+import {queryResidentPrnEntries} from '../prn/queries';
 import {type Resident, RESIDENTS} from '../residents/resident';
 import type {FacilityScope, Query, ResidentScope} from '../store/query';
 import {VITAL_READINGS, type VitalReading} from '../vitals/vitalReading';
@@ -36,21 +37,10 @@ export const queryDosesInPeriod = (scope: ResidentScope & Period): Query<DoseEve
   return {...query, filters: [...query.filters, ['residentId', '==', scope.residentId]]};
 };
 
-export const queryPrnEntriesInPeriod = ({
-  facilityId,
-  residentId,
-  from,
-  to,
-}: ResidentScope & Period): Query<PrnEntry> => ({
-  collection: PRN_ENTRIES,
-  filters: [
-    ['facilityId', '==', facilityId],
-    ['residentId', '==', residentId],
-    ['at', '>=', from],
-    ['at', '<', to],
-  ],
-  orderBy: [['at', 'asc']],
-});
+export const queryPrnEntriesInPeriod = (scope: ResidentScope & Period): Query<PrnEntry> => {
+  const query = queryResidentPrnEntries(scope);
+  return {...query, filters: [...query.filters, ['at', '<', scope.to]]};
+};
 
 export const queryFacilityReadingsInPeriod = ({
   facilityId,

@@ -246,6 +246,7 @@ describe('a PRN dose', () => {
       minIntervalHours: 4,
       maxPerDay: 4,
     });
+    await stopOrder(prescriptionId);
     setTime('2027-01-12 04:00');
   });
 
@@ -267,6 +268,40 @@ describe('a PRN dose', () => {
     await givePrn('2027-01-12 02:00');
     await givePrn('23:30');
     expect(await listAlertKinds()).toEqual(['prnLimit']);
+  });
+
+  const replaceOrder = async (order = {}) => {
+    const replacedOrderId = prnOrderId;
+    await stopOrder(replacedOrderId);
+    const limits = {prn: true, slots: [], minIntervalHours: 4, maxPerDay: 1};
+    prnOrderId = await prescribe({
+      drug: 'Paracétamol',
+      startDate: '2027-01-12',
+      ...limits,
+      ...order,
+    });
+    return replacedOrderId;
+  };
+
+  test('counts toward the limit of a replacement order', async () => {
+    await givePrn('20:00');
+    await replaceOrder();
+    await givePrn('2027-01-12 04:00');
+    expect(await listAlertKinds()).toEqual(['prnLimit']);
+  });
+
+  test('that syncs late counts toward the limit of a replacement order', async () => {
+    const replacedOrderId = await replaceOrder();
+    await givePrn('2027-01-12 04:00');
+    await givePrn('20:00', {prescriptionId: replacedOrderId});
+    expect(await listAlertKinds()).toEqual(['prnLimit']);
+  });
+
+  test('does not count toward the limit of another ingredient', async () => {
+    await givePrn('20:00');
+    await replaceOrder({drug: 'Ibuprofen'});
+    await givePrn('2027-01-12 04:00');
+    expect(await listAlertKinds()).toEqual([]);
   });
 
   test('that was retracted counts toward no limit', async () => {

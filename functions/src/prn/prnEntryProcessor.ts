@@ -1,3 +1,5 @@
+import {uniq} from 'es-toolkit';
+
 import {
   buildVersionId,
   formatMedicineName,
@@ -9,8 +11,8 @@ import {
 } from '../../../domain/prescriptions/prescription';
 import {PRN_ENTRIES, type PrnEntry} from '../../../domain/prn/prnEntry';
 import {buildPrnEntry, prnEntrySchema} from '../../../domain/prn/prnEntryInput';
-import {listLimitBreaches} from '../../../domain/prn/prnLimits';
-import {queryOrderPrnEntries} from '../../../domain/prn/queries';
+import {listLimitBreaches, selectCountedEntries} from '../../../domain/prn/prnLimits';
+import {queryResidentPrnEntries} from '../../../domain/prn/queries';
 import {addMilliseconds, HOUR_MS} from '../../../domain/time/duration';
 import {raiseAlert} from '../alerts/raiseAlert';
 import {openDoseChart} from '../doses/doseChart';
@@ -34,18 +36,28 @@ const raisePrnAlert = (
     },
   });
 
+/** Also rechecks the later doses that `entry` counts toward, each against its own order. */
 const checkLimits = async (
   context: EntryContext,
   order: Prescription,
   entry: PrnEntry,
 ): Promise<void> => {
-  const {facilityId, prescriptionId} = entry;
-  const since = addMilliseconds(entry.at, -MAX_PRN_INTERVAL_HOURS * HOUR_MS);
-  const entries = await context.changes.list(
-    queryOrderPrnEntries({facilityId, prescriptionId, since}),
-  );
-  for (const breach of listLimitBreaches(order, entries).filter(({at}) => at >= entry.at)) {
-    await raisePrnAlert(context, 'prnLimit', breach);
+  const from = addMilliseconds(entry.at, -MAX_PRN_INTERVAL_HOURS * HOUR_MS);
+  const entries = await context.changes.list(queryResidentPrnEntries({...entry, from}));
+
+  const isRechecked = ({at}: PrnEntry): boolean => at >= entry.at;
+
+  for (const id of uniq(entries.filter(isRechecked).map(({prescriptionId}) => prescriptionId))) {
+    const checkedOrder =
+      id === entry.prescriptionId
+        ? {...order, id}
+        : await requireDocument(context, PRESCRIPTIONS, id);
+    const countedEntries = selectCountedEntries(checkedOrder, entries);
+    if (countedEntries.some(counted => counted.id === entry.id)) {
+      for (const breach of listLimitBreaches(checkedOrder, countedEntries).filter(isRechecked)) {
+        await raisePrnAlert(context, 'prnLimit', breach);
+      }
+    }
   }
 };
 

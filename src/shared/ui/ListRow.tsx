@@ -13,26 +13,33 @@ type ListRowProps = Omit<TappableProps, 'children'> & {
   title: string;
   titleVariant?: TextVariant;
   subtitle?: string;
+  /** A further line below the subtitle. */
+  detail?: string;
   leading?: ReactNode;
   /** Replaces the chevron, and drops below the text when the row is too narrow for both. */
   trailing?: ReactNode;
+  /** The width that the text keeps beside `trailing`. */
+  minTextWidth?: number;
 };
 
 export const ListRow = ({
   title,
   titleVariant = 'strong',
   subtitle,
+  detail,
   leading,
   trailing,
+  minTextWidth = 130,
   ...tappableProps
 }: ListRowProps) => {
   const content = (
     <Row style={styles.row}>
       {leading}
       <Row gap="small" isFilling isWrapping>
-        <View style={styles.text}>
+        <View style={[styles.text, {flexBasis: minTextWidth}]}>
           <AppText variant={titleVariant}>{title}</AppText>
           {subtitle ? <AppText variant="caption">{subtitle}</AppText> : null}
+          {detail ? <AppText variant="caption">{detail}</AppText> : null}
         </View>
         {trailing}
       </Row>
@@ -50,5 +57,5 @@ export const ListRow = ({
 
 const styles = StyleSheet.create({
   row: {paddingVertical: spacing.small},
-  text: {flexGrow: 1, flexShrink: 1, flexBasis: 130},
+  text: {flexGrow: 1, flexShrink: 1},
 });

@@ -3,6 +3,7 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import {findCorrectionRefusal} from '../../../domain/doses/corrections';
+import {formatMedicineName} from '../../../domain/prescriptions/prescription';
 import type {PrnEntry} from '../../../domain/prn/prnEntry';
 import {useFormat} from '../../features/localisation/useFormat';
 import {usePrnFollowUp} from '../../features/medication/usePrnFollowUp';
@@ -13,9 +14,9 @@ import {Button} from '../../shared/ui/Button';
 import {ListRow} from '../../shared/ui/ListRow';
 import {CorrectionDialog} from '../medication/CorrectionDialog';
 
-type PrnEntryRowProps = {entry: PrnEntry};
+type PrnEntryRowProps = {entry: PrnEntry; isOfOtherOrder: boolean};
 
-export const PrnEntryRow = ({entry}: PrnEntryRowProps) => {
+export const PrnEntryRow = ({entry, isOfOtherOrder}: PrnEntryRowProps) => {
   const {t} = useTranslation('doses');
   const {formatDayTime, joinParts} = useFormat();
   const queueFollowUp = usePrnFollowUp(entry);
@@ -29,6 +30,7 @@ export const PrnEntryRow = ({entry}: PrnEntryRowProps) => {
       <ListRow
         title={upperFirst(formatDayTime(entry.at))}
         subtitle={joinParts(
+          isOfOtherOrder && formatMedicineName(entry),
           entry.reason,
           entry.overrideReason,
           entry.memberName,

@@ -1,10 +1,11 @@
+import {upperFirst} from 'es-toolkit';
 import ClockAlert from 'lucide-react-native/icons/clock-alert';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import type {Prescription} from '../../../domain/prescriptions/prescription';
 import {isDoseDay} from '../../../domain/prescriptions/regimen';
-import {getPrnStatus} from '../../../domain/prn/prnLimits';
+import {getPrnStatus, selectCountedEntries} from '../../../domain/prn/prnLimits';
 import type {Resident} from '../../../domain/residents/resident';
 import {useFormat} from '../../features/localisation/useFormat';
 import {usePrnEntriesWithQueue} from '../../features/medication/queuedPrnEntries';
@@ -26,7 +27,8 @@ export const PrnOrderRow = ({resident, order}: PrnOrderRowProps) => {
   const {formatUsage, formatNextAllowed} = usePrnText();
   const now = useNow();
   const today = useToday();
-  const entries = usePrnEntriesWithQueue().data?.filter(entry => entry.prescriptionId === order.id);
+  const recentEntries = usePrnEntriesWithQueue().data;
+  const entries = recentEntries && selectCountedEntries(order, recentEntries);
   const status = entries && getPrnStatus(order, entries, now);
   const [isOpen, setIsOpen] = useState(false);
 
@@ -37,7 +39,9 @@ export const PrnOrderRow = ({resident, order}: PrnOrderRowProps) => {
     <>
       <ListRow
         title={formatName(order)}
-        subtitle={joinParts(order.indication, formatUsage(status))}
+        subtitle={joinParts(order.indication)}
+        detail={upperFirst(formatUsage(status))}
+        minTextWidth={200}
         trailing={
           status?.block ? (
             <Badge

@@ -66,7 +66,11 @@ export const PrnSheet = ({resident, order, entries, status, onClose}: PrnSheetPr
       )}
       {entries.length > 0 && <AppText variant="caption">{t('history.title')}</AppText>}
       {sortBy(entries, [entry => -entry.at.getTime()]).map(entry => (
-        <PrnEntryRow key={entry.id} entry={entry} />
+        <PrnEntryRow
+          key={entry.id}
+          entry={entry}
+          isOfOtherOrder={entry.prescriptionId !== order.id}
+        />
       ))}
     </Sheet>
   );
