@@ -1,3 +1,5 @@
+import type {Language} from './language';
+
 const ARABIC_INDIC_ZERO = 0x0660;
 const PERSIAN_ZERO = 0x06f0;
 const DIRECTION_MARKS = /[\u061C\u200E\u200F\u202A-\u202E\u2066-\u2069]/g;
@@ -15,3 +17,6 @@ export const parseNumber = (text: string): number | null => {
   const normalized = normalizeDigits(text).trim().replace(',', '.');
   return /^-?(\d+\.?\d*|\.\d+)$/.test(normalized) ? Number(normalized) : null;
 };
+
+export const localizeDecimal = (value: number | string, language: Language): string =>
+  language === 'fr' ? String(value).replace('.', ',') : String(value);

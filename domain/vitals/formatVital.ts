@@ -1,6 +1,7 @@
 import {round} from 'es-toolkit';
 
 import type {Language} from '../text/language';
+import {localizeDecimal} from '../text/numbers';
 import type {Measurement} from './vitalReading';
 import type {VitalType} from './vitalTypes';
 
@@ -13,8 +14,7 @@ type VitalValues = Pick<Measurement, 'type' | 'value1' | 'value2'>;
 export const formatDecimal = (value: number, language: Language, minDecimalCount = 0): string => {
   const rounded = round(value, MAX_DECIMAL_COUNT);
   const padded = rounded.toFixed(minDecimalCount);
-  const text = Number(padded) === rounded ? padded : String(rounded);
-  return language === 'fr' ? text.replace('.', ',') : text;
+  return localizeDecimal(Number(padded) === rounded ? padded : rounded, language);
 };
 
 /** For example `132/78` or `38.0`. */

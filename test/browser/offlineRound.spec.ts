@@ -74,7 +74,7 @@ test('after a restart offline the next morning, the round has its allergies, PRN
   await expect(getText(page, 'Allergy: Codeine')).toBeVisible();
   await expect(getText(page, /Last updated yesterday 08:0\d.*colleagues’ entries/)).toBeVisible();
   await clickButton(page, 'As needed');
-  await expect(page.getByRole('button', {name: 'Paracetamol'})).toContainText('0 in 24 hours');
+  await expect(page.getByRole('button', {name: 'Paracetamol'})).toContainText('0× in 24 hours');
 });
 
 test('doses that were never loaded do not read as none', async ({openDevice, home, setClock}) => {

@@ -55,7 +55,7 @@ test('lists each line with its balance, recorder and witness', async () => {
 
 test('prints in French', async () => {
   expect((await readRegister({language: 'fr'})).lines).toContain(
-    '11 janv. 2027 08:10 Donné : 0.5 27.5 Amina Diallo En attente d’un témoin',
+    '11 janv. 2027 08:10 Donné : 0,5 27,5 Amina Diallo En attente d’un témoin',
   );
 });
 

@@ -42,7 +42,7 @@ const describeLine = (wording: Wording, line: RegisterLine, heading: string): Ce
   return [
     formatInstant(line.at),
     isMismatch ? {text: movement, color: 'red'} : movement,
-    {text: joinParts(String(line.balanceAfter)), isBold: true},
+    {text: wording.formatValue(line.balanceAfter), isBold: true},
     describeAuthor(wording, line.memberName, line.firstRecordedByName),
     witness ?? {text: terms.stock.witness.waiting, color: 'amber'},
   ];

@@ -1,6 +1,6 @@
 import {compact, memoize} from 'es-toolkit';
 
-import {isolateText} from '../../../domain/text/isolate';
+import {formatPlaceholder} from '../../../domain/text/formatPlaceholder';
 import {getDirection, type Language} from '../../../domain/text/language';
 import {type DateStyle, formatLocalDate} from '../../../domain/time/formatDate';
 import type {LocalDate} from '../../../domain/time/localDate';
@@ -14,8 +14,6 @@ export type Terms = typeof en;
 
 export const TERMS: Record<Language, Terms> = {en, fr, ar};
 
-const ARABIC_LETTER = /\p{Script=Arabic}/u;
-
 type TextPart = string | false | null | undefined;
 
 /** The words and formats of an exported document, in one language and the facility's zone. */
@@ -25,6 +23,7 @@ export type Wording = {
   terms: Terms;
   /** Replaces each `{{name}}` in `template`. */
   interpolate: (template: string, values: Record<string, string | number>) => string;
+  formatValue: (value: string | number) => string;
   /** Joins the non-empty parts with a middle dot. Each keeps its own direction. */
   joinParts: (...parts: TextPart[]) => string;
   joinList: (items: string[]) => string;
@@ -36,8 +35,7 @@ export type Wording = {
 export const createWording = (language: Language, timezone: string): Wording => {
   const isRightToLeft = getDirection(language) === 'rtl';
 
-  const isolateValue = (text: string): string =>
-    isRightToLeft || ARABIC_LETTER.test(text) ? isolateText(text) : text;
+  const formatValue = (value: string | number): string => formatPlaceholder(value, language);
 
   const formatCachedDate = memoize(
     ([date, style]: [LocalDate, DateStyle | undefined]) => formatLocalDate(date, language, style),
@@ -50,14 +48,15 @@ export const createWording = (language: Language, timezone: string): Wording => 
     timezone,
     terms: TERMS[language],
     interpolate: (template, values) =>
-      template.replace(/\{\{(\w+)\}\}/g, (_, name: string) => isolateValue(String(values[name]))),
-    joinParts: (...parts) => compact(parts).map(isolateValue).join(' · '),
-    joinList: items => items.map(isolateValue).join(isRightToLeft ? '، ' : ', '),
+      template.replace(/\{\{(\w+)\}\}/g, (_, name: string) => formatValue(values[name] ?? '')),
+    formatValue,
+    joinParts: (...parts) => compact(parts).map(formatValue).join(' · '),
+    joinList: items => items.map(formatValue).join(isRightToLeft ? '، ' : ', '),
     formatDate,
     formatInstant: (instant, impliedDate) => {
       const date = getLocalDate(instant, timezone);
       const time = getLocalTime(instant, timezone);
-      return date === impliedDate ? time : `${formatDate(date)} ${isolateValue(time)}`;
+      return date === impliedDate ? time : `${formatDate(date)} ${formatValue(time)}`;
     },
   };
 };

@@ -1,7 +1,8 @@
-import {createInstance, type i18n, type ResourceLanguage} from 'i18next';
+import {noop} from 'es-toolkit';
+import {createInstance, type FormatterModule, type i18n, type ResourceLanguage} from 'i18next';
 
-import {isolateText} from '../../../domain/text/isolate';
-import {getDirection, type Language, parseLanguage} from '../../../domain/text/language';
+import {formatPlaceholder} from '../../../domain/text/formatPlaceholder';
+import {type Language, parseLanguage} from '../../../domain/text/language';
 import * as ar from './ar';
 import * as en from './en';
 import * as fr from './fr';
@@ -22,21 +23,25 @@ const addErrorsNamespace = (namespaces: Record<string, object>): ResourceLanguag
   ),
 });
 
-export const createI18n = (language: Language): i18n => {
-  const instance = createInstance();
-  const isolateValue = (value: string): string =>
-    getDirection(parseLanguage(instance.language) ?? language) === 'rtl'
-      ? isolateText(value)
-      : value;
+const placeholderFormatter: FormatterModule = {
+  type: 'formatter',
+  init: noop,
+  add: noop,
+  addCached: noop,
+  format: (value: string | number | null | undefined, _format, language = '') =>
+    formatPlaceholder(value ?? '', parseLanguage(language) ?? 'en'),
+};
 
+export const createI18n = (language: Language): i18n => {
+  const instance = createInstance().use(placeholderFormatter);
   instance.init({
     lng: language,
     fallbackLng: 'en',
     defaultNS: 'common',
     initAsync: false,
     resources: {en: addErrorsNamespace(en), fr: addErrorsNamespace(fr), ar: addErrorsNamespace(ar)},
-    // React Native needs no HTML escaping, so the escape hook isolates each value instead.
-    interpolation: {escapeValue: true, escape: isolateValue},
+    // React Native needs no HTML escaping.
+    interpolation: {escapeValue: false, alwaysFormat: true},
   });
   return instance;
 };

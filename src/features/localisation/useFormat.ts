@@ -1,8 +1,7 @@
 import {useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
 
-import {isolateText} from '../../../domain/text/isolate';
-import {getDirection} from '../../../domain/text/language';
+import {isolateRanges, isolateValue} from '../../../domain/text/isolate';
 import {type DateStyle, formatLocalDate} from '../../../domain/time/formatDate';
 import {countDaysBetween, type LocalDate} from '../../../domain/time/localDate';
 import {getLocalDate, getLocalTime, isKnownTimezone} from '../../../domain/time/zone';
@@ -61,7 +60,7 @@ export const useFormat = (): Formatter => {
 
     const joinIsolated = (parts: TextPart[], separator: string): string => {
       const texts = parts.filter((part): part is string => Boolean(part));
-      return (getDirection(language) === 'rtl' ? texts.map(isolateText) : texts).join(separator);
+      return texts.map(text => isolateValue(isolateRanges(text), language)).join(separator);
     };
 
     return {

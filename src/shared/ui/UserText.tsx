@@ -1,5 +1,6 @@
 import {Platform, StyleSheet, type TextProps, type TextStyle} from 'react-native';
 
+import {isolateRanges} from '../../../domain/text/isolate';
 import {getTextDirection} from '../../../domain/text/textDirection';
 import {useDirection} from '../hooks/useLanguage';
 import {type TextVariant} from '../theme/typography';
@@ -11,15 +12,17 @@ const TEXT_ALIGN_END = Platform.select({web: 'end', default: 'right'}) as TextSt
 type UserTextProps = Omit<TextProps, 'style'> & {variant?: TextVariant; children: string};
 
 /** Text that a member wrote. It runs in the direction of its own language, whatever the reader's. */
-export const UserText = (props: UserTextProps) => {
+export const UserText = ({children, ...textProps}: UserTextProps) => {
   const layoutDirection = useDirection();
-  const direction = getTextDirection(props.children) ?? layoutDirection;
+  const direction = getTextDirection(children) ?? layoutDirection;
   return (
     <AppText
       selectable
-      {...props}
+      {...textProps}
       style={[styles[direction], direction !== layoutDirection && styles.againstLayout]}
-    />
+    >
+      {isolateRanges(children)}
+    </AppText>
   );
 };
 
