@@ -6,6 +6,8 @@ import {getLaunchOptions} from './test/browser/support/launchOptions';
 
 const VITE_CONFIG = '--config dev/browser/vite.config.mts';
 const VITE_ADDRESS = `--host ${LOOPBACK_HOST} --port ${PORTS.app} --strictPort`;
+const BUILD_COMMAND = `vite build ${VITE_CONFIG}`;
+const PREVIEW_COMMAND = `vite preview ${VITE_CONFIG} ${VITE_ADDRESS}`;
 
 export default defineConfig({
   testDir: 'test/browser',
@@ -18,7 +20,9 @@ export default defineConfig({
   forbidOnly: Boolean(process.env.CI),
   use: {baseURL: getOrigin('app'), actionTimeout: 25_000, launchOptions: getLaunchOptions()},
   webServer: {
-    command: `vite build ${VITE_CONFIG} && vite preview ${VITE_CONFIG} ${VITE_ADDRESS}`,
+    command: process.env.LAYLAK_REUSE_BUILD
+      ? PREVIEW_COMMAND
+      : `${BUILD_COMMAND} && ${PREVIEW_COMMAND}`,
     url: getOrigin('app'),
     timeout: 240_000,
   },

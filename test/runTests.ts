@@ -36,6 +36,9 @@ const runSuite = async ([suiteName, ...extraArguments]) => {
   const exitCodes = [];
   for (const command of COMMANDS_BY_SUITE[suiteName]) {
     exitCodes.push(await runWithBackend([...command, ...extraArguments]));
+    if (command[0] === 'playwright') {
+      process.env.LAYLAK_REUSE_BUILD = '1';
+    }
   }
   process.exit(exitCodes.every(exitCode => exitCode === 0) ? 0 : 1);
 };

@@ -1,6 +1,7 @@
 import {range} from 'es-toolkit';
 
 import {openThread, sendMessage} from '../../dev/backend/directMessages';
+import {TAB_SETTINGS} from '../../dev/browser/tabSettings';
 import {renderPicture} from '../../dev/demo/demoFiles';
 import {GARDEN} from '../../dev/demo/demoPictures';
 import {DEMO_PASSWORD} from '../../dev/demo/logins';
@@ -20,9 +21,9 @@ import {
 } from './support/device';
 import {listStorageKeys} from './support/deviceStorage';
 import {expect, test} from './support/fixtures';
+import {setTabSetting} from './support/media';
 
 const COMMIT_URL = /documents:commit/;
-const WITH_MICROPHONE = {permissions: ['microphone']};
 
 const getCareTeamId = home => getCareTeamConversationId(home.residentId);
 
@@ -77,7 +78,6 @@ test('acceptance check 8: the nurse receives a playable 10 s clip from family', 
   const conversationId = await openThread(home.server, [home.family, home.nurse], home.residentId);
   const family = await openDevice(home.family, {
     path: `/messages/${conversationId}`,
-    ...WITH_MICROPHONE,
   });
   const nurse = await openDevice(home.nurse, {path: '/messages'});
 
@@ -113,7 +113,7 @@ test('a message is unread until its thread is opened beside the list', async ({
 });
 
 test('sliding during a hold discards the recording', async ({openDevice, home}) => {
-  const page = await openDevice(home.family, {path: getCareTeamPath(home), ...WITH_MICROPHONE});
+  const page = await openDevice(home.family, {path: getCareTeamPath(home)});
   await holdRecordButton(page, 1);
 
   await page.mouse.move(100, 800, {steps: 4});
@@ -125,7 +125,8 @@ test('sliding during a hold discards the recording', async ({openDevice, home}) 
 });
 
 test('a denied microphone is explained, with a link to settings', async ({openDevice, home}) => {
-  const page = await openDevice(home.family, {path: getCareTeamPath(home), permissions: []});
+  const page = await openDevice(home.family, {path: getCareTeamPath(home)});
+  await setTabSetting(page, TAB_SETTINGS.deniedPermissions, 'microphone');
 
   await clickButton(page, 'Record a voice message');
 
@@ -140,7 +141,6 @@ test('text and a clip sent offline survive a restart and arrive once, in order',
   const page = await openDevice(home.family, {
     path: getCareTeamPath(home),
     hasDevBar: true,
-    ...WITH_MICROPHONE,
   });
   await expect(getText(page, 'No messages yet')).toBeVisible();
   await setOffline(page, true);

@@ -7,7 +7,6 @@ const getCareTeamPath = resident => home =>
   `/messages/${getCareTeamConversationId(home.residentIds[resident])}`;
 
 const startRecording = async (page, t) => {
-  await page.context().grantPermissions(['microphone']);
   await clickButton(page, t('messages:voice.record'));
   await expect(page.getByRole('timer')).toContainText(/0:(?!00)/);
 };
