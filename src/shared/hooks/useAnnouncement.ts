@@ -1,10 +1,10 @@
 import {useEffect} from 'react';
-import {AccessibilityInfo, Platform} from 'react-native';
+import {AccessibilityInfo} from 'react-native';
 
-/** Speaks `message` on iOS, which has no live regions. Elsewhere, `aria-live` does it. */
+/** Speaks `message`. iOS has no live regions, and view flattening removes most on Android. */
 export const useAnnouncement = (message: string | null | undefined): void => {
   useEffect(() => {
-    if (message && Platform.OS === 'ios') {
+    if (message) {
       AccessibilityInfo.announceForAccessibility(message);
     }
   }, [message]);

@@ -43,7 +43,7 @@ export const Notice = ({message, tone = 'blue', icon, action}: NoticeProps) => {
 export const ErrorNotice = ({message, action}: Pick<NoticeProps, 'message' | 'action'>) => {
   useAnnouncement(message);
   return (
-    <View role="alert" aria-live="assertive">
+    <View role="alert">
       <Notice tone="red" message={message} action={action} />
     </View>
   );

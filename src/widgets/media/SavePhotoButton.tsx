@@ -30,7 +30,7 @@ export const SavePhotoButton = ({fileKey}: SavePhotoButtonProps) => {
   useAnnouncement(saving.isSuccess ? t('savedToLibrary') : null);
 
   return (
-    <Column aria-live="polite">
+    <Column role="status">
       {saving.error && <MediaErrorNotice error={saving.error} />}
       {saving.isSuccess ? (
         <Notice tone="green" icon={CircleCheck} message={t('savedToLibrary')} />

@@ -27,7 +27,7 @@ export const DraftAttachment = ({attachment, onRemove}: DraftAttachmentProps) =>
           onPress={onRemove}
         />
       </Row>
-      <AppText aria-live="polite" variant="label" color="violet">
+      <AppText role="status" variant="label" color="violet">
         {t('readyToSend')}
       </AppText>
     </Column>

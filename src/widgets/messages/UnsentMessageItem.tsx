@@ -68,7 +68,7 @@ export const UnsentMessageItem = ({message}: UnsentMessageItemProps) => {
           <AttachmentPreview attachment={message.attachment} photoStyle={PHOTO_STYLE} />
         )}
         {text ? <MessageText text={text} /> : null}
-        <Row gap="tiny" aria-live="polite" style={styles.alignedToEnd}>
+        <Row gap="tiny" role="status" style={styles.alignedToEnd}>
           <Icon icon={isSending ? Clock : CircleAlert} color={color} size={16} />
           <AppText variant={isSending ? 'caption' : 'label'} color={color}>
             {t(isSending ? 'sending' : 'notSent')}

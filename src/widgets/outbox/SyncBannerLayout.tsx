@@ -65,7 +65,7 @@ export const SyncBannerLayout = ({children}: SyncBannerLayoutProps) => {
 
   return (
     <>
-      <View role="status" aria-live="polite">
+      <View role="status">
         {isShown && (
           <Tappable
             onPress={handlePress}

@@ -31,7 +31,7 @@ export const FieldFrame = ({label, hint, error, children}: FieldFrameProps) => {
         </AppText>
       ) : null}
       {error ? (
-        <AppText role="alert" aria-live="polite" variant="label" color="red" style={styles.text}>
+        <AppText role="alert" variant="label" color="red" style={styles.text}>
           {error}
         </AppText>
       ) : null}

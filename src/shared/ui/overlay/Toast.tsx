@@ -53,11 +53,7 @@ export const ToastHost = ({children}: ToastHostProps) => {
   return (
     <ToastContext value={toaster}>
       {children}
-      <View
-        role="status"
-        aria-live="polite"
-        style={[styles.region, {bottom: insets.bottom + TAB_BAR_CLEARANCE}]}
-      >
+      <View role="status" style={[styles.region, {bottom: insets.bottom + TAB_BAR_CLEARANCE}]}>
         {toast && (
           <Row gap="small" style={[styles.toast, toast.isError && styles.error]}>
             <Icon icon={toast.isError ? TriangleAlert : CircleCheck} color="onBrand" />
