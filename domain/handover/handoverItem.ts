@@ -2,6 +2,7 @@ import {groupBy, sortBy} from 'es-toolkit';
 
 import type {Absence} from '../absences/absence';
 import type {Alert} from '../alerts/alert';
+import {CRITICAL_ALERT_KINDS} from '../alerts/urgency';
 import type {DoseEvent} from '../doses/dose';
 import type {DisplayState} from '../doses/doseTiming';
 import type {Note} from '../notes/note';
@@ -42,15 +43,6 @@ const KINDS_BY_URGENCY: HandoverItem['kind'][] = [
   'admission',
   'return',
   'away',
-];
-
-/** Alerts that can mean harm to the resident now. They rank above all other items. */
-export const CRITICAL_ALERT_KINDS: Alert['kind'][] = [
-  'news2',
-  'abnormalVital',
-  'escalatedNote',
-  'allergyConflict',
-  'doubleDose',
 ];
 
 const getUrgencyRank = (item: HandoverItem): number =>

@@ -1,6 +1,7 @@
 import {type Absence, ABSENCES} from '../absences/absence';
 import type {Alert} from '../alerts/alert';
 import {queryOpenAlerts} from '../alerts/queries';
+import {CRITICAL_ALERT_KINDS} from '../alerts/urgency';
 import {DOSE_EVENTS, type DoseEvent} from '../doses/dose';
 import {type Note, NOTES} from '../notes/note';
 import {
@@ -12,7 +13,6 @@ import {
 import {type Resident, RESIDENTS} from '../residents/resident';
 import type {Collection, FacilityDocument} from '../store/collection';
 import type {FacilityScope, Query, QueryFilter} from '../store/query';
-import {CRITICAL_ALERT_KINDS} from './handoverItem';
 import {HANDOVER_RECEIPTS, type HandoverReceipt} from './handoverReceipt';
 
 type RecentScope = FacilityScope & {since: Date};

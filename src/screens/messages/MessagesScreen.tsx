@@ -6,7 +6,6 @@ import {useTranslation} from 'react-i18next';
 import {type TabRoutes, useAppNavigation} from '../../features/navigation/routes';
 import {useIsTablet} from '../../shared/hooks/useIsTablet';
 import {EmptyState} from '../../shared/ui/EmptyState';
-import {ScrollScreen} from '../../shared/ui/screen/Screen';
 import {SplitView} from '../../shared/ui/SplitView';
 import {ConversationList} from '../../widgets/messages/ConversationList';
 import {Thread} from '../../widgets/messages/Thread';
@@ -39,13 +38,12 @@ export const MessagesScreen = () => {
         selectedId ? (
           <Thread key={selectedId} conversationId={selectedId} />
         ) : (
-          <ScrollScreen>
-            <EmptyState
-              icon={MessageCircle}
-              title={t('select.title')}
-              message={t('select.message')}
-            />
-          </ScrollScreen>
+          <EmptyState
+            icon={MessageCircle}
+            title={t('select.title')}
+            message={t('select.message')}
+            isFilling
+          />
         )
       }
     />

@@ -7,7 +7,6 @@ import {useAppNavigation} from '../../features/navigation/routes';
 import {useHasRight} from '../../features/session/useSession';
 import {useIsTablet} from '../../shared/hooks/useIsTablet';
 import {EmptyState} from '../../shared/ui/EmptyState';
-import {ScrollScreen} from '../../shared/ui/screen/Screen';
 import {SplitView} from '../../shared/ui/SplitView';
 import {ResidentDetail} from '../../widgets/residents/ResidentDetail';
 import {ResidentDirectory} from '../../widgets/residents/ResidentDirectory';
@@ -32,11 +31,14 @@ export const ResidentsScreen = () => {
       list={<ResidentList selectedId={selectedId} onSelect={setSelectedId} />}
       detail={
         selectedId ? (
-          <ResidentDetail residentId={selectedId} tab={tab} onTabChange={setTab} />
+          <ResidentDetail residentId={selectedId} tab={tab} isBesideList onTabChange={setTab} />
         ) : (
-          <ScrollScreen>
-            <EmptyState icon={Users} title={t('select.title')} message={t('select.message')} />
-          </ScrollScreen>
+          <EmptyState
+            icon={Users}
+            title={t('select.title')}
+            message={t('select.message')}
+            isFilling
+          />
         )
       }
     />

@@ -8,5 +8,5 @@ export const TOUCH_TARGET_SIZE = 48;
 
 export const TABLET_MIN_WIDTH = 720;
 
-/** Maximum content widths: `form` keeps lines readable, `page` suits lists and cards. */
-export const contentWidths = {form: 560, page: 860} as const;
+/** Maximum content widths: `form` keeps lines readable, `page` suits lists, `wide` two columns. */
+export const contentWidths = {form: 560, page: 860, wide: 1100} as const;

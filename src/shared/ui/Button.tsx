@@ -22,6 +22,8 @@ type ButtonProps = Omit<TappableProps, 'children'> & {
   variant?: keyof typeof VARIANTS;
   icon?: LucideIcon;
   isBusy?: boolean;
+  /** Takes a share of the free width in a row of buttons. */
+  isGrowing?: boolean;
 };
 
 export const Button = ({
@@ -29,6 +31,7 @@ export const Button = ({
   variant = 'primary',
   icon,
   isBusy,
+  isGrowing,
   disabled,
   style,
   ...tappableProps
@@ -40,7 +43,7 @@ export const Button = ({
       {...tappableProps}
       aria-busy={isBusy}
       disabled={disabled || isBusy}
-      style={[styles.button, {backgroundColor}, style]}
+      style={[styles.button, isGrowing && styles.growing, {backgroundColor}, style]}
     >
       {variant === 'primary' && <BrandGradient />}
       {isBusy && <ActivityIndicator aria-hidden color={colors[color]} />}
@@ -86,5 +89,6 @@ const styles = StyleSheet.create({
     borderRadius: radii.card,
     overflow: 'hidden',
   },
+  growing: {flexGrow: 1, paddingHorizontal: spacing.gutter},
   iconButton: {alignItems: 'center', borderRadius: radii.pill},
 });

@@ -4,6 +4,7 @@ import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 
+import {colors} from '../theme/colors';
 import {spacing} from '../theme/metrics';
 import {AppText} from './AppText';
 import {Card} from './Card';
@@ -14,11 +15,13 @@ type EmptyStateProps = {
   title: string;
   /** Says what to do next. */
   message: string;
+  /** Centres it in the available space, without a card. */
+  isFilling?: boolean;
   children?: ReactNode;
 };
 
-export const EmptyState = ({icon, title, message, children}: EmptyStateProps) => (
-  <Card style={styles.card}>
+export const EmptyState = ({icon, title, message, isFilling, children}: EmptyStateProps) => (
+  <Card style={[styles.card, isFilling && styles.filling]}>
     <IconDisc icon={icon} tone="violet" size={64} />
     <AppText variant="name" isCentered>
       {title}
@@ -36,4 +39,7 @@ export const NoMatches = () => {
   return <EmptyState icon={Search} title={t('noMatches')} message={t('noMatchesHint')} />;
 };
 
-const styles = StyleSheet.create({card: {alignItems: 'center', paddingVertical: spacing.large}});
+const styles = StyleSheet.create({
+  card: {alignItems: 'center', paddingVertical: spacing.large},
+  filling: {flex: 1, justifyContent: 'center', backgroundColor: colors.transparent},
+});

@@ -61,7 +61,7 @@ const styles = StyleSheet.create({
   segment: {
     flexGrow: 1,
     maxWidth: '100%',
-    paddingHorizontal: spacing.card,
+    paddingHorizontal: spacing.gutter,
     borderRadius: radii.field,
   },
   // A minimum, so that large text widens a segment instead of breaking its label.

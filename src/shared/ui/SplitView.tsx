@@ -16,5 +16,5 @@ export const SplitView = ({list, detail}: SplitViewProps) => (
 const styles = StyleSheet.create({
   split: {flex: 1, flexDirection: 'row'},
   list: {width: '32%', minWidth: 290, borderEndWidth: 1, borderColor: colors.track},
-  detail: {flex: 1},
+  detail: {flex: 1, backgroundColor: colors.page},
 });

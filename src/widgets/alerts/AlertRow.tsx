@@ -18,7 +18,8 @@ export const AlertRow = ({alert}: AlertRowProps) => {
     <>
       <ListRow
         title={text.title}
-        subtitle={joinParts(alert.residentName, text.details)}
+        subtitle={joinParts(alert.residentName)}
+        detail={text.details}
         leading={<IconDisc icon={text.icon} tone={text.tone} />}
         onPress={() => setIsOpen(true)}
       />

@@ -12,7 +12,7 @@ import {AlertRow} from './AlertRow';
 
 const SHOWN_ALERT_COUNT = 4;
 
-/** The newest open alerts, for a home screen. */
+/** The most urgent open alerts, for a home screen. */
 export const OpenAlertsGroup = () => {
   const {t} = useTranslation('alerts');
   const navigation = useAppNavigation();

@@ -73,7 +73,7 @@ export const AuditFilterBar = ({filter, residents, onChange}: AuditFilterBarProp
             key={name}
             label={t(`filters.${name}`)}
             trailingIcon={ChevronDown}
-            style={styles.chip}
+            style={[styles.chip, styles.unsetChip]}
             onPress={() => setOpenName(name)}
           />
         );
@@ -101,4 +101,5 @@ export const AuditFilterBar = ({filter, residents, onChange}: AuditFilterBarProp
 
 const styles = StyleSheet.create({
   chip: {flexGrow: 1, minWidth: 140, justifyContent: 'space-between'},
+  unsetChip: {minWidth: 170},
 });

@@ -1,6 +1,6 @@
-import Building2 from 'lucide-react-native/icons/building-2';
-import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
+import Download from 'lucide-react-native/icons/download';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
+import Settings from 'lucide-react-native/icons/settings';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
@@ -8,7 +8,8 @@ import {StyleSheet, View} from 'react-native';
 import {INVOICE_FILTERS} from '../../../domain/billing/invoiceFilter';
 import {useInvoices} from '../../features/api/billingApi';
 import {useAppNavigation} from '../../features/navigation/routes';
-import {IconButton} from '../../shared/ui/Button';
+import {useIsTablet} from '../../shared/hooks/useIsTablet';
+import {Button, IconButton} from '../../shared/ui/Button';
 import {EmptyState} from '../../shared/ui/EmptyState';
 import {SelectField} from '../../shared/ui/fields/SelectField';
 import {Row} from '../../shared/ui/Layout';
@@ -19,9 +20,15 @@ import {ALL_RESIDENTS, ResidentSelectField} from '../residents/ResidentSelectFie
 import {BillingOverview} from './BillingOverview';
 import {renderInvoiceRow} from './InvoiceRow';
 
+const HEADER_ACTIONS = [
+  {route: 'ExportInvoices', labelKey: 'export.title', icon: Download},
+  {route: 'BillingSettings', labelKey: 'settings.title', icon: Settings},
+] as const;
+
 export const AdminBilling = () => {
   const {t} = useTranslation(['billing', 'common']);
   const navigation = useAppNavigation();
+  const isTablet = useIsTablet();
   const [filter, setFilter] = useState<(typeof INVOICE_FILTERS)[number]>('all');
   const [residentId, setResidentId] = useState(ALL_RESIDENTS);
   const invoices = useInvoices(filter, residentId);
@@ -50,19 +57,19 @@ export const AdminBilling = () => {
     <Screen
       title={t('common:tabs.Billing')}
       action={
-        <Row gap="none">
-          <IconButton
-            label={t('export.title')}
-            icon={FileSpreadsheet}
-            color="blue"
-            onPress={() => navigation.navigate('ExportInvoices')}
-          />
-          <IconButton
-            label={t('settings.title')}
-            icon={Building2}
-            color="blue"
-            onPress={() => navigation.navigate('BillingSettings')}
-          />
+        <Row gap={isTablet ? 'small' : 'none'} isWrapping style={styles.actions}>
+          {HEADER_ACTIONS.map(({route, labelKey, icon}) => {
+            const buttonProps = {
+              label: t(labelKey),
+              icon,
+              onPress: () => navigation.navigate(route),
+            };
+            return isTablet ? (
+              <Button key={route} {...buttonProps} variant="secondary" />
+            ) : (
+              <IconButton key={route} {...buttonProps} color="blue" />
+            );
+          })}
         </Row>
       }
     >
@@ -83,6 +90,7 @@ export const AdminBilling = () => {
 };
 
 const styles = StyleSheet.create({
+  actions: {maxWidth: '100%'},
   filters: {alignItems: 'flex-start'},
   filter: {flexGrow: 1, maxWidth: '100%'},
 });

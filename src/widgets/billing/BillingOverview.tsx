@@ -1,11 +1,9 @@
 import Copy from 'lucide-react-native/icons/copy';
 import Plus from 'lucide-react-native/icons/plus';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet} from 'react-native';
 
 import {useBillingSettings} from '../../features/api/billingApi';
 import {useAppNavigation} from '../../features/navigation/routes';
-import {spacing} from '../../shared/theme/metrics';
 import {Button} from '../../shared/ui/Button';
 import {Card} from '../../shared/ui/Card';
 import {Row} from '../../shared/ui/Layout';
@@ -34,14 +32,14 @@ export const BillingOverview = () => {
             label={t('form.newTitle')}
             variant="secondary"
             icon={Plus}
-            style={styles.button}
+            isGrowing
             onPress={() => navigation.navigate('EditInvoice')}
           />
           <Button
             label={t('copy.title')}
             variant="secondary"
             icon={Copy}
-            style={styles.button}
+            isGrowing
             onPress={() => navigation.navigate('CopyInvoices')}
           />
         </Row>
@@ -50,7 +48,3 @@ export const BillingOverview = () => {
     </>
   );
 };
-
-const styles = StyleSheet.create({
-  button: {flexGrow: 1, paddingHorizontal: spacing.gutter},
-});

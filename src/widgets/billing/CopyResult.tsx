@@ -3,7 +3,6 @@ import {useTranslation} from 'react-i18next';
 import type {z} from 'zod';
 
 import type {copyInvoicesCall} from '../../../domain/billing/calls';
-import {useFormat} from '../../features/localisation/useFormat';
 import {useAnnouncement} from '../../shared/hooks/useAnnouncement';
 import {Card} from '../../shared/ui/Card';
 import {EmptyState} from '../../shared/ui/EmptyState';
@@ -16,7 +15,6 @@ type CopyResultProps = {result: z.output<typeof copyInvoicesCall.output>};
 /** Says how many drafts were made, and names every current resident who got none. */
 export const CopyResult = ({result}: CopyResultProps) => {
   const {t} = useTranslation('billing');
-  const {joinList} = useFormat();
   const title = t('copy.drafted', {count: result.draftedCount});
   useAnnouncement(title);
 
@@ -29,7 +27,7 @@ export const CopyResult = ({result}: CopyResultProps) => {
       />
       {SKIPPED_GROUPS.filter(group => result[group].length > 0).map(group => (
         <Card key={group}>
-          <LabeledValue label={t(`copy.${group}`)} value={joinList(result[group])} />
+          <LabeledValue label={t(`copy.${group}`)} value={result[group].join('\n')} />
         </Card>
       ))}
     </>

@@ -30,8 +30,10 @@ export const InvoiceRow = ({invoice}: InvoiceRowProps) => {
   return (
     <Tappable onPress={() => navigation.navigate('Invoice', {invoiceId: invoice.id})}>
       <Card style={styles.card}>
-        <Row gap="tiny" isWrapping isSpread>
-          <AppText variant="name">{isAdmin ? invoice.residentName : monthText}</AppText>
+        <Row gap="small" isWrapping style={styles.heading}>
+          <AppText variant="name" style={styles.title}>
+            {isAdmin ? invoice.residentName : monthText}
+          </AppText>
           <AppText variant="name">{formatMoney(invoice.total, invoice.currency)}</AppText>
         </Row>
         <Row gap="small" isWrapping isSpread>
@@ -56,5 +58,7 @@ export const renderInvoiceRow = (invoice: Invoice) => <InvoiceRow invoice={invoi
 
 const styles = StyleSheet.create({
   card: {gap: spacing.tiny},
+  heading: {alignItems: 'flex-start'},
+  title: {flexGrow: 1, flexBasis: 180},
   details: {flexShrink: 1},
 });

@@ -22,6 +22,7 @@ export const HomeLayout = ({panel, children}: HomeLayoutProps) => {
 
   return (
     <BrandScreen
+      width="wide"
       action={<AnnouncementsButton />}
       header={
         <>

@@ -12,7 +12,7 @@ type StoredImageProps = {fileKey: string; style?: StyleProp<ViewStyle>};
 export const StoredImage = ({fileKey, style}: StoredImageProps) => {
   const {url, hasFailed, handleError} = useStoredFile(fileKey);
   return (
-    <View aria-hidden style={[styles.frame, style]}>
+    <View aria-hidden aria-busy={!url && !hasFailed} style={[styles.frame, style]}>
       <Icon icon={hasFailed ? ImageOff : ImageIcon} color="muted" size={28} />
       {url ? (
         <Image

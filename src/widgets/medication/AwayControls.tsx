@@ -77,6 +77,7 @@ export const AwayButton = ({resident}: AwayProps) => {
           label={t('away.markBack')}
           variant="secondary"
           icon={DoorOpen}
+          isGrowing
           successMessage={t('away.back')}
           action={() => setResidentAway.mutateAsync({residentId: resident.id, isAway: false})}
         />
@@ -85,6 +86,7 @@ export const AwayButton = ({resident}: AwayProps) => {
           label={t('away.markAway')}
           variant="secondary"
           icon={DoorOpen}
+          isGrowing
           onPress={() => setIsSheetOpen(true)}
         />
       )}

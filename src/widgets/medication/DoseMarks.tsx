@@ -12,10 +12,14 @@ import {Badge} from '../../shared/ui/Badge';
 import {Row} from '../../shared/ui/Layout';
 import {DoseStateBadge} from './DoseStateBadge';
 
-type DoseMarksProps = {dose: DoseEvent};
+type DoseMarksProps = {
+  dose: DoseEvent;
+  /** False while a button takes the position of the row's state badge. */
+  isStateShown: boolean;
+};
 
 /** What the nurse must notice about a dose, besides its state. */
-export const DoseMarks = ({dose}: DoseMarksProps) => {
+export const DoseMarks = ({dose, isStateShown}: DoseMarksProps) => {
   const {t} = useTranslation(['doses', 'prescriptions']);
   const isLate = getDisplayState(dose, useNow()) === 'late';
   const isUnrecorded = dose.recordedAt === null;
@@ -23,7 +27,7 @@ export const DoseMarks = ({dose}: DoseMarksProps) => {
 
   return (
     <Row gap="tiny" isWrapping>
-      {isLate && <DoseStateBadge state="late" />}
+      {isLate && !isStateShown && <DoseStateBadge state="late" />}
       {hasWarning && <Badge label={t('marks.warning')} tone="red" icon={TriangleAlert} />}
       {isUnrecorded && dose.orderChange && (
         <Badge label={t(`marks.${dose.orderChange}`)} tone="violet" icon={PencilLine} />

@@ -27,6 +27,7 @@ export const DoseRow = ({dose, canRecord, onOpen}: DoseRowProps) => {
   const {showError} = useToast();
   const recordDoses = useRecordDoses();
   const now = useNow();
+  const isStateShown = !canRecord || !isGiveable(dose, now);
   // A second tap can arrive while the first entry is still being written to disk.
   const isRecordingRef = useRef(false);
 
@@ -40,7 +41,7 @@ export const DoseRow = ({dose, canRecord, onOpen}: DoseRowProps) => {
   };
 
   const renderAction = () => {
-    if (!canRecord || !isGiveable(dose, now)) {
+    if (isStateShown) {
       // The pending mark sits here, so that rows below do not move when it comes and goes.
       return (
         <View style={styles.state}>
@@ -84,7 +85,7 @@ export const DoseRow = ({dose, canRecord, onOpen}: DoseRowProps) => {
           <AppText variant="strong">{formatName(dose)}</AppText>
           <AppText variant="caption">{formatDirections(dose)}</AppText>
           {dose.reason ? <AppText variant="caption">{formatReason(dose.reason)}</AppText> : null}
-          <DoseMarks dose={dose} />
+          <DoseMarks dose={dose} isStateShown={isStateShown} />
         </View>
       </Tappable>
       {renderAction()}
@@ -110,6 +111,7 @@ const styles = StyleSheet.create({
     flexGrow: 1,
     flexShrink: 1,
     flexBasis: 125,
+    gap: 2,
     paddingStart: spacing.gutter,
     borderStartWidth: 1,
     borderColor: colors.track,

@@ -40,6 +40,7 @@ export const MedicationsTab = ({resident}: MedicationsTabProps) => {
             <Button
               label={t('prescribe')}
               icon={Plus}
+              isGrowing
               onPress={() => navigation.navigate('Prescribe', {residentId})}
             />
           )}
@@ -47,6 +48,7 @@ export const MedicationsTab = ({resident}: MedicationsTabProps) => {
             label={t('doses:week.open')}
             variant="secondary"
             icon={CalendarDays}
+            isGrowing
             onPress={() => navigation.navigate('Week', {residentId})}
           />
           <AwayButton resident={resident} />

@@ -27,7 +27,8 @@ export const MemberRow = ({member, onPress}: MemberRowProps) => {
     <RowsCard>
       <ListRow
         title={name}
-        subtitle={joinParts(t(`common:roles.${member.role}`), member.displayName && member.email)}
+        subtitle={t(`common:roles.${member.role}`)}
+        detail={joinParts(member.displayName && member.email)}
         leading={<Avatar name={name} />}
         trailing={<Badge label={t(`status.${status}`)} tone={STATUS_TONES[status]} />}
         onPress={onPress}

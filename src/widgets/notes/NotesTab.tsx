@@ -8,11 +8,11 @@ import {useStoredNotes} from '../../features/api/notesApi';
 import {mergeQueuedNotes} from '../../features/notes/queuedNotes';
 import {useResidentRecords} from '../../features/outbox/useResidentRecords';
 import {useHasRight} from '../../features/session/useSession';
-import {Button} from '../../shared/ui/Button';
 import {LoadStatus} from '../../shared/ui/DataView';
 import {EmptyState} from '../../shared/ui/EmptyState';
-import {ChoiceChips} from '../../shared/ui/fields/ChoiceField';
 import {buildOptions} from '../../shared/ui/option';
+import {SegmentedControl} from '../../shared/ui/SegmentedControl';
+import {ShowMoreButton} from '../../shared/ui/ShowMoreButton';
 import {NoteCard} from './NoteCard';
 import {QuickNoteBar} from './QuickNoteBar';
 
@@ -21,7 +21,7 @@ const FILTERS = ['all', ...NOTE_KINDS] as const;
 type NotesTabProps = {resident: Resident};
 
 export const NotesTab = ({resident}: NotesTabProps) => {
-  const {t} = useTranslation(['notes', 'common']);
+  const {t} = useTranslation('notes');
   const canWrite = useHasRight('writeNotes') && resident.status === 'active';
   const [filter, setFilter] = useState<(typeof FILTERS)[number]>('all');
   const kind = filter === 'all' ? null : filter;
@@ -34,7 +34,7 @@ export const NotesTab = ({resident}: NotesTabProps) => {
   return (
     <>
       {canWrite && <QuickNoteBar resident={resident} />}
-      <ChoiceChips
+      <SegmentedControl
         label={t('filter')}
         options={buildOptions(FILTERS, name => t(`kinds.${name}`))}
         value={filter}
@@ -52,9 +52,7 @@ export const NotesTab = ({resident}: NotesTabProps) => {
           message={t(canWrite ? 'empty.authorMessage' : 'empty.readerMessage')}
         />
       )}
-      {source.hasMore && (
-        <Button label={t('common:showMore')} variant="neutral" onPress={source.loadMore} />
-      )}
+      <ShowMoreButton pages={source} />
     </>
   );
 };

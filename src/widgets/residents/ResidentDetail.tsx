@@ -1,5 +1,6 @@
 import type {ComponentType} from 'react';
 import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
 
 import {hasRight, type Right} from '../../../domain/access/rights';
 import type {Resident} from '../../../domain/residents/resident';
@@ -8,6 +9,7 @@ import type {ResidentTab} from '../../features/navigation/residentRoutes';
 import {useMember} from '../../features/session/useSession';
 import {useIsTablet} from '../../shared/hooks/useIsTablet';
 import {DataView} from '../../shared/ui/DataView';
+import {Row} from '../../shared/ui/Layout';
 import {buildOptions} from '../../shared/ui/option';
 import {ScrollScreen} from '../../shared/ui/screen/Screen';
 import {SegmentedControl} from '../../shared/ui/SegmentedControl';
@@ -37,10 +39,18 @@ type ResidentDetailProps = {
   residentId: string;
   tab: ResidentTab | undefined;
   vitalType?: string;
+  /** In the split view, the document buttons join the name instead of taking a row of their own. */
+  isBesideList?: boolean;
   onTabChange: (tab: ResidentTab) => void;
 };
 
-export const ResidentDetail = ({residentId, tab, vitalType, onTabChange}: ResidentDetailProps) => {
+export const ResidentDetail = ({
+  residentId,
+  tab,
+  vitalType,
+  isBesideList,
+  onTabChange,
+}: ResidentDetailProps) => {
   const {t} = useTranslation('residents');
   const {role} = useMember();
   const isTablet = useIsTablet();
@@ -55,12 +65,22 @@ export const ResidentDetail = ({residentId, tab, vitalType, onTabChange}: Reside
     <ResidentDocumentButtons resident={source.data} />
   );
 
+  const identityActions = isTablet && (
+    <Row gap="small" isWrapping style={styles.actions}>
+      {isBesideList && documentButtons}
+      {action}
+    </Row>
+  );
+  const headerProps = isBesideList
+    ? {}
+    : {action: documentButtons, scrolledTitle: source.data?.fullName};
+
   return (
-    <ScrollScreen action={documentButtons}>
+    <ScrollScreen {...headerProps}>
       <DataView source={source}>
         {resident => (
           <>
-            <ResidentIdentity resident={resident} isTitle trailing={isTablet && action} />
+            <ResidentIdentity resident={resident} isTitle trailing={identityActions} />
             <ResidentNotice resident={resident} />
             <SegmentedControl
               label={t('record')}
@@ -76,3 +96,5 @@ export const ResidentDetail = ({residentId, tab, vitalType, onTabChange}: Reside
     </ScrollScreen>
   );
 };
+
+const styles = StyleSheet.create({actions: {maxWidth: '100%'}});

@@ -39,6 +39,7 @@ export const ResidentIdentity = ({
         )}
         leading={<ResidentAvatar resident={resident} size={isTitle ? 64 : 56} />}
         trailing={trailing}
+        minTextWidth={isTitle ? 240 : undefined}
         onPress={onPress}
       />
       {needsNotice && (

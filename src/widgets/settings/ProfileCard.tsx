@@ -25,7 +25,8 @@ export const ProfileCard = () => {
         <ListRow
           title={member.displayName}
           titleVariant="name"
-          subtitle={joinParts(t(`common:roles.${member.role}`), member.email)}
+          subtitle={t(`common:roles.${member.role}`)}
+          detail={joinParts(member.email)}
           leading={<Avatar name={member.displayName} size={56} />}
         />
         <ListRow

@@ -44,6 +44,7 @@ export const RegisterHeader = ({order, balance}: RegisterHeaderProps) => {
                 key={option}
                 label={t(`movements.${option}`)}
                 variant="secondary"
+                isGrowing
                 onPress={() => setMovement(option)}
               />
             ))}

@@ -28,6 +28,7 @@ export const RegisterLineCard = ({line, currentMedicineName}: RegisterLineCardPr
             t('doses:history.firstRecordedBy', {name: line.firstRecordedByName}),
           line.note,
         )}
+        minTextWidth={240}
         trailing={<WitnessControl key={line.id} stockEntry={line} />}
       />
     </RowsCard>

@@ -1,8 +1,8 @@
 import {useNavigation} from '@react-navigation/native';
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
-import type {ReactNode} from 'react';
+import {type ReactNode, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {ScrollView, StyleSheet, View} from 'react-native';
+import {ScrollView, type ScrollViewProps, StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
 import {colors} from '../../theme/colors';
@@ -10,6 +10,8 @@ import {contentWidths, spacing, TOUCH_TARGET_SIZE} from '../../theme/metrics';
 import {AppText} from '../AppText';
 import {IconButton} from '../Button';
 import {Column, Row} from '../Layout';
+
+const CONTENT_HEADING_HEIGHT = 56;
 
 export type ScreenProps = {
   title?: string;
@@ -51,7 +53,7 @@ export const Screen = ({title, action, width = 'page', children}: ScreenProps) =
             )}
             <Row gap="small" isFilling isWrapping isSpread style={styles.titleRow}>
               {title ? (
-                <AppText role="heading" variant="title">
+                <AppText role="heading" variant="title" style={hasBackButton && styles.title}>
                   {title}
                 </AppText>
               ) : (
@@ -67,10 +69,12 @@ export const Screen = ({title, action, width = 'page', children}: ScreenProps) =
   );
 };
 
-type ScrollAreaProps = {children: ReactNode};
+type ScrollAreaProps = Pick<ScrollViewProps, 'onScroll' | 'children'>;
 
-export const ScrollArea = ({children}: ScrollAreaProps) => (
+export const ScrollArea = ({onScroll, children}: ScrollAreaProps) => (
   <ScrollView
+    onScroll={onScroll}
+    scrollEventThrottle={100}
     keyboardShouldPersistTaps="handled"
     showsVerticalScrollIndicator={false}
     tabIndex={0}
@@ -80,15 +84,29 @@ export const ScrollArea = ({children}: ScrollAreaProps) => (
   </ScrollView>
 );
 
-export const ScrollScreen = ({children, ...screenProps}: ScreenProps) => (
-  <Screen {...screenProps}>
-    <ScrollArea>{children}</ScrollArea>
-  </Screen>
-);
+type ScrollScreenProps = ScreenProps & {
+  /** Replaces `action` once the heading at the top of the content has scrolled out of view. */
+  scrolledTitle?: string;
+};
+
+export const ScrollScreen = ({scrolledTitle, children, ...screenProps}: ScrollScreenProps) => {
+  const [isScrolled, setIsScrolled] = useState(false);
+  const handleScroll: ScrollViewProps['onScroll'] = ({nativeEvent}) =>
+    setIsScrolled(nativeEvent.contentOffset.y > CONTENT_HEADING_HEIGHT);
+  const scrolledProps = isScrolled ? {title: scrolledTitle, action: null} : {};
+
+  return (
+    <Screen {...screenProps} {...scrolledProps}>
+      <ScrollArea onScroll={scrolledTitle ? handleScroll : undefined}>{children}</ScrollArea>
+    </Screen>
+  );
+};
 
 const styles = StyleSheet.create({
   page: {flex: 1, backgroundColor: colors.page},
   content: {width: '100%', alignSelf: 'center'},
+  // A long title wraps before it pushes the action below itself.
+  title: {flexGrow: 1, flexBasis: 180},
   titleRow: {minHeight: TOUCH_TARGET_SIZE},
   scrollContent: {gap: spacing.gutter, paddingBottom: spacing.large},
 });
