@@ -1,4 +1,4 @@
-import moment from 'moment-timezone';
+import moment from 'moment';
 
 import {addDays, type LocalDate} from '../time/localDate';
 import {getFirstDate, getMonth} from '../time/localMonth';

@@ -1,8 +1,11 @@
 // The only source of zone rules. They are bundled because the Intl data of phones and servers ages.
-import moment from 'moment-timezone';
+import moment from 'moment-timezone/moment-timezone.js';
 
 import {addMilliseconds, MINUTE_MS} from './duration';
 import type {LocalDate, LocalTime} from './localDate';
+import zoneData from './zoneData.json';
+
+moment.tz.load(zoneData);
 
 const getZone = (timezone: string): moment.MomentZone => {
   const zone = moment.tz.zone(timezone);
