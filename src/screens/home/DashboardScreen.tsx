@@ -1,8 +1,6 @@
-import {StyleSheet} from 'react-native';
-
 import {useDoseSummaries} from '../../features/api/dosesApi';
 import {LoadStatus} from '../../shared/ui/DataView';
-import {Column, Row} from '../../shared/ui/Layout';
+import {TwoColumns} from '../../shared/ui/Layout';
 import {UnreadAnnouncementsTile} from '../../widgets/announcements/UnreadAnnouncementsTile';
 import {UnpaidInvoicesTile} from '../../widgets/billing/UnpaidInvoicesTile';
 import {AbnormalVitalsTile} from '../../widgets/home/AbnormalVitalsTile';
@@ -29,20 +27,11 @@ export const DashboardScreen = () => {
       </TileGrid>
       {!summaries.data && <LoadStatus source={summaries} />}
       {summaries.data && summaries.data.length > 0 && (
-        <Row isWrapping style={styles.groups}>
-          <Column style={styles.group}>
-            <AttentionGroup />
-          </Column>
-          <Column style={styles.group}>
-            <OnTimeGroup summaries={summaries.data} />
-          </Column>
-        </Row>
+        <TwoColumns
+          first={<AttentionGroup />}
+          second={<OnTimeGroup summaries={summaries.data} />}
+        />
       )}
     </HomeLayout>
   );
 };
-
-const styles = StyleSheet.create({
-  groups: {alignItems: 'flex-start'},
-  group: {flexGrow: 1, flexShrink: 1, flexBasis: 340},
-});

@@ -5,7 +5,7 @@ import {useReviewList} from '../../features/api/reviewApi';
 import {useAppNavigation} from '../../features/navigation/routes';
 import {Button} from '../../shared/ui/Button';
 import {DataView} from '../../shared/ui/DataView';
-import {Row} from '../../shared/ui/Layout';
+import {Row, TwoColumns} from '../../shared/ui/Layout';
 import {BrandPanel} from '../../shared/ui/screen/BrandScreen';
 import {OpenAlertsGroup} from '../../widgets/alerts/OpenAlertsGroup';
 import {HomeLayout} from '../../widgets/home/HomeLayout';
@@ -42,26 +42,34 @@ export const DoctorHomeScreen = () => {
         </BrandPanel>
       }
     >
-      <DataView source={source}>
-        {reviews => (
-          <>
-            {reviews.length === 0 && <NoReviews />}
-            {reviews.slice(0, SHOWN_REVIEW_COUNT).map(review => (
-              <ReviewCard key={review.id} review={review} />
-            ))}
-            {reviews.length > SHOWN_REVIEW_COUNT && (
-              <Button
-                label={t('seeAll', {residentCount: reviews.length})}
-                variant="secondary"
-                onPress={() => navigate('Review')}
-              />
+      <TwoColumns
+        first={
+          <DataView source={source}>
+            {reviews => (
+              <>
+                {reviews.length === 0 && <NoReviews />}
+                {reviews.slice(0, SHOWN_REVIEW_COUNT).map(review => (
+                  <ReviewCard key={review.id} review={review} />
+                ))}
+                {reviews.length > SHOWN_REVIEW_COUNT && (
+                  <Button
+                    label={t('seeAll', {residentCount: reviews.length})}
+                    variant="secondary"
+                    onPress={() => navigate('Review')}
+                  />
+                )}
+              </>
             )}
+          </DataView>
+        }
+        second={
+          <>
+            <OpenAlertsGroup />
+            <WitnessRequests />
+            <PrnEffectQuestions />
           </>
-        )}
-      </DataView>
-      <OpenAlertsGroup />
-      <WitnessRequests />
-      <PrnEffectQuestions />
+        }
+      />
     </HomeLayout>
   );
 };

@@ -4,6 +4,7 @@ import {useTranslation} from 'react-i18next';
 import {useAppNavigation} from '../../features/navigation/routes';
 import {useHasRight} from '../../features/session/useSession';
 import {Button} from '../../shared/ui/Button';
+import {TwoColumns} from '../../shared/ui/Layout';
 import {OpenAlertsGroup} from '../../widgets/alerts/OpenAlertsGroup';
 import {HandoverGroup} from '../../widgets/handover/HandoverGroup';
 import {DosesTodayPanel} from '../../widgets/home/DosesTodayPanel';
@@ -17,6 +18,15 @@ export const ShiftHomeScreen = () => {
   const navigation = useAppNavigation();
   const canRecordDoses = useHasRight('recordDoses');
 
+  const handover = <HandoverGroup isMainAction={!canRecordDoses} />;
+  const requests = (
+    <>
+      <OpenAlertsGroup />
+      <WitnessRequests />
+      {canRecordDoses && <PrnEffectQuestions />}
+    </>
+  );
+
   return (
     <HomeLayout panel={<DosesTodayPanel />}>
       {canRecordDoses && (
@@ -26,11 +36,10 @@ export const ShiftHomeScreen = () => {
           onPress={() => navigation.navigate('Tabs', {screen: 'Round'})}
         />
       )}
-      {!canRecordDoses && <HandoverGroup isMainAction />}
-      <OpenAlertsGroup />
-      <WitnessRequests />
-      {canRecordDoses && <PrnEffectQuestions />}
-      {canRecordDoses && <HandoverGroup isMainAction={false} />}
+      <TwoColumns
+        first={canRecordDoses ? requests : handover}
+        second={canRecordDoses ? handover : requests}
+      />
     </HomeLayout>
   );
 };

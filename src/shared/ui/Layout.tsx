@@ -1,3 +1,4 @@
+import type {ReactNode} from 'react';
 import {StyleSheet, View, type ViewProps} from 'react-native';
 
 import {colors} from '../theme/colors';
@@ -22,6 +23,16 @@ export const Row = ({isWrapping, isSpread, style, ...columnProps}: RowProps) => 
   />
 );
 
+type TwoColumnsProps = {first: ReactNode; second: ReactNode};
+
+/** Side by side where both fit, and one below the other on a phone. */
+export const TwoColumns = ({first, second}: TwoColumnsProps) => (
+  <Row isWrapping style={styles.columns}>
+    <Column style={styles.column}>{first}</Column>
+    <Column style={styles.column}>{second}</Column>
+  </Row>
+);
+
 export const Divider = () => <View style={styles.divider} />;
 
 const styles = StyleSheet.create({
@@ -29,5 +40,7 @@ const styles = StyleSheet.create({
   row: {flexDirection: 'row', alignItems: 'center'},
   wrapping: {flexWrap: 'wrap', alignContent: 'center'},
   spread: {justifyContent: 'space-between'},
+  columns: {alignItems: 'flex-start'},
+  column: {flexGrow: 1, flexShrink: 1, flexBasis: 340},
   divider: {height: 1, backgroundColor: colors.field},
 });
