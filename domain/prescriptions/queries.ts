@@ -1,4 +1,4 @@
-import type {FacilityScope, Query, ResidentScope} from '../store/query';
+import type {FacilityScope, Query, QueryFilter, ResidentScope} from '../store/query';
 import {
   type Prescription,
   PRESCRIPTION_VERSIONS,
@@ -7,59 +7,41 @@ import {
   type PrescriptionVersion,
 } from './prescription';
 
-export const queryActivePrescriptions = ({
-  facilityId,
-  residentId,
-}: ResidentScope): Query<Prescription> => ({
-  collection: PRESCRIPTIONS,
-  filters: [
-    ['facilityId', '==', facilityId],
-    ['residentId', '==', residentId],
-    ['status', '==', 'active'],
-  ],
-});
+const IS_ACTIVE: QueryFilter = ['status', '==', 'active'];
 
-export const queryStoppedPrescriptions = ({
-  facilityId,
-  residentId,
-}: ResidentScope): Query<Prescription> => ({
+const queryPrescriptions = (
+  facilityId: string,
+  ...filters: QueryFilter[]
+): Query<Prescription> => ({
   collection: PRESCRIPTIONS,
-  filters: [
-    ['facilityId', '==', facilityId],
-    ['residentId', '==', residentId],
-    ['status', '==', 'stopped'],
-  ],
-  orderBy: [['stoppedAt', 'desc']],
+  filters: [['facilityId', '==', facilityId], ...filters],
 });
 
 export const queryAllPrescriptions = ({
   facilityId,
   residentId,
+}: ResidentScope): Query<Prescription> =>
+  queryPrescriptions(facilityId, ['residentId', '==', residentId]);
+
+export const queryActivePrescriptions = ({
+  facilityId,
+  residentId,
+}: ResidentScope): Query<Prescription> =>
+  queryPrescriptions(facilityId, ['residentId', '==', residentId], IS_ACTIVE);
+
+export const queryStoppedPrescriptions = ({
+  facilityId,
+  residentId,
 }: ResidentScope): Query<Prescription> => ({
-  collection: PRESCRIPTIONS,
-  filters: [
-    ['facilityId', '==', facilityId],
-    ['residentId', '==', residentId],
-  ],
+  ...queryPrescriptions(facilityId, ['residentId', '==', residentId], ['status', '==', 'stopped']),
+  orderBy: [['stoppedAt', 'desc']],
 });
 
-export const queryActivePrnOrders = ({facilityId}: FacilityScope): Query<Prescription> => ({
-  collection: PRESCRIPTIONS,
-  filters: [
-    ['facilityId', '==', facilityId],
-    ['prn', '==', true],
-    ['status', '==', 'active'],
-  ],
-});
+export const queryActivePrnOrders = ({facilityId}: FacilityScope): Query<Prescription> =>
+  queryPrescriptions(facilityId, ['prn', '==', true], IS_ACTIVE);
 
-export const queryActiveScheduledOrders = ({facilityId}: FacilityScope): Query<Prescription> => ({
-  collection: PRESCRIPTIONS,
-  filters: [
-    ['facilityId', '==', facilityId],
-    ['prn', '==', false],
-    ['status', '==', 'active'],
-  ],
-});
+export const queryActiveScheduledOrders = ({facilityId}: FacilityScope): Query<Prescription> =>
+  queryPrescriptions(facilityId, ['prn', '==', false], IS_ACTIVE);
 
 export const queryPrescriptionVersions = ({
   facilityId,

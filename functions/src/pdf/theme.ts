@@ -1,28 +1,6 @@
-/** The app's colours, so that a state looks the same in print. */
-export const COLORS = {
-  ink: '#1D1A49',
-  muted: '#5F5D85',
-  page: '#F7F6FB',
-  field: '#F1F0F9',
-  track: '#E8E7F2',
-  outline: '#8684A8',
-  blue: '#1266B8',
-  violet: '#6F42C8',
-  green: '#2F6B00',
-  amber: '#9A4A00',
-  red: '#BD1B1B',
-  magenta: '#9C2494',
-} as const;
+import {COLORS, TINTS} from '../../../domain/brand/palette';
 
-export const TINTS = {
-  muted: '#E8E7F2',
-  blue: '#E3F0FC',
-  violet: '#EFE8FC',
-  green: '#EAF5D9',
-  amber: '#FFF0DC',
-  red: '#FDE8E8',
-  magenta: '#FAE6F8',
-} as const;
+export {COLORS, TINTS};
 
 export type ColorName = keyof typeof COLORS;
 

@@ -1,9 +1,6 @@
-import {StyleSheet} from 'react-native';
-
 import {useSelectedRelative} from '../../features/family/useSelectedRelative';
 import {useHasMediaStore} from '../../features/media/useMediaUrl';
-import {useIsTablet} from '../../shared/hooks/useIsTablet';
-import {Column} from '../../shared/ui/Layout';
+import {TwoColumns} from '../../shared/ui/Layout';
 import {BrandScreen} from '../../shared/ui/screen/BrandScreen';
 import {AnnouncementsButton} from '../../widgets/announcements/AnnouncementsButton';
 import {LatestAnnouncements} from '../../widgets/announcements/LatestAnnouncements';
@@ -18,7 +15,6 @@ import {HomeLayout} from '../../widgets/home/HomeLayout';
 export const FamilyHomeScreen = () => {
   const {relative} = useSelectedRelative();
   const hasMediaStore = useHasMediaStore();
-  const isTablet = useIsTablet();
 
   if (!relative) {
     return (
@@ -32,18 +28,20 @@ export const FamilyHomeScreen = () => {
     <BrandScreen action={<AnnouncementsButton />} header={<RelativeHeader relative={relative} />}>
       <RelativeSwitch />
       {hasMediaStore && <NewPhotos residentId={relative.id} />}
-      <Column style={isTablet && styles.sideBySide}>
-        <Column isFilling={isTablet}>
-          <FamilyVitals latestVitals={relative.latestVitals} />
-          {hasMediaStore && <SharedResults residentId={relative.id} />}
-        </Column>
-        <Column isFilling={isTablet}>
-          <LatestAnnouncements />
-          <RelativeSummary relative={relative} />
-        </Column>
-      </Column>
+      <TwoColumns
+        first={
+          <>
+            <FamilyVitals latestVitals={relative.latestVitals} />
+            {hasMediaStore && <SharedResults residentId={relative.id} />}
+          </>
+        }
+        second={
+          <>
+            <LatestAnnouncements />
+            <RelativeSummary relative={relative} />
+          </>
+        }
+      />
     </BrandScreen>
   );
 };
-
-const styles = StyleSheet.create({sideBySide: {flexDirection: 'row'}});
