@@ -9,6 +9,7 @@ import {listReminderTimes} from '../../../domain/notifications/reminders';
 import {useLanguage} from '../../shared/hooks/useLanguage';
 import {useNow} from '../../shared/hooks/useNow';
 import {useServices} from '../../shared/ports/services';
+import {useIsInitialLoadDone} from '../api/live/useIsInitialLoadDone';
 import {useLiveQuery} from '../api/live/useLive';
 import {usePreferences} from '../api/notificationsApi';
 import {useFacility, useHasRight} from '../session/useSession';
@@ -21,11 +22,12 @@ const useReminderTimes = (): Date[] | undefined => {
   const canRecordDoses = useHasRight('recordDoses');
   const preferences = usePreferences().data;
   const isEnabled = canRecordDoses && isCategoryEnabled(preferences ?? null, 'doseReminders');
+  const isInitialLoadDone = useIsInitialLoadDone();
   const summaries = useLiveQuery(
-    isEnabled ? queryActiveSummaries({facilityId: facility.id}) : null,
+    isEnabled && isInitialLoadDone ? queryActiveSummaries({facilityId: facility.id}) : null,
   ).data;
 
-  if (preferences === undefined || summaries === undefined) {
+  if (!isInitialLoadDone || preferences === undefined || summaries === undefined) {
     return undefined;
   }
   return listReminderTimes(summaries, facility, now);

@@ -7,10 +7,11 @@ import {useServices} from '../../shared/ports/services';
 import {useToast} from '../../shared/ui/overlay/Toast';
 import {getTargetKey} from '../api/live/listen';
 import {LiveStoreContext} from '../api/live/liveStore';
+import {useIsInitialLoadDone} from '../api/live/useIsInitialLoadDone';
 import {useLiveStates, useSubscriptions} from '../api/live/useLive';
 import {useFacility, useHasRight} from '../session/useSession';
 import {OfflineCopyStore} from './offlineCopyStore';
-import {listOfflineTargets} from './offlineTargets';
+import {listOfflineTargets, selectTargetsToListenTo} from './offlineTargets';
 
 const SAVE_DELAY_MS = 400;
 
@@ -26,9 +27,7 @@ const ActiveKeeper = () => {
   const now = useNow();
   const targets = listOfflineTargets(useFacility(), now);
   const states = useLiveStates(targets);
-  // Targets load one after another, so that tomorrow's rounds never delay the open screen.
-  const loadingIndex = states.findIndex(state => !state?.documents && !state?.hasError);
-  useSubscriptions(loadingIndex === -1 ? targets : targets.slice(0, loadingIndex + 1));
+  useSubscriptions(useIsInitialLoadDone() ? selectTargetsToListenTo(targets, states) : []);
 
   useEffect(() => {
     let isMounted = true;

@@ -8,6 +8,7 @@ import {addMilliseconds, DAY_MS} from '../../../domain/time/duration';
 import {addDays} from '../../../domain/time/localDate';
 import {getLocalDate} from '../../../domain/time/zone';
 import type {LiveTarget} from '../api/live/listen';
+import {isAwaitingServer, type LiveState} from '../api/live/liveStore';
 import type {SessionFacility} from '../redux/sessionSlice';
 
 /** Everything that the round needs for the next 24 hours, most urgent first. */
@@ -25,4 +26,13 @@ export const listOfflineTargets = (facility: SessionFacility, now: Date): LiveTa
     ...prnDates.map(localDate => queryPrnEntriesOfDate({facilityId, localDate})),
     ...comingRounds.map(round => queryRoundDoses({facilityId, ...round})),
   ];
+};
+
+/** Keeps the loaded targets and adds one more, so that later rounds never delay the open screen. */
+export const selectTargetsToListenTo = (
+  targets: LiveTarget[],
+  states: (LiveState | undefined)[],
+): LiveTarget[] => {
+  const nextIndex = states.findIndex(state => isAwaitingServer(state));
+  return targets.filter((_, index) => index === nextIndex || !isAwaitingServer(states[index]));
 };

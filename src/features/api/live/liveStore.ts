@@ -29,6 +29,10 @@ const INITIAL_STATE: LiveState = {hasError: false, isDisconnected: false, staleS
 
 export const getLiveQueryKey = (targetKey: string): string[] => ['live', targetKey];
 
+/** True until the server has answered, refused, or proved unreachable. */
+export const isAwaitingServer = (state: LiveState = INITIAL_STATE): boolean =>
+  !state.hasError && !state.isDisconnected && (!state.documents || state.staleSince !== null);
+
 /** Shares one Firestore listener among all subscribers of a target, and caches its results. */
 export class LiveStore {
   private readonly listenersByKey = new Map<string, SharedListener>();
@@ -80,6 +84,12 @@ export class LiveStore {
         }));
       },
     });
+  }
+
+  isLoading(): boolean {
+    return [...this.listenersByKey.keys()].some(key =>
+      isAwaitingServer(this.queryClient.getQueryData(getLiveQueryKey(key))),
+    );
   }
 
   /** Supplies a stored result to show until the server answers. */
