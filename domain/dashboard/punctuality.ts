@@ -1,6 +1,6 @@
 import {sumBy} from 'es-toolkit';
 
-import {countDoses, type DoseSummary, listSummarizedDoses} from '../doses/doseSummary';
+import {countFacilityDoses, type DoseSummary} from '../doses/doseSummary';
 import {addDays, listDates, type LocalDate} from '../time/localDate';
 
 const CHART_DAY_COUNT = 14;
@@ -17,10 +17,8 @@ export const listDailyPunctuality = (
   now: Date,
 ): DailyPunctuality[] =>
   listDates(addDays(today, 1 - CHART_DAY_COUNT), CHART_DAY_COUNT).map(date => {
-    const doses = summaries.flatMap(summary => listSummarizedDoses(summary.days, date));
-    const {given, late, missed} = countDoses(doses, now);
-    const onTimeCount = doses.filter(dose => dose.isOnTime).length;
-    return {date, onTimeCount, expectedCount: given + late + missed};
+    const {given, late, missed, onTime} = countFacilityDoses(summaries, date, now);
+    return {date, onTimeCount: onTime, expectedCount: given + late + missed};
   });
 
 export const sumPunctuality = (days: Punctuality[]): Punctuality => ({

@@ -1,4 +1,4 @@
-import {invert, pickBy} from 'es-toolkit';
+import {countBy, invert, pickBy} from 'es-toolkit';
 
 import {type Slot, SLOTS} from '../facility/slots';
 import {defineCollection, type FacilityDocument} from '../store/collection';
@@ -89,10 +89,9 @@ export const pruneSummary = (days: SummaryDays, today: LocalDate): SummaryDays =
   return pickBy(days, (_, date) => date >= firstDate) as SummaryDays;
 };
 
-/** Uses plain loops because a large home's dashboard decodes 100,000 doses. */
-export const listSummarizedDoses = (days: SummaryDays, date: LocalDate): SummarizedDose[] => {
+const decodeGroups = (groups: string[]): SummarizedDose[] => {
   const doses: SummarizedDose[] = [];
-  for (const group of splitGroups(days[date])) {
+  for (const group of groups) {
     const [epochMinute, round, letters = ''] = group.split(':');
     const scheduledAt = new Date(Number(epochMinute) * MINUTE_MS);
     for (const letter of letters) {
@@ -110,6 +109,19 @@ export const listSummarizedDoses = (days: SummaryDays, date: LocalDate): Summari
   return doses;
 };
 
+export const listSummarizedDoses = (days: SummaryDays, date: LocalDate): SummarizedDose[] =>
+  decodeGroups(splitGroups(days[date]));
+
+/** Decodes only the groups that hold `state`, since a large home has 100,000 summarized doses. */
+export const listDosesInState = (
+  days: SummaryDays,
+  date: LocalDate,
+  state: Exclude<DoseState, 'given'>,
+): SummarizedDose[] => {
+  const groups = splitGroups(days[date]).filter(group => group.includes(LETTER_BY_STATE[state]));
+  return decodeGroups(groups).filter(dose => dose.state === state);
+};
+
 export const countDoses = (
   doses: Pick<DoseEvent, 'state' | 'scheduledAt'>[],
   now: Date,
@@ -121,6 +133,32 @@ export const countDoses = (
   return counts;
 };
 
+/** Residents share most groups, so each distinct group is decoded once. */
+const countGroups = (
+  summaries: Pick<DoseSummary, 'days'>[],
+  date: LocalDate,
+): Record<string, number> =>
+  countBy(
+    summaries.flatMap(({days}) => splitGroups(days[date])),
+    group => group,
+  );
+
+export const countFacilityDoses = (
+  summaries: Pick<DoseSummary, 'days'>[],
+  date: LocalDate,
+  now: Date,
+): DoseCounts & {onTime: number} => {
+  const counts = {...countDoses([], now), onTime: 0};
+  for (const [group, residentCount] of Object.entries(countGroups(summaries, date))) {
+    for (const dose of decodeGroups([group])) {
+      counts[getDisplayState(dose, now)] += residentCount;
+      counts.onTime += dose.isOnTime ? residentCount : 0;
+      counts.total += residentCount;
+    }
+  }
+  return counts;
+};
+
 /** Lists the rounds of `date` in which any resident has a dose that shows as `state`. */
 export const listSlotsWithState = (
   summaries: Pick<DoseSummary, 'days'>[],
@@ -128,7 +166,7 @@ export const listSlotsWithState = (
   state: DisplayState,
   now: Date,
 ): Slot[] => {
-  const doses = summaries.flatMap(({days}) => listSummarizedDoses(days, date));
+  const doses = decodeGroups(Object.keys(countGroups(summaries, date)));
   return SLOTS.filter(slot =>
     doses.some(dose => dose.round === slot && getDisplayState(dose, now) === state),
   );
@@ -139,8 +177,8 @@ export const findEarliestDueTime = (
   notBefore: Date | null = null,
 ): Date | null => {
   for (const date of Object.keys(days).sort()) {
-    const dueDose = listSummarizedDoses(days, date).find(
-      dose => dose.state === 'due' && (notBefore === null || dose.scheduledAt >= notBefore),
+    const dueDose = listDosesInState(days, date, 'due').find(
+      dose => notBefore === null || dose.scheduledAt >= notBefore,
     );
     if (dueDose) {
       return dueDose.scheduledAt;

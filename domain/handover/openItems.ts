@@ -1,7 +1,7 @@
 import {groupBy} from 'es-toolkit';
 
 import type {Alert} from '../alerts/alert';
-import {type DoseSummary, listSummarizedDoses} from '../doses/doseSummary';
+import {type DoseSummary, listDosesInState} from '../doses/doseSummary';
 import {getDisplayState, LATE_AFTER_MS} from '../doses/doseTiming';
 import {addMilliseconds} from '../time/duration';
 import {addDays, type LocalDate} from '../time/localDate';
@@ -18,14 +18,14 @@ const buildAlertItem = (alert: Alert): HandoverItem => ({
 });
 
 /** Returns one item per scheduled time whose unrecorded doses are late or missed by the clock. */
-const listOverdueItems = (summary: DoseSummary, now: Date, today: LocalDate): HandoverItem[] => {
-  const overdueDoses = [addDays(today, -1), today]
-    .flatMap(date => listSummarizedDoses(summary.days, date))
-    .filter(dose => dose.state === 'due' && getDisplayState(dose, now) !== 'due');
-  const dosesByTime = groupBy(overdueDoses, dose => dose.scheduledAt.toISOString());
+const listOverdueItems = (summary: DoseSummary, now: Date, dates: LocalDate[]): HandoverItem[] => {
+  const overdueDoses = dates
+    .flatMap(date => listDosesInState(summary.days, date, 'due'))
+    .filter(dose => getDisplayState(dose, now) !== 'due');
+  const dosesByTime = groupBy(overdueDoses, dose => dose.scheduledAt.getTime());
 
   return Object.entries(dosesByTime).map(([time, doses]) => {
-    const scheduledAt = new Date(time);
+    const scheduledAt = new Date(Number(time));
     return {
       kind: 'overdueDoses',
       id: `overdue_${time}`,
@@ -43,7 +43,10 @@ export const listOpenItems = (
   {alerts, summaries}: OpenItemSources,
   now: Date,
   today: LocalDate,
-): HandoverItem[] => [
-  ...alerts.map(buildAlertItem),
-  ...summaries.flatMap(summary => listOverdueItems(summary, now, today)),
-];
+): HandoverItem[] => {
+  const dates = [addDays(today, -1), today];
+  return [
+    ...alerts.map(buildAlertItem),
+    ...summaries.flatMap(summary => listOverdueItems(summary, now, dates)),
+  ];
+};

@@ -1,4 +1,4 @@
-import {type DoseSummary, listSummarizedDoses} from '../doses/doseSummary';
+import {type DoseSummary, listDosesInState} from '../doses/doseSummary';
 import type {FacilityTimes} from '../facility/facility';
 import {SLOTS} from '../facility/slots';
 import {listDates} from '../time/localDate';
@@ -20,7 +20,7 @@ export const listReminderTimes = (
     .filter(round => round.startsAt > now)
     .filter(({date, slot}) =>
       summaries.some(({days}) =>
-        listSummarizedDoses(days, date).some(dose => dose.round === slot && dose.state === 'due'),
+        listDosesInState(days, date, 'due').some(dose => dose.round === slot),
       ),
     )
     .map(round => round.startsAt);

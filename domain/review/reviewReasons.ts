@@ -1,6 +1,6 @@
 import {compact, groupBy, orderBy, uniqBy} from 'es-toolkit';
 
-import {type DoseSummary, listSummarizedDoses} from '../doses/doseSummary';
+import {type DoseSummary, listDosesInState} from '../doses/doseSummary';
 import {formatMedicineName, type Prescription} from '../prescriptions/prescription';
 import type {PrnEntry} from '../prn/prnEntry';
 import type {ResultFile} from '../results/resultFile';
@@ -40,8 +40,7 @@ export const listVitalReasons = (abnormalReadings: VitalReading[]): ReviewReason
 export const listRefusalReasons = (summaries: DoseSummary[], today: LocalDate): ReviewReason[] => {
   const dates = listDates(addDays(today, 1 - REFUSAL_WINDOW_DAYS), REFUSAL_WINDOW_DAYS);
   return summaries.flatMap(({id, days}) => {
-    const doses = dates.flatMap(date => listSummarizedDoses(days, date));
-    const refusalCount = doses.filter(dose => dose.state === 'refused').length;
+    const refusalCount = dates.flatMap(date => listDosesInState(days, date, 'refused')).length;
     return refusalCount >= MIN_REFUSAL_COUNT
       ? {kind: 'refusals', residentId: id, refusalCount}
       : [];

@@ -1,23 +1,26 @@
 import type {StoredDocument} from './collection';
 
-const convertTimestamps = (value: unknown): unknown => {
-  if (value === null || typeof value !== 'object') {
-    return value;
+/** Works in place, since a large home's snapshot has hundreds of thousands of values. */
+const convertTimestamps = (container: Record<string, unknown>): void => {
+  for (const key of Object.keys(container)) {
+    const value = container[key];
+    if (value === null || typeof value !== 'object') {
+      continue;
+    }
+    if ('toDate' in value && typeof value.toDate === 'function') {
+      container[key] = value.toDate();
+    } else {
+      convertTimestamps(value as Record<string, unknown>);
+    }
   }
-  if ('toDate' in value && typeof value.toDate === 'function') {
-    return value.toDate();
-  }
-  return Array.isArray(value) ? value.map(convertTimestamps) : convertFields(value);
 };
 
-const convertFields = (fields: object): Record<string, unknown> => {
-  const converted: Record<string, unknown> = {};
-  for (const [name, value] of Object.entries(fields)) {
-    converted[name] = convertTimestamps(value);
-  }
-  return converted;
+/** Turns the result of either Firebase SDK's `data()` into a domain object with Date fields. */
+export const decodeDocument = <T extends StoredDocument>(
+  id: string,
+  data: Record<string, unknown>,
+): T => {
+  convertTimestamps(data);
+  data.id = id;
+  return data as T;
 };
-
-/** Converts snapshot data from either Firebase SDK to a domain object with Date fields. */
-export const decodeDocument = <T extends StoredDocument>(id: string, data: object): T =>
-  ({...convertFields(data), id}) as T;

@@ -14,9 +14,9 @@ import {useMember} from '../session/useSession';
 import {
   type LiveData,
   type LivePages,
-  useLiveDocument,
   useLivePages,
   useLiveQuery,
+  useLiveStates,
   useLiveTargets,
 } from './live/useLive';
 
@@ -31,13 +31,13 @@ export const useAllResidents = (): LiveData<Resident[]> =>
 export const useFormerResidents = (): LivePages<Resident> =>
   useLivePages(queryFormerResidents(useMember()), FORMER_PAGE_SIZE);
 
-/** Takes an active resident from the shared list, which also works from the offline copy. */
+/** Uses the list of active residents if it is loaded, as in the offline copy, or else one document. */
 export const useResident = (residentId: string): LiveData<Resident> => {
-  const active = useActiveResidents();
-  const listed = active.data?.find(resident => resident.id === residentId);
-  const isFormer = active.data !== undefined && !listed;
-  const former = useLiveDocument(RESIDENTS, isFormer ? residentId : null);
-  return isFormer ? {...former, data: former.data ?? undefined} : {...active, data: listed};
+  const listQuery = queryActiveResidents(useMember());
+  const [listState] = useLiveStates([listQuery]);
+  const listed = listState?.documents?.find(resident => resident.id === residentId);
+  const live = useLiveTargets([listed ? listQuery : {collection: RESIDENTS, id: residentId}]);
+  return {...live, data: listed ?? live.data?.[0]};
 };
 
 export const useActiveResidentCards = (): LiveData<ResidentCard[]> =>

@@ -1,6 +1,6 @@
 import {useTranslation} from 'react-i18next';
 
-import {countDoses, listSummarizedDoses} from '../../../domain/doses/doseSummary';
+import {countFacilityDoses} from '../../../domain/doses/doseSummary';
 import {useDoseSummaries} from '../../features/api/dosesApi';
 import {useAppNavigation} from '../../features/navigation/routes';
 import {useToday} from '../../features/session/useSession';
@@ -18,10 +18,8 @@ export const DosesTodayPanel = () => {
   const navigation = useAppNavigation();
   const now = useNow();
   const today = useToday();
-  const doses = useDoseSummaries().data?.flatMap(summary =>
-    listSummarizedDoses(summary.days, today),
-  );
-  const counts = doses && countDoses(doses, now);
+  const summaries = useDoseSummaries().data;
+  const counts = summaries && countFacilityDoses(summaries, today, now);
 
   return (
     <BrandPanel>
