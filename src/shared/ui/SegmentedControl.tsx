@@ -15,6 +15,8 @@ type SegmentedControlProps<Value> = {
   label: string;
   options: readonly Option<Value>[];
   value: Value;
+  /** Fills the selected segment with blue, for a choice that will be recorded. */
+  isProminent?: boolean;
   onChange: (value: Value) => void;
 };
 
@@ -23,10 +25,13 @@ export const SegmentedControl = <Value extends string | number>({
   label,
   options,
   value,
+  isProminent,
   onChange,
 }: SegmentedControlProps<Value>) => {
   const {width} = useWindowDimensions();
   const isGrid = options.length > MAX_NARROW_ROW_OPTION_COUNT && width < WIDE_WINDOW_MIN_WIDTH;
+  const selectedStyle = isProminent ? styles.prominent : styles.selected;
+  const selectedColor = isProminent ? 'onBrand' : 'ink';
 
   return (
     <View role="tablist" aria-label={label} style={styles.track}>
@@ -38,9 +43,9 @@ export const SegmentedControl = <Value extends string | number>({
             role="tab"
             aria-selected={isSelected}
             onPress={() => onChange(option.value)}
-            style={[styles.segment, isGrid && styles.gridSegment, isSelected && styles.selected]}
+            style={[styles.segment, isGrid && styles.gridSegment, isSelected && selectedStyle]}
           >
-            <AppText variant="strong" color={isSelected ? 'ink' : 'muted'} isCentered>
+            <AppText variant="strong" color={isSelected ? selectedColor : 'muted'} isCentered>
               {option.label}
             </AppText>
           </Tappable>
@@ -66,5 +71,6 @@ const styles = StyleSheet.create({
   },
   // A minimum, so that large text widens a segment instead of breaking its label.
   gridSegment: {minWidth: '33%', paddingHorizontal: spacing.tiny},
+  prominent: {backgroundColor: colors.blue},
   selected: {backgroundColor: colors.card},
 });

@@ -71,6 +71,7 @@ export const DoseEntryForm = ({dose, correctedEntry, onRecorded}: DoseEntryFormP
   return (
     <>
       <SegmentedControl
+        isProminent
         label={t('form.outcome')}
         options={buildOptions(states, option => t(`outcomes.${option}`))}
         value={state}
