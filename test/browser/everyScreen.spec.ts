@@ -13,7 +13,7 @@ import {
 
 const DEMO_TEXTS = findInSource(['dev/demo'], /'([A-Z\d][^'\n]*)'/g);
 
-const LANGUAGE_PICKER_PATHS = {admin: '/manage', visitor: '/'};
+const LANGUAGE_PICKER_PATHS = {admin: '/manage', visitor: '/', newcomer: '/', invitee: '/'};
 
 test.beforeEach(async ({setClock}) => {
   test.slow();

@@ -1,12 +1,13 @@
 // Narrow the run with --grep "<role> <language> <device>", and SCREENS=<regular expression>.
-import {ROLES} from '../../domain/access/rights';
+import {uniq} from 'es-toolkit';
+
 import {LANGUAGES} from '../../domain/text/language';
 import {test} from './support/fixtures';
 import {DEMO_TIME, getDemoHome, SCREENS, visitScreens} from './support/screenCatalog';
 
 const screenNamePattern = new RegExp(process.env.SCREENS ?? '');
 
-const variants = [...ROLES, 'visitor'].flatMap(role =>
+const variants = uniq(SCREENS.flatMap(screen => screen.roles)).flatMap(role =>
   LANGUAGES.flatMap(language => ['phone', 'tablet'].map(device => ({role, language, device}))),
 );
 

@@ -10,6 +10,7 @@ import {BrandScreen, BrandTitle} from '../../shared/ui/screen/BrandScreen';
 import {InvitationCard} from '../../widgets/auth/InvitationCard';
 import {NewLinkButton} from '../../widgets/auth/NewLinkButton';
 import {DeleteAccountButton} from '../../widgets/settings/DeleteAccountButton';
+import {LanguagePicker} from '../../widgets/settings/LanguagePicker';
 import {SignOutButton} from '../../widgets/settings/SignOutButton';
 
 type WaitingScreenProps = {email: string; onCreateHome: () => void};
@@ -22,6 +23,7 @@ export const WaitingScreen = ({email, onCreateHome}: WaitingScreenProps) => {
 
   return (
     <BrandScreen width="form" header={<BrandTitle title={title} subtitle={email} />}>
+      <LanguagePicker />
       {isUnverified ? (
         <EmptyState
           icon={Mail}

@@ -20,6 +20,14 @@ export const CORE_SCREENS = [
     path: '/',
     prepare: page => page.goto('/?mode=signIn&oobCode=code&apiKey=key'),
   },
+  {name: 'waiting', roles: ['newcomer'], path: '/'},
+  {
+    name: 'createFacility',
+    roles: ['newcomer'],
+    path: '/',
+    prepare: (page, t) => clickButton(page, t('auth:newHome')),
+  },
+  {name: 'invitation', roles: ['invitee'], path: '/'},
   ...['admin', 'doctor', 'nurse', 'care', 'general', 'family'].map(role => ({
     name: 'home',
     roles: [role],

@@ -5,6 +5,7 @@ import {once} from 'es-toolkit';
 
 import {DirectServer} from '../../../dev/backend/directServer';
 import {seedDemoHome} from '../../../dev/demo/seedDemoHome';
+import {inviteMemberCall} from '../../../domain/members/calls';
 import {createI18n} from '../../../src/features/localisation/createI18n';
 import {loadTables} from '../../support/sourceFiles';
 import {parseParisTime} from '../../support/time';
@@ -18,9 +19,16 @@ export const DEMO_TIME = '10:20';
  */
 export const SCREENS = loadTables('test/browser/screens');
 
-export const getDemoHome = once(() =>
-  seedDemoHome(new DirectServer(), parseParisTime(DEMO_TIME), `${randomUUID().slice(0, 4)}.`),
-);
+/** `members` also has two accounts without a facility: `newcomer`, and `invitee`, who is invited. */
+export const getDemoHome = once(async () => {
+  const server = new DirectServer();
+  const emailPrefix = `${randomUUID().slice(0, 4)}.`;
+  const home = await seedDemoHome(server, parseParisTime(DEMO_TIME), emailPrefix);
+  const newcomer = await server.createAccount(`${emailPrefix}new@cedar.example`);
+  const invitee = await server.createAccount(`${emailPrefix}guest@cedar.example`);
+  await server.call(home.members.admin, inviteMemberCall, {email: invitee.email, role: 'nurse'});
+  return {...home, members: {...home.members, newcomer, invitee}};
+});
 
 const readPageState = page =>
   page.evaluate(async () => {
