@@ -1,3 +1,4 @@
+import {upperFirst} from 'es-toolkit';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 
@@ -32,7 +33,7 @@ export const InvoiceRow = ({invoice}: InvoiceRowProps) => {
       <Card style={styles.card}>
         <Row gap="small" isWrapping style={styles.heading}>
           <AppText variant="name" style={styles.title}>
-            {isAdmin ? invoice.residentName : monthText}
+            {isAdmin ? invoice.residentName : upperFirst(monthText)}
           </AppText>
           <AppText variant="name">{formatMoney(invoice.total, invoice.currency)}</AppText>
         </Row>

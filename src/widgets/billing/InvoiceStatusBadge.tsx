@@ -12,7 +12,7 @@ import {
   type Invoice,
   type InvoiceDisplayStatus,
 } from '../../../domain/billing/invoice';
-import {useToday} from '../../features/session/useSession';
+import {useMember, useToday} from '../../features/session/useSession';
 import type {Tone} from '../../shared/theme/colors';
 import {Badge} from '../../shared/ui/Badge';
 
@@ -35,5 +35,8 @@ type InvoiceStatusBadgeProps = {invoice: Invoice};
 export const InvoiceStatusBadge = ({invoice}: InvoiceStatusBadgeProps) => {
   const {t} = useTranslation('billing');
   const status = getInvoiceDisplayStatus(invoice, useToday());
-  return <Badge label={t(`statuses.${status}`)} {...getStatusAppearance(status)} />;
+  const isToPay = useMember().role === 'family' && status === 'issued';
+  return (
+    <Badge label={t(isToPay ? 'toPay' : `statuses.${status}`)} {...getStatusAppearance(status)} />
+  );
 };
