@@ -1,5 +1,6 @@
 const nodeProject = {
   testEnvironment: 'node',
+  transform: {'\\.tsx?$': ['@swc/jest', {jsc: {target: 'es2022'}}]},
   modulePathIgnorePatterns: ['<rootDir>/build/'],
   moduleNameMapper: {'^pdfkit$': '<rootDir>/test/support/nativePdfkit.ts'},
 };

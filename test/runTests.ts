@@ -8,39 +8,44 @@ import {startBackend} from '../dev/backend/emulators';
 import {requireChromium} from '../dev/backend/prerequisites';
 
 // The Firestore emulator slows down with every client that it has served.
-const BROWSER_SHARD_COUNT = 4;
+const BROWSER_SHARD_COUNT = 2;
 
-const listShardCommands = projectName =>
-  range(1, BROWSER_SHARD_COUNT + 1).map(shard => [
-    'playwright',
-    'test',
-    `--project=${projectName}`,
-    `--shard=${shard}/${BROWSER_SHARD_COUNT}`,
-  ]);
+// In a short run, the JVM's optimizing compiler and concurrent collector cost more than they save.
+process.env.JAVA_TOOL_OPTIONS ??= '-XX:TieredStopAtLevel=1 -XX:+UseSerialGC';
 
-const COMMANDS_BY_SUITE = {
-  all: [['jest', '--maxWorkers=2'], ...listShardCommands('flows')],
-  screenshots: listShardCommands('screenshots'),
-};
+const [suiteName, ...extraArguments] = process.argv.slice(2);
 
-/** Runs a command against emulators of its own. Resolves to its exit code. */
-const runWithBackend = async ([command, ...commandArguments]) => {
+/** Runs a command against emulators of its own. A failure sets this process's exit code. */
+const runWithBackend = async (command, commandArguments) => {
   const backend = await startBackend();
-  const [exitCode] = await once(spawn(command, commandArguments, {stdio: 'inherit'}), 'exit');
+  const child = spawn(command, [...commandArguments, ...extraArguments], {stdio: 'inherit'});
+  const [exitCode] = await once(child, 'exit');
   await backend.stop();
-  return exitCode;
-};
-
-const runSuite = async ([suiteName, ...extraArguments]) => {
-  requireChromium();
-  const exitCodes = [];
-  for (const command of COMMANDS_BY_SUITE[suiteName]) {
-    exitCodes.push(await runWithBackend([...command, ...extraArguments]));
-    if (command[0] === 'playwright') {
-      process.env.LAYLAK_REUSE_BUILD = '1';
-    }
+  if (exitCode !== 0) {
+    process.exitCode = 1;
   }
-  process.exit(exitCodes.every(exitCode => exitCode === 0) ? 0 : 1);
 };
 
-runSuite(process.argv.slice(2));
+const runBrowserProject = async projectName => {
+  // One process for all functions avoids a cold start for each.
+  process.env.LAYLAK_INSPECT_FUNCTIONS = '1';
+  for (const shard of range(1, BROWSER_SHARD_COUNT + 1)) {
+    await runWithBackend('playwright', [
+      'test',
+      `--project=${projectName}`,
+      `--shard=${shard}/${BROWSER_SHARD_COUNT}`,
+    ]);
+    process.env.LAYLAK_REUSE_BUILD = '1';
+  }
+};
+
+const SUITES = {
+  all: async () => {
+    await runWithBackend('jest', ['--maxWorkers=2']);
+    await runBrowserProject('flows');
+  },
+  screenshots: () => runBrowserProject('screenshots'),
+};
+
+requireChromium();
+SUITES[suiteName]().then(() => process.exit());

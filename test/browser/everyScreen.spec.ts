@@ -32,6 +32,13 @@ test('every route is in the screen catalog', async () => {
   ).toEqual([]);
 });
 
+test('the axe check reports a button without a name', async ({openDevice}) => {
+  const page = await openDevice(null);
+  await page.evaluate(() => document.body.prepend(document.createElement('button')));
+
+  expect(await listAxeViolations(page)).toContain('button-name: <button></button>');
+});
+
 for (const [role, screens] of Object.entries(groupBy(SCREENS, screen => screen.roles[0]))) {
   test(`the ${role}’s screens meet WCAG 2.2 AA and fit 320 points at 200% text`, async ({
     openDevice,

@@ -1,4 +1,4 @@
-import AxeBuilder from '@axe-core/playwright';
+import axe from 'axe-core';
 import {escapeRegExp, flattenObject} from 'es-toolkit';
 
 import {LANGUAGE_NAMES} from '../../../domain/text/language';
@@ -104,11 +104,13 @@ export const listClippedTexts = page =>
   });
 
 export const listAxeViolations = async page => {
-  const {violations} = await new AxeBuilder({page})
-    .setLegacyMode()
-    .options({resultTypes: ['violations']})
-    .withTags(WCAG_TAGS)
-    .analyze();
+  if (!(await page.evaluate(() => 'axe' in window))) {
+    await page.addScriptTag({content: axe.source});
+  }
+  const violations = await page.evaluate(
+    async options => (await window.axe.run(options)).violations,
+    {runOnly: WCAG_TAGS, resultTypes: ['violations']},
+  );
   return violations.map(
     ({id, nodes}) => `${id}: ${nodes[0].html.replace(/ (class|style)="[^"]*"/g, '').slice(0, 200)}`,
   );
