@@ -1,6 +1,11 @@
+const SWC_TRANSFORM = [
+  '@swc/jest',
+  {jsc: {target: 'es2022', transform: {react: {runtime: 'automatic'}}}},
+];
+
 const nodeProject = {
   testEnvironment: 'node',
-  transform: {'\\.tsx?$': ['@swc/jest', {jsc: {target: 'es2022'}}]},
+  transform: {'\\.tsx?$': SWC_TRANSFORM},
   modulePathIgnorePatterns: ['<rootDir>/build/'],
   moduleNameMapper: {'^pdfkit$': '<rootDir>/test/support/nativePdfkit.ts'},
 };
@@ -19,7 +24,13 @@ module.exports = {
       resolver: 'react-native-reanimated/jest/resolver',
       testMatch: ['<rootDir>/{src,modules,test/app}/**/*.test.{ts,tsx}'],
       modulePathIgnorePatterns: ['<rootDir>/build/'],
-      transform: {'\\.m?[jt]sx?$': 'babel-jest'},
+      transform: {
+        // Babel takes 50 ms a file, so it gets only the libraries that use Flow or worklets.
+        '^(?!.*node_modules).*\\.tsx?$': SWC_TRANSFORM,
+        'node_modules/(@?firebase|@react-navigation|@reduxjs|@shopify|immer|lucide-react-native|react-redux)/.*\\.m?js$':
+          SWC_TRANSFORM,
+        '\\.m?[jt]sx?$': 'babel-jest',
+      },
       transformIgnorePatterns: [
         'node_modules/(?!.*(react-native|react-navigation|gorhom|shopify|redux|immer|firebase|uuid))',
       ],

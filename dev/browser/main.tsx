@@ -1,8 +1,8 @@
 import './page.css';
 
+import {noop} from 'es-toolkit';
 import {browserSessionPersistence} from 'firebase/auth';
-import {disableNetwork} from 'firebase/firestore';
-import type {ReactNode} from 'react';
+import {doc, getDocFromServer} from 'firebase/firestore';
 import {createRoot} from 'react-dom/client';
 
 import {App} from '../../src/app/App';
@@ -26,8 +26,8 @@ const environment = createDevEnvironment({
 });
 const {isOffline} = environment;
 
-const renderInto = (elementId: string, content: ReactNode): void =>
-  createRoot(document.getElementById(elementId) as HTMLElement).render(content);
+const appRoot = createRoot(document.getElementById('app') as HTMLElement);
+const devBarRoot = createRoot(document.getElementById('dev-bar') as HTMLElement);
 
 const openMail = ({requestType, oobLink}: SentMail): void => {
   if (requestType === 'EMAIL_SIGNIN') {
@@ -49,14 +49,20 @@ isOffline.set(sessionStorage.getItem(TAB_SETTINGS.isOffline) === 'true');
 isOffline.subscribe(() => sessionStorage.setItem(TAB_SETTINGS.isOffline, String(isOffline.get())));
 setTextScale(Number(sessionStorage.getItem(TAB_SETTINGS.textScale) ?? 1));
 
-// The emulator keeps evaluating a closed tab's listeners on every write unless they are ended.
-window.addEventListener('pagehide', () => disableNetwork(environment.services.backend.firestore));
+/** For tests. The emulator evaluates a closed tab's listeners on every write, unless they ended. */
+const stopApp = async (): Promise<void> => {
+  appRoot.unmount();
+  // This read shares the listeners' stream, so its refusal follows their removal.
+  await getDocFromServer(doc(environment.services.backend.firestore, 'facilities/none')).catch(
+    noop,
+  );
+};
+Object.assign(window, {stopApp});
 
 Promise.all([environment.syncClock(), signInOnFirstLoad()]).finally(() => {
-  renderInto('app', <App services={createBrowserServices(environment)} />);
+  appRoot.render(<App services={createBrowserServices(environment)} />);
   if (sessionStorage.getItem(TAB_SETTINGS.isDevBarHidden) !== 'true') {
-    renderInto(
-      'dev-bar',
+    devBarRoot.render(
       <DevBar environment={environment} onOpenMail={openMail} onTextScale={setTextScale} />,
     );
   }

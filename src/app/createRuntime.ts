@@ -87,6 +87,7 @@ export const createRuntime = async (services: Services): Promise<Runtime> => {
       syncOutboxAuthor(store, outbox),
       outbox.start(),
       sessionController.start(),
+      () => liveStore.clear(),
     ];
     return () => stopFunctions.forEach(stop => stop());
   };

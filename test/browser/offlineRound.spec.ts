@@ -17,13 +17,13 @@ import {expect, test} from './support/fixtures';
 
 const GIVE_AMLODIPINE = 'Give Amlodipine 5 mg, due 08:00';
 
-/** Opens the round, waits until tomorrow morning's doses are on the device, and goes offline. */
-const openRoundOffline = async (openDevice, nurse) => {
+/** Opens the round, waits until tomorrow's doses of `slot` are on the device, and goes offline. */
+const openRoundOffline = async (openDevice, nurse, slot = 'morning') => {
   const page = await openDevice(nurse, {path: '/round', hasDevBar: true});
   await expect(page.getByRole('heading', {name: 'Dose round'})).toBeVisible();
   await expect
     .poll(() => listStorageKeys(page))
-    .toContainEqual(expect.stringMatching(/doseEvents.*2027-01-12.*morning/));
+    .toContainEqual(expect.stringMatching(`doseEvents.*2027-01-12.*${slot}`));
   await setOffline(page, true);
   return page;
 };
@@ -75,6 +75,27 @@ test('after a restart offline the next morning, the round has its allergies, PRN
   await expect(getText(page, /Last updated yesterday 08:0\d.*colleagues’ entries/)).toBeVisible();
   await clickButton(page, 'As needed');
   await expect(page.getByRole('button', {name: 'Paracetamol'})).toContainText('0× in 24 hours');
+});
+
+test('a device that stays open and offline over midnight keeps the next day’s rounds', async ({
+  openDevice,
+  home,
+  setClock,
+}) => {
+  await home.prescribe({slots: ['morning', 'afternoon']});
+  setClock('23:50');
+  const page = await openRoundOffline(openDevice, home.nurse, 'afternoon');
+  await page.clock.install();
+  await clickTab(page, 'Home');
+
+  setClock('2027-01-12 00:10');
+  await expect(getText(page, 'Tuesday 12 January')).toBeVisible();
+  // Listeners without a subscriber are removed after a minute.
+  await page.clock.fastForward('02:00');
+  setClock('2027-01-12 13:50');
+  await clickTab(page, 'Round');
+
+  await expect(getButton(page, 'Give Amlodipine 5 mg, due 14:00')).toBeVisible();
 });
 
 test('doses that were never loaded do not read as none', async ({openDevice, home, setClock}) => {

@@ -1,6 +1,11 @@
+import {delay} from 'es-toolkit';
+
 import {getOrigin} from '../../../dev/backend/environment';
 import {TAB_SETTINGS} from '../../../dev/browser/tabSettings';
 import {TIMEZONE} from '../../support/time';
+
+/** A page on a dead link cannot reach the emulator. */
+const STOP_TIMEOUT_MS = 2000;
 
 export const VIEWPORTS = {
   narrow: {width: 320, height: 640},
@@ -45,6 +50,10 @@ export const openApp = async (browser, member, options = {}) => {
   await page.goto(path);
   return page;
 };
+
+/** Call it before leaving a page, so that its listeners do not slow the emulator. */
+export const stopApp = page =>
+  Promise.race([page.evaluate(() => window.stopApp?.()), delay(STOP_TIMEOUT_MS)]);
 
 /** Follows an in-app link without restarting the app. */
 export const navigateTo = (page, path) =>

@@ -6,7 +6,7 @@ import {setSharedClock} from '../../../dev/backend/sharedClock';
 import {PROJECT_ID} from '../../../dev/settings';
 import {createTestHome} from '../../support/testHome';
 import {parseParisTime} from '../../support/time';
-import {openApp} from './device';
+import {openApp, stopApp} from './device';
 
 // The browser logs every refused request, and the SDK logs a lost connection.
 const EXTERNAL_ERROR = /Failed to load resource|Could not reach Cloud Firestore backend/;
@@ -58,10 +58,7 @@ export const test = base.extend({
         await page.screenshot({path: testInfo.outputPath(`device-${index}.png`)});
       }
       if (!page.isClosed()) {
-        // Unlike closing the context, navigating fires pagehide, which ends the listeners.
-        // The init script throws on a blank page, which has no sessionStorage.
-        page.removeAllListeners('pageerror');
-        await page.goto('about:blank');
+        await stopApp(page);
       }
       await page.context().close();
     }

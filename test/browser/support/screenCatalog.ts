@@ -9,7 +9,7 @@ import {inviteMemberCall} from '../../../domain/members/calls';
 import {createI18n} from '../../../src/features/localisation/createI18n';
 import {loadTables} from '../../support/sourceFiles';
 import {parseParisTime} from '../../support/time';
-import {navigateTo} from './device';
+import {navigateTo, stopApp} from './device';
 
 export const DEMO_TIME = '10:20';
 
@@ -56,24 +56,26 @@ export const waitUntilSettled = page =>
 
 export const resolvePath = ({path}, home) => (typeof path === 'string' ? path : path(home));
 
-export const showScreen = async (page, screen, home, translate) => {
-  await navigateTo(page, await resolvePath(screen, home));
-  await waitUntilSettled(page);
-  if (screen.prepare) {
-    await screen.prepare(page, translate);
-    await waitUntilSettled(page);
-  }
-};
-
 /** Shows each screen in turn. A prepared screen may hold input or a sheet, so a restart follows. */
 export const visitScreens = async (page, screens, language, inspectScreen) => {
   const home = await getDemoHome();
   const {t} = createI18n(language);
   await waitUntilSettled(page);
-  for (const screen of screens) {
-    await showScreen(page, screen, home, t);
-    await inspectScreen(screen);
-    await (screen.prepare ? page.goto('/') : navigateTo(page, '/'));
+  for (const [index, screen] of screens.entries()) {
+    const path = await resolvePath(screen, home);
+    if (screens[index - 1]?.prepare) {
+      await stopApp(page);
+      await page.goto(path);
+    } else {
+      await navigateTo(page, '/');
+      await page.evaluate(() => new Promise(requestAnimationFrame));
+      await navigateTo(page, path);
+    }
     await waitUntilSettled(page);
+    if (screen.prepare) {
+      await screen.prepare(page, t);
+      await waitUntilSettled(page);
+    }
+    await inspectScreen(screen);
   }
 };
