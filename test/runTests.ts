@@ -7,8 +7,8 @@ import {range} from 'es-toolkit';
 import {startBackend} from '../dev/backend/emulators';
 import {requireChromium} from '../dev/backend/prerequisites';
 
-// The Firestore emulator slows down with every client that it has served.
-const BROWSER_SHARD_COUNT = 2;
+// The Firestore emulator keeps serving the listeners of every client that lost its connection.
+const BROWSER_SHARD_COUNT = 3;
 
 // In a short run, the JVM's optimizing compiler and concurrent collector cost more than they save.
 process.env.JAVA_TOOL_OPTIONS ??= '-XX:TieredStopAtLevel=1 -XX:+UseSerialGC';

@@ -28,7 +28,6 @@ const buildFunctions = async (): Promise<BuildContext> => {
     packages: 'external',
   });
   await build.rebuild();
-  await build.watch();
   return build;
 };
 
@@ -89,7 +88,7 @@ const spawnEmulators = (): Promise<ChildProcess> => {
 };
 
 /** Starts the emulators with the dev functions entry. They also stop when this process exits. */
-export const startBackend = async (): Promise<RunningBackend> => {
+export const startBackend = async ({isWatching = false} = {}): Promise<RunningBackend> => {
   requireCommand('firebase', 'the Firebase CLI');
   requireCommand('java', 'Java, which runs the Firestore emulator');
   await Promise.all(
@@ -99,6 +98,9 @@ export const startBackend = async (): Promise<RunningBackend> => {
   console.log('Building the functions…');
   setSharedClock(null);
   const build = await buildFunctions();
+  if (isWatching) {
+    await build.watch();
+  }
 
   console.log(`Starting the emulators (log: ${LOG_PATH})…`);
   writeEmulatorConfig();

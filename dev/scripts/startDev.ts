@@ -10,7 +10,7 @@ import {LOOPBACK_HOST} from '../settings';
 
 const startDev = async (): Promise<void> => {
   await requireFreePort(PORTS.app);
-  await startBackend();
+  await startBackend({isWatching: true});
 
   console.log('Creating the demo home…');
   await seedDemoHome(new DirectServer(), new Date());
