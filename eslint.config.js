@@ -28,6 +28,12 @@ const iconBarrelImport = {
   message: 'Import lucide-react-native/icons/<name>: Metro does not tree-shake the barrel.',
 };
 
+const flashListImport = {
+  name: '@shopify/flash-list',
+  importNames: ['FlashList'],
+  message: 'Use RecyclingList: FlashList throws on a layout event that follows a removed row.',
+};
+
 const firebaseImports = {
   group: ['firebase', 'firebase/*'],
   allowTypeImports: true,
@@ -71,7 +77,10 @@ module.exports = typescript.config(
     ignores: TEST_FILES,
     rules: {
       'no-console': 'error',
-      'no-restricted-imports': ['error', {paths: [iconBarrelImport], patterns: [firebaseImports]}],
+      'no-restricted-imports': [
+        'error',
+        {paths: [iconBarrelImport, flashListImport], patterns: [firebaseImports]},
+      ],
       'no-restricted-syntax': [
         'error',
         {
@@ -84,6 +93,12 @@ module.exports = typescript.config(
   {
     files: ['src/features/api/**', 'src/shared/native/authPersistence.ts'],
     rules: {'no-restricted-imports': ['error', {paths: [iconBarrelImport]}]},
+  },
+  {
+    files: ['src/shared/ui/RecyclingList.tsx'],
+    rules: {
+      'no-restricted-imports': ['error', {paths: [iconBarrelImport], patterns: [firebaseImports]}],
+    },
   },
   {
     files: ['domain/**/*.ts'],

@@ -1,4 +1,4 @@
-import {FlashList, type FlashListRef} from '@shopify/flash-list';
+import type {FlashListRef} from '@shopify/flash-list';
 import {upperFirst} from 'es-toolkit';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import {useEffect, useMemo, useRef} from 'react';
@@ -23,6 +23,7 @@ import {Button} from '../../shared/ui/Button';
 import {LoadStatus} from '../../shared/ui/DataView';
 import {EmptyState} from '../../shared/ui/EmptyState';
 import {Column} from '../../shared/ui/Layout';
+import {RecyclingList} from '../../shared/ui/RecyclingList';
 import {EmergencyNote} from './EmergencyNote';
 import {SentMessage} from './SentMessage';
 import {UnsentMessageItem} from './UnsentMessageItem';
@@ -94,7 +95,7 @@ export const MessageList = ({conversationId, messages}: MessageListProps) => {
 
   return (
     <View style={styles.list}>
-      <FlashList
+      <RecyclingList
         // The list scrolls to its end only at its first layout, so it remounts once loaded.
         key={messages.data ? 'loaded' : 'loading'}
         ref={listRef}
@@ -105,9 +106,6 @@ export const MessageList = ({conversationId, messages}: MessageListProps) => {
         ListHeaderComponent={header}
         ListFooterComponent={EmergencyNote}
         maintainVisibleContentPosition={SCROLL_BEHAVIOR}
-        keyboardShouldPersistTaps="handled"
-        showsVerticalScrollIndicator={false}
-        tabIndex={0}
       />
     </View>
   );

@@ -1,10 +1,11 @@
-import {FlashList, type FlashListProps} from '@shopify/flash-list';
+import type {FlashListProps} from '@shopify/flash-list';
 import type {ReactElement, ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 
 import {spacing} from '../../theme/metrics';
 import {type Loadable, LoadStatus} from '../DataView';
 import {Column} from '../Layout';
+import {RecyclingList} from '../RecyclingList';
 
 type DataListProps<Item> = Pick<FlashListProps<Item>, 'extraData'> & {
   source: Loadable<readonly Item[]> & {loadMore?: () => void};
@@ -30,7 +31,7 @@ export const DataList = <Item extends {id: string}>({
   extraData,
 }: DataListProps<Item>) => (
   <View style={styles.fill}>
-    <FlashList
+    <RecyclingList
       data={source.data}
       extraData={extraData}
       keyExtractor={getItemKey}
@@ -46,9 +47,6 @@ export const DataList = <Item extends {id: string}>({
       ListEmptyComponent={source.data && empty}
       onEndReached={source.loadMore}
       maintainVisibleContentPosition={{disabled: true}}
-      keyboardShouldPersistTaps="handled"
-      showsVerticalScrollIndicator={false}
-      tabIndex={0}
       contentContainerStyle={styles.content}
     />
   </View>
