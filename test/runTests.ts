@@ -15,14 +15,14 @@ process.env.JAVA_TOOL_OPTIONS ??= '-XX:TieredStopAtLevel=1 -XX:+UseSerialGC';
 
 const [suiteName, ...extraArguments] = process.argv.slice(2);
 
-/** Runs a command against emulators of its own. A failure sets this process's exit code. */
+/** Runs a command against emulators of its own. A failure ends the run, and so the log. */
 const runWithBackend = async (command, commandArguments) => {
   const backend = await startBackend();
   const child = spawn(command, [...commandArguments, ...extraArguments], {stdio: 'inherit'});
   const [exitCode] = await once(child, 'exit');
   await backend.stop();
   if (exitCode !== 0) {
-    process.exitCode = 1;
+    process.exit(1);
   }
 };
 

@@ -12,11 +12,16 @@ const MAIL_SUBJECTS: Record<string, string> = {
 };
 const MAX_ITEM_COUNT = 8;
 
-/** Fetches everyone's mails, and the pushes that were sent to this device. */
-const fetchDeviceInbox = async (environment: DevEnvironment): Promise<DevInbox> => {
+type DeviceInbox = DevInbox & {
+  reminders: ReturnType<DevEnvironment['notificationStandIns']['listReminders']>;
+};
+
+/** Fetches everyone's mails, and this device's pushes and reminders. */
+const fetchDeviceInbox = async (environment: DevEnvironment): Promise<DeviceInbox> => {
+  const reminders = environment.notificationStandIns.listReminders();
   const {mails, pushes} = await environment.fetchInbox();
   const token = await environment.notificationStandIns.loadToken();
-  return {mails, pushes: pushes.filter(push => push.token === token)};
+  return {reminders, mails, pushes: pushes.filter(push => push.token === token)};
 };
 
 const formatReminderTime = (time: Date): string =>
@@ -25,9 +30,9 @@ const formatReminderTime = (time: Date): string =>
 type InboxPanelProps = {environment: DevEnvironment; onOpenMail: (mail: SentMail) => void};
 
 export const InboxPanel = ({environment, onOpenMail}: InboxPanelProps) => {
-  const {listReminders, tapLink} = environment.notificationStandIns;
-  const [nextReminder] = listReminders();
-  const [inbox, setInbox] = useState<DevInbox | null>(null);
+  const {tapLink} = environment.notificationStandIns;
+  const [inbox, setInbox] = useState<DeviceInbox | null>(null);
+  const nextReminder = inbox?.reminders[0];
   const refreshInbox = useCallback(() => {
     fetchDeviceInbox(environment).then(setInbox);
   }, [environment]);

@@ -2,12 +2,13 @@ import {type ChildProcess, spawn} from 'node:child_process';
 import {once} from 'node:events';
 import {copyFileSync, createWriteStream, mkdirSync, writeFileSync} from 'node:fs';
 
+import {retry} from 'es-toolkit';
 import {type BuildContext, context} from 'esbuild';
 
 import {LOOPBACK_HOST, PROJECT_ID} from '../settings';
 import {startDevServer} from './devServer';
 import {PORTS} from './environment';
-import {exitWithMessage, requireCommand, requireFreePort} from './prerequisites';
+import {exitWithMessage, probePort, requireCommand, requireFreePort} from './prerequisites';
 import {setSharedClock} from './sharedClock';
 
 const FUNCTIONS_DIRECTORY = 'build/dev-functions';
@@ -114,6 +115,8 @@ export const startBackend = async ({isWatching = false} = {}): Promise<RunningBa
       devServer.close();
     }
     await Promise.all([once(emulators, 'exit'), build.dispose()]);
+    // The CLI exits after 4 s even if the JVM is still running.
+    await retry(() => probePort(PORTS.firestore), {retries: 120, delay: 500});
   };
   for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP']) {
     process.on(signal, () => stop().then(() => process.exit(130)));

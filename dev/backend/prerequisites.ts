@@ -1,3 +1,4 @@
+import {once} from 'node:events';
 import {createServer} from 'node:net';
 
 import which from 'which';
@@ -28,11 +29,14 @@ export const requireChromium = (): string =>
   CHROMIUM_COMMANDS.map(command => which.sync(command, {nothrow: true})).find(Boolean) ??
   exitWithMessage('Missing prerequisite: Chromium (not on PATH, and CHROMIUM_PATH is not set).');
 
+/** Rejects if `port` is in use. */
+export const probePort = async (port: number): Promise<void> => {
+  const server = createServer().listen(port, LOOPBACK_HOST);
+  await once(server, 'listening');
+  await once(server.close(), 'close');
+};
+
 export const requireFreePort = (port: number): Promise<void> =>
-  new Promise(resolve => {
-    const server = createServer();
-    server.once('error', () =>
-      exitWithMessage(`Port ${port} is in use. Stop its process or set LAYLAK_PORT_OFFSET.`),
-    );
-    server.listen(port, LOOPBACK_HOST, () => server.close(() => resolve()));
-  });
+  probePort(port).catch(() =>
+    exitWithMessage(`Port ${port} is in use. Stop its process or set LAYLAK_PORT_OFFSET.`),
+  );

@@ -34,6 +34,7 @@ test('every route is in the screen catalog', async () => {
 
 test('the axe check reports a button without a name', async ({openDevice}) => {
   const page = await openDevice(null);
+  await page.getByRole('button', {name: 'Sign in'}).waitFor();
   await page.evaluate(() => document.body.prepend(document.createElement('button')));
 
   expect(await listAxeViolations(page)).toContain('button-name: <button></button>');

@@ -83,6 +83,7 @@ test('after an offline sign-out, the next member gets a different token', async 
   await pollDevices(home, home.care).toHaveLength(1);
   await setOffline(page, true);
   await clickButton(page, 'Sign out');
+  await expect(getButton(page, 'Sign in')).toBeVisible();
   await setOffline(page, false);
 
   await signInThroughForm(page, home.general);

@@ -16,7 +16,7 @@ beforeAll(async () => {
     recursive: true,
     filter: path => !ignore.includes(basename(path)),
   });
-  await runCommand('npm', ['install', '--omit=dev', '--prefer-offline', '--no-audit'], {
+  await runCommand('npm', ['ci', '--omit=dev', '--prefer-offline', '--no-audit'], {
     cwd: deployDirectory,
   });
 });
