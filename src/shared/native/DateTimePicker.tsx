@@ -1,30 +1,44 @@
-import {useMemo} from 'react';
+import NativeDateTimePicker from '@react-native-community/datetimepicker';
+import {useEffect, useMemo, useState} from 'react';
+import {Keyboard, Platform, StyleSheet} from 'react-native';
 import DateTimePickerModal from 'react-native-modal-datetime-picker';
 
 import type {DateTimePickerProps} from '../ports/dateTimePicker';
+import {Button} from '../ui/Button';
+import {Sheet} from '../ui/overlay/Sheet';
 
-// By default, a modal forces an iPhone into portrait.
-const IOS_MODAL_PROPS = {supportedOrientations: ['portrait', 'landscape']};
+type PickerMode = DateTimePickerProps['mode'];
 
 // The picker runs in UTC, so the device's zone and its clock changes cannot shift a value.
-export const DateTimePicker = ({
-  mode,
-  value,
-  language,
-  labels,
-  onConfirm,
-  onCancel,
-}: DateTimePickerProps) => {
-  const date = useMemo(
-    () => new Date(mode === 'date' ? `${value}T12:00:00Z` : `2000-01-01T${value}:00Z`),
-    [mode, value],
+const parseValue = (mode: PickerMode, value: string): Date =>
+  new Date(mode === 'date' ? `${value}T12:00:00Z` : `2000-01-01T${value}:00Z`);
+
+const formatValue = (mode: PickerMode, date: Date): string =>
+  mode === 'date' ? date.toISOString().slice(0, 10) : date.toISOString().slice(11, 16);
+
+/** A Sheet shares the modal of an enclosing Overlay. DateTimePickerModal would nest a second one. */
+const IosPicker = ({mode, value, language, labels, onConfirm, onCancel}: DateTimePickerProps) => {
+  const [date, setDate] = useState(() => parseValue(mode, value));
+  useEffect(() => Keyboard.dismiss(), []);
+
+  return (
+    <Sheet title={labels.title} onClose={onCancel}>
+      <NativeDateTimePicker
+        display="spinner"
+        mode={mode}
+        value={date}
+        timeZoneName="UTC"
+        locale={language === 'en' ? 'en_GB' : language}
+        style={styles.picker}
+        onValueChange={(_event, pickedDate) => setDate(pickedDate)}
+      />
+      <Button label={labels.confirm} onPress={() => onConfirm(formatValue(mode, date))} />
+    </Sheet>
   );
+};
 
-  const handleConfirm = (picked: Date) => {
-    const isoText = picked.toISOString();
-    onConfirm(mode === 'date' ? isoText.slice(0, 10) : isoText.slice(11, 16));
-  };
-
+const AndroidPicker = ({mode, value, onConfirm, onCancel}: DateTimePickerProps) => {
+  const date = useMemo(() => parseValue(mode, value), [mode, value]);
   return (
     <DateTimePickerModal
       isVisible
@@ -32,12 +46,13 @@ export const DateTimePicker = ({
       mode={mode}
       date={date}
       timeZoneName="UTC"
-      locale={language === 'en' ? 'en_GB' : language}
-      confirmTextIOS={labels.confirm}
-      cancelTextIOS={labels.cancel}
-      modalPropsIOS={IOS_MODAL_PROPS}
-      onConfirm={handleConfirm}
+      onConfirm={pickedDate => onConfirm(formatValue(mode, pickedDate))}
       onCancel={onCancel}
     />
   );
 };
+
+export const DateTimePicker = (props: DateTimePickerProps) =>
+  Platform.OS === 'ios' ? <IosPicker {...props} /> : <AndroidPicker {...props} />;
+
+const styles = StyleSheet.create({picker: {alignSelf: 'center'}});

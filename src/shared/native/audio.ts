@@ -1,4 +1,5 @@
 import {noop} from 'es-toolkit';
+import {Platform} from 'react-native';
 import {type AudioSet, createSound} from 'react-native-nitro-sound';
 
 import type {AudioPlayer, AudioRecorder} from '../ports/audio';
@@ -26,7 +27,9 @@ export const audioRecorder: AudioRecorder = {
     const sound = createSound();
     sound.setSubscriptionDuration(PROGRESS_INTERVAL_SECONDS);
     sound.addRecordBackListener(({currentPosition}) => onProgress(currentPosition));
-    const uri = await sound.startRecorder(path, SPEECH_SETTINGS);
+    // An optimized Swift build misreads the optional settings (swiftlang/swift#85735).
+    const settings = Platform.OS === 'ios' ? undefined : SPEECH_SETTINGS;
+    const uri = await sound.startRecorder(path, settings);
 
     return {
       stop: async () => {

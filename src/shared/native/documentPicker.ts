@@ -10,7 +10,7 @@ import {
 import {Refusal} from '../../../domain/calls/refusal';
 import {requireImportableSize} from '../../../domain/import/calls';
 import {parsePdfFile, requireAllowedSize} from '../../../domain/media/mediaFile';
-import type {DocumentPicker, PickedFile} from '../ports/pickers';
+import type {DocumentPicker, PickedSpreadsheet} from '../ports/pickers';
 import {deleteFile, readFileBytes} from './localFiles';
 
 // Windows labels a CSV attachment as .xls, and Excel saves tab-separated text as .txt.
@@ -36,7 +36,7 @@ const readPickedFile = async (uri: string): Promise<Uint8Array> => {
 const pickFile = async (
   type: DocumentPickerOptions['type'],
   requireSize: (byteCount: number) => void,
-): Promise<PickedFile | null> => {
+): Promise<PickedSpreadsheet | null> => {
   try {
     const [{uri, name, size}] = await pick({type});
     requireSize(size ?? 0);

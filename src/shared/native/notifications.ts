@@ -8,13 +8,16 @@ import notifee, {
   type Notification,
   TriggerType,
 } from '@notifee/react-native';
-import {Mutex, noop} from 'es-toolkit';
+import {difference, inRange, Mutex, noop, once} from 'es-toolkit';
 import {Linking, Platform} from 'react-native';
 
 import type {NotificationContent} from '../../../domain/notifications/notification';
+import {HOUR_MS} from '../../../domain/time/duration';
 import type {NotificationAccess, Notifications} from '../ports/notifications';
 import {colors} from '../theme/colors';
 import {createTapBuffer} from './tapBuffer';
+
+const REMINDER_ID_PREFIX = 'reminder-';
 
 const buildNotification = (
   id: string,
@@ -42,17 +45,30 @@ const getAccess = async (): Promise<NotificationAccess> => {
   };
 };
 
+const getReminderId = (time: Date): string => `${REMINDER_ID_PREFIX}${time.getTime()}`;
+
+/** Android can deliver an inexact alarm up to an hour late. */
+const isAwaitingDelivery = (reminderId: string): boolean =>
+  inRange(Date.now() - Number(reminderId.slice(REMINDER_ID_PREFIX.length)), HOUR_MS);
+
+/** On Android, cancelling all resolves early and can delete reminders that are created next. */
+const cancelOtherReminders = async (times: Date[]): Promise<void> => {
+  const otherIds = difference(await notifee.getTriggerNotificationIds(), times.map(getReminderId));
+  await notifee.cancelTriggerNotifications(otherIds.filter(id => !isAwaitingDelivery(id)));
+};
+
 const scheduleReminders = async (times: Date[], content: NotificationContent): Promise<void> => {
   // Android drops an exact alarm that the user has not allowed.
   const alarmType = (await getAccess()).hasExactAlarms
     ? AlarmType.SET_EXACT_AND_ALLOW_WHILE_IDLE
     : AlarmType.SET_AND_ALLOW_WHILE_IDLE;
 
-  await notifee.cancelTriggerNotifications();
-  for (const timestamp of times.map(time => time.getTime())) {
+  await cancelOtherReminders(times);
+  for (const time of times) {
+    const timestamp = time.getTime();
     // Notifee throws for a time that has passed.
     if (timestamp > Date.now()) {
-      await notifee.createTriggerNotification(buildNotification(`reminder-${timestamp}`, content), {
+      await notifee.createTriggerNotification(buildNotification(getReminderId(time), content), {
         type: TriggerType.TIMESTAMP,
         timestamp,
         alarmManager: {type: alarmType},
@@ -80,6 +96,11 @@ export const createNotifications = (): Notifications => {
   };
   notifee.onForegroundEvent(handleEvent);
   notifee.onBackgroundEvent(handleEvent);
+
+  // Android returns the same tap at every call, which would replay it to the next member.
+  const emitInitialTap = once(() =>
+    notifee.getInitialNotification().then(initial => emitTap(initial?.notification), noop),
+  );
 
   // Keeps a sign-out's cancellation from overtaking reminders that are still being scheduled.
   const runExclusively = async (action: () => Promise<void>): Promise<void> => {
@@ -111,7 +132,7 @@ export const createNotifications = (): Notifications => {
     subscribeToTaps: listener => {
       // iOS reports the tap that started the app as an event.
       if (Platform.OS === 'android') {
-        notifee.getInitialNotification().then(initial => emitTap(initial?.notification), noop);
+        emitInitialTap();
       }
       return taps.subscribe(listener);
     },

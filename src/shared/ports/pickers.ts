@@ -5,7 +5,7 @@ export type ImageSource = 'camera' | 'library';
 /** `uri` addresses a temporary local copy, for a preview. */
 export type PickedImage = MediaFile & {uri: string; width: number; height: number};
 
-export type PickedFile = {name: string; bytes: Uint8Array};
+export type PickedSpreadsheet = {name: string; bytes: Uint8Array};
 
 export type PickedDocument = MediaFile & {name: string};
 
@@ -21,5 +21,5 @@ export type DocumentPicker = {
   /** Returns null if the user cancels. Throws a Refusal for an oversized file or another type. */
   pickPdf: () => Promise<PickedDocument | null>;
   /** Returns null if the user cancels. Throws a Refusal for a file too large to import. */
-  pickSpreadsheet: () => Promise<PickedFile | null>;
+  pickSpreadsheet: () => Promise<PickedSpreadsheet | null>;
 };
