@@ -22,9 +22,19 @@ const matchesAny = (patterns: RegExp[], item: string): boolean => {
   return patterns.some(pattern => pattern.test(letters));
 };
 
-/** An empty cell, a dash or "unknown" means not asked. Only an explicit "none" means none known. */
-export const parseAllergyCell = (cell: string): Pick<Resident, 'allergies' | 'allergiesAsked'> => {
-  const answers = splitAllergies(cell).filter(item => !matchesAny(NOT_ASKED_PATTERNS, item));
-  const allergies = answers.filter(item => !matchesAny(NONE_KNOWN_PATTERNS, item));
-  return {allergies: uniqBy(allergies, foldText), allergiesAsked: answers.length > 0};
+const listAnswers = (cell: string): string[] =>
+  splitAllergies(cell).filter(item => !matchesAny(NOT_ASKED_PATTERNS, item));
+
+/** An empty cell, a dash or "unknown" means not asked. None known needs a "none" in every cell. */
+export const parseAllergyCells = (
+  cells: string[],
+): Pick<Resident, 'allergies' | 'allergiesAsked'> => {
+  const allergies = cells
+    .flatMap(listAnswers)
+    .filter(item => !matchesAny(NONE_KNOWN_PATTERNS, item));
+  const isEveryCellAnswered = cells.length > 0 && cells.every(cell => listAnswers(cell).length > 0);
+  return {
+    allergies: uniqBy(allergies, foldText),
+    allergiesAsked: allergies.length > 0 || isEveryCellAnswered,
+  };
 };

@@ -3,7 +3,7 @@ import {compact} from 'es-toolkit';
 import {type ResidentProfile, residentProfileSchema} from '../residents/calls';
 import {normalizeDigits} from '../text/numbers';
 import type {LocalDate} from '../time/localDate';
-import {parseAllergyCell} from './allergyCell';
+import {parseAllergyCells} from './allergyCell';
 import type {ImportProblem} from './calls';
 import type {ColumnFields, ImportField} from './columns';
 import {type DateOrder, parseDateCell} from './dateCell';
@@ -34,8 +34,11 @@ type DateResult = {date?: LocalDate; reason?: string};
 export const buildExcerpt = (text: string): string =>
   text.length > MAX_EXCERPT_LENGTH ? `${text.slice(0, MAX_EXCERPT_LENGTH)}…` : text;
 
+const listFieldCells = (row: SheetRow, columns: ColumnFields, field: ImportField): string[] =>
+  columns.flatMap((column, index) => (column === field ? (row.cells[index] ?? '') : []));
+
 export const getFieldText = (row: SheetRow, columns: ColumnFields, field: ImportField): string =>
-  row.cells.filter((cell, index) => cell && columns[index] === field).join('\n');
+  compact(listFieldCells(row, columns, field)).join('\n');
 
 /** Keeps leading zeros, and drops the `.0` that numeric exports append. */
 const normalizeRoom = (cell: string): string =>
@@ -99,7 +102,7 @@ export const parseResidentRow = (row: SheetRow, context: RowContext): ParsedRow 
     birthDate: birth.date,
     room: normalizeRoom(getLine('room')),
     unit: getLine('unit'),
-    ...parseAllergyCell(getText('allergies')),
+    ...parseAllergyCells(listFieldCells(row, context.columns, 'allergies')),
     history: getText('history'),
     emergencyNotes: getText('emergencyNotes'),
     admittedAt: admission.date ?? context.today,

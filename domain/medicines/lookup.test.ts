@@ -1,8 +1,17 @@
-import {conflictsWithAllergy, isKnownSubstance, suggestDrugNames} from './lookup';
+import {INGREDIENTS} from './ingredients';
+import {
+  conflictsWithAllergy,
+  identifySubstance,
+  listUnknownSubstances,
+  suggestDrugNames,
+} from './lookup';
 
 test.each([
   ['Co-amoxiclav 625', 'penicillins (rash)'],
   ['AMOXICILLINE', 'حساسية من البنسلين'],
+  ['Amoxicillin', 'سلفا وبنسلين'],
+  ['Ibuprofen', 'بنسلين وأسبرين'],
+  ['باراسيتامول وكودايين', 'Codeine'],
   ['Ceftriaxone', 'Penicillin'],
   ['Ibuprofène', 'Aspirin'],
   ['Naproxen', 'NSAIDs'],
@@ -22,8 +31,23 @@ test.each([
   expect(conflictsWithAllergy(drug, allergy)).toBe(false);
 });
 
-test('a name outside the table is reported as unknown', () => {
-  expect(isKnownSubstance('Zolbrexa')).toBe(false);
+test('every Arabic name is recognized with "and" attached', () => {
+  const unrecognized = INGREDIENTS.filter(
+    ({key, names}) => !identifySubstance(`و${names[2]}`).ingredientKeys.includes(key),
+  );
+  expect(unrecognized).toEqual([]);
+});
+
+test.each([
+  ['Zolbrexa', ['Zolbrexa']],
+  ['sulfa and penicilin', ['penicilin']],
+  ['Paracétamol + codiene', ['codiene']],
+  ['سلفا وبنسلين', []],
+  ['Penicillin (rash and swelling)', []],
+  ['Zolbrexa (amoxicillin)', []],
+  ['Amoxicillin 250 mg/5 ml', []],
+])('the unknown substances of %j are %j', (text, expected) => {
+  expect(listUnknownSubstances(text)).toEqual(expected);
 });
 
 test('suggests names in the reader’s language', () => {

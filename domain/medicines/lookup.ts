@@ -1,4 +1,4 @@
-import {intersection, memoize} from 'es-toolkit';
+import {compact, intersection, memoize} from 'es-toolkit';
 
 import {type Language, LANGUAGES} from '../text/language';
 import {foldText} from '../text/search';
@@ -10,13 +10,16 @@ const MAX_SUGGESTION_COUNT = 5;
 
 type Substance = {ingredientKeys: string[]; classes: DrugClass[]};
 
-/** Drops the Arabic article and plural endings, so that "NSAIDs" and "البنسلين" are recognized. */
-const getStem = (word: string): string => word.replace(/^(وال|ال|لل)/, '').replace(/(s|ات)$/, '');
+/** Separates the substances of one name or allergy. A slash before a digit belongs to a strength. */
+const SUBSTANCE_SEPARATOR = /\s(?:and|et)\s|\s(?=و)|[+&]|\/(?!\s*\d)/i;
+
+/** Drops what Arabic attaches to a word ("and", "the") and plural endings: "وبنسلين", "NSAIDs". */
+const getStem = (word: string): string => word.replace(/^(و|ب?ال|لل)+/, '').replace(/(s|ات)$/, '');
 
 /** Returns the word stems between spaces, so that `includes` matches whole words only. */
 const buildPhrase = (text: string): string => {
   const words = foldText(text).match(/[a-z]+|[\u0621-\u064A]+|\d+/g) ?? [];
-  return ` ${words.map(getStem).join(' ')} `;
+  return ` ${compact(words.map(getStem)).join(' ')} `;
 };
 
 const listSpellings = (names: Names): string[] => names.flatMap(name => name.split('|'));
@@ -40,9 +43,20 @@ export const identifySubstance = (text: string): Substance => {
   };
 };
 
-export const isKnownSubstance = (text: string): boolean => {
+const isKnownSubstance = (text: string): boolean => {
   const {ingredientKeys, classes} = identifySubstance(text);
   return ingredientKeys.length > 0 || classes.length > 0;
+};
+
+/** Lists the parts of `text` that the table lacks, so that a known part cannot hide a misspelled one. */
+export const listUnknownSubstances = (text: string): string[] => {
+  if (!isKnownSubstance(text)) {
+    return [text];
+  }
+  const parts = text.replace(/\(.*?\)/g, '').split(SUBSTANCE_SEPARATOR);
+  return parts.length > 1
+    ? compact(parts.map(part => part.trim())).filter(part => !isKnownSubstance(part))
+    : [];
 };
 
 /** Names outside the table still match when they are spelled alike. */

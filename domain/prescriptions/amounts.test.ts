@@ -19,6 +19,7 @@ test.each([
 test.each([
   ['1,000 mg', ['1000 mg', '1 mg']],
   ['50.000 IU', ['50000 IU', '50 IU']],
+  ['1200,000 IU', ['1200000 IU', '1200 IU']],
   ['1,125 mg', ['1125 mg', '1.125 mg']],
   ['0,125 mg', []],
 ])('lists the readings of %j as %j', (text, expected) => {

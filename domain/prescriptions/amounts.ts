@@ -2,7 +2,7 @@ import {normalizeDigits} from '../text/numbers';
 
 // A number with at least one separator. A leading separator counts unless it ends a word.
 const SEPARATED_NUMBER = /(?:\d+|\B)(?:[.,]\d+)+/g;
-const AMBIGUOUS_NUMBER = /^[1-9]\d{0,2}[.,]\d{3}$/;
+const AMBIGUOUS_NUMBER = /^[1-9]\d*[.,]\d{3}$/;
 
 const cleanAmount = (text: string): string =>
   normalizeDigits(text)

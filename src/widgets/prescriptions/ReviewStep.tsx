@@ -1,7 +1,7 @@
 import {upperFirst} from 'es-toolkit';
 import {useTranslation} from 'react-i18next';
 
-import {isKnownSubstance} from '../../../domain/medicines/lookup';
+import {listUnknownSubstances} from '../../../domain/medicines/lookup';
 import {convertOrderForm, type OrderFormValues} from '../../../domain/prescriptions/orderForm';
 import {buildOrder, orderInputSchema} from '../../../domain/prescriptions/orderInput';
 import type {Prescription} from '../../../domain/prescriptions/prescription';
@@ -59,9 +59,7 @@ export const ReviewStep = ({form, resident, current}: ReviewStepProps) => {
   const input = orderInputSchema.parse({...convertOrderForm(form.getValues()), overrideReason: ''});
   const order = buildOrder(input, current, useNow());
   const source = useOrderPreview(order, current?.id ?? null, resident);
-  const uncheckedNames = [order.drug, ...resident.allergies].filter(
-    name => !isKnownSubstance(name),
-  );
+  const uncheckedNames = [order.drug, ...resident.allergies].flatMap(listUnknownSubstances);
 
   return (
     <>
