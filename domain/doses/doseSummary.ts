@@ -1,4 +1,4 @@
-import {countBy, invert, pickBy} from 'es-toolkit';
+import {countBy, invert, pickBy, uniq, uniqBy} from 'es-toolkit';
 
 import {type Slot, SLOTS} from '../facility/slots';
 import {defineCollection, type FacilityDocument} from '../store/collection';
@@ -120,6 +120,16 @@ export const listDosesInState = (
 ): SummarizedDose[] => {
   const groups = splitGroups(days[date]).filter(group => group.includes(LETTER_BY_STATE[state]));
   return decodeGroups(groups).filter(dose => dose.state === state);
+};
+
+/** Lists when any resident has a due dose on `date`. Equal groups are decoded once. */
+export const listDueTimes = (
+  summaries: Pick<DoseSummary, 'days'>[],
+  date: LocalDate,
+): Pick<SummarizedDose, 'round' | 'scheduledAt'>[] => {
+  const groups = uniq(summaries.flatMap(({days}) => splitGroups(days[date])));
+  const dueDoses = decodeGroups(groups).filter(dose => dose.state === 'due');
+  return uniqBy(dueDoses, dose => dose.scheduledAt.getTime());
 };
 
 export const countDoses = (

@@ -33,6 +33,15 @@ test('a round without a due dose has no reminder', () => {
   expect(listTimes([[buildDose('morning', {state: 'held'})]], '07:00')).toEqual([]);
 });
 
+test.each([
+  ['02:00', '02:00'],
+  ['08:30', '08:00'],
+  ['10:30', '10:30'],
+])('a dose at %s has its reminder at %s', (doseTime, expected) => {
+  const dose = {...buildDose('morning'), scheduledAt: parseParisTime(doseTime)};
+  expect(listTimes([[dose]], '00:30')).toEqual([parseParisTime(expected)]);
+});
+
 test('reminders follow the facility’s clock across a daylight saving change', () => {
   const doses = ['2027-03-27', '2027-03-28'].map(localDate => buildDose('morning', {localDate}));
   expect(listTimes([doses], '2027-03-27 07:00')).toEqual([
