@@ -127,3 +127,9 @@ test.each([
   const handover = buildFromSources({escalatedNotes: [{...RECORD, createdAt: NOW}]}, scope);
   expect(coversHandover({...scope, readAt: NOW, ...overrides}, scope, handover)).toBe(expected);
 });
+
+test('a receipt does not cover an earlier entry that was synced after it', () => {
+  const dose = {...RECORD, state: 'refused', recordedAt: IN_PERIOD, entries: [{receivedAt: NOW}]};
+  const handover = buildFromSources({dosesNotGiven: [dose]});
+  expect(coversHandover({...SCOPE, readAt: parseParisTime('07:00')}, SCOPE, handover)).toBe(false);
+});
