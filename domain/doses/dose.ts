@@ -55,8 +55,8 @@ export type DoseEvent = FacilityDocument &
     reason: string | null;
     /** A copy of this dose's documents in `doseEntries`, from which the state is derived. */
     entries: DoseEntry[];
-    /** Set on the first doses of an order version, and on open doses of an older version. */
-    orderChange: 'new' | 'edited' | 'superseded' | null;
+    /** Set on the first doses of an order version, and on ungiven doses that it has outdated. */
+    orderChange: 'new' | 'edited' | 'superseded' | 'stopped' | null;
     /** Set for a controlled drug. */
     unitsPerDose: number | null;
   };

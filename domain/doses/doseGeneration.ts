@@ -115,13 +115,13 @@ export const markSuperseded = (dose: DoseEvent, order: Prescription): DoseEvent 
 });
 
 /** A "first dose now" replaces a regular dose that would follow within half the interval. */
-const isReplacedByFirstDose = (
+export const isReplacedByFirstDose = (
   regimen: Regimen,
-  occurrence: Occurrence,
+  scheduledAt: Date,
   facility: FacilityTimes,
 ): boolean =>
   regimen.firstDoseAt !== null &&
-  getElapsedMs(regimen.firstDoseAt, occurrence.scheduledAt) <
+  getElapsedMs(regimen.firstDoseAt, scheduledAt) <
     getShortestIntervalMs(regimen, facility.slotTimes) / 2;
 
 const isRetained = (occurrence: Occurrence, retainedDoses: DoseEvent[]): boolean =>
@@ -146,7 +146,7 @@ const listRemainingOccurrences = (input: ScheduleInput, date: LocalDate): Occurr
     occurrence =>
       occurrence.scheduledAt >= now &&
       !isRetained(occurrence, retainedDoses) &&
-      !isReplacedByFirstDose(regimen, occurrence, facility),
+      !isReplacedByFirstDose(regimen, occurrence.scheduledAt, facility),
   );
   const usedCount = retainedDoses.filter(
     dose => dose.localDate === date && (dose.state === 'given' || isOpen(dose, now)),

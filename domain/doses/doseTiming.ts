@@ -1,4 +1,4 @@
-import {getElapsedMs, HOUR_MS} from '../time/duration';
+import {DAY_MS, getElapsedMs, HOUR_MS} from '../time/duration';
 import type {DoseEvent, DoseState} from './dose';
 
 export const EARLY_BEFORE_MS = HOUR_MS;
@@ -35,3 +35,7 @@ export const isGivenOnTime = (dose: DoseEvent): boolean =>
   dose.recordedAt !== null &&
   !isEarly(dose, dose.recordedAt) &&
   getElapsedMs(dose.scheduledAt, dose.recordedAt) <= LATE_AFTER_MS;
+
+/** A missed, refused or held dose of the last 24 hours may be offered again, like a due one. */
+export const mayStillBeGiven = (dose: DoseEvent, now: Date): boolean =>
+  dose.state !== 'given' && getElapsedMs(dose.scheduledAt, now) < DAY_MS;

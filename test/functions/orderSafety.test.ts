@@ -72,6 +72,42 @@ test('a retracted dose warns of an allergy that was added while it was recorded'
   expect(await getMondayDose(prescriptionId)).toMatchObject({warnings: [{kind: 'allergy'}]});
 });
 
+test('a refused dose warns of an allergy that is added afterwards', async () => {
+  const prescriptionId = await prescribe({drug: 'Amoxicillin'});
+  await recordDose(prescriptionId, {state: 'refused', reason: 'nausea'});
+  await addPenicillinAllergy();
+
+  expect(await getMondayDose(prescriptionId)).toMatchObject({warnings: [{kind: 'allergy'}]});
+});
+
+describe.each(['missed', 'refused'])('a %s dose', doseState => {
+  let prescriptionId;
+
+  beforeEach(async () => {
+    prescriptionId = await prescribe({drug: 'Warfarin'});
+    if (doseState === 'refused') {
+      await recordDose(prescriptionId, {state: doseState, reason: 'nausea'});
+    }
+    setTime('13:00');
+  });
+
+  test('is marked when its order is stopped', async () => {
+    await stopOrder(prescriptionId);
+    expect(await getMondayDose(prescriptionId)).toMatchObject({
+      state: doseState,
+      orderChange: 'stopped',
+    });
+  });
+
+  test('is marked when its order is edited', async () => {
+    await prescribe({drug: 'Warfarin', strength: '3 mg', prescriptionId, version: 1});
+    expect(await getMondayDose(prescriptionId)).toMatchObject({
+      state: doseState,
+      orderChange: 'superseded',
+    });
+  });
+});
+
 test('an active order of the same ingredient needs a reason', async () => {
   await prescribe({drug: 'Paracetamol'});
   await expectWarning(prescribe({drug: 'Doliprane'}), 'duplicate');
@@ -98,6 +134,23 @@ test('warfarin that syncs after a stop and a new order warns on tonight’s dose
     warnings: [{kind: 'tooSoon', lastGivenAt: parseParisTime('08:10')}],
   });
   expect(await listAlertKinds()).toEqual(['doubleDose']);
+});
+
+test('warfarin that syncs after a new order and then a stop warns on tonight’s dose', async () => {
+  const stoppedId = await prescribe({drug: 'Warfarin'});
+  setTime('09:00');
+  const replacementId = await prescribe({
+    drug: 'Warfarin',
+    slots: ['evening'],
+    overrideReason: 'Replaces the morning order',
+  });
+  setTime('09:01');
+  await stopOrder(stoppedId);
+  await recordDose(stoppedId, {at: parseParisTime('08:10')});
+
+  expect(await getMondayDose(replacementId, 'evening')).toMatchObject({
+    warnings: [{kind: 'duplicate'}, {kind: 'tooSoon'}],
+  });
 });
 
 test('methotrexate recorded on Monday after a move to Tuesdays warns on Tuesday', async () => {

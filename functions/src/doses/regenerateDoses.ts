@@ -3,7 +3,7 @@ import {partition} from 'es-toolkit';
 import type {DoseEvent, HoldCause} from '../../../domain/doses/dose';
 import {buildDose, getHorizonDate, markSuperseded} from '../../../domain/doses/doseGeneration';
 import {addEntries, buildServerHold} from '../../../domain/doses/doseState';
-import {isFutureDue} from '../../../domain/doses/doseTiming';
+import {isFutureDue, mayStillBeGiven} from '../../../domain/doses/doseTiming';
 import {queryPrescriptionDoses} from '../../../domain/doses/queries';
 import {
   getReplanningStartDate,
@@ -60,7 +60,7 @@ export const regenerateDoses = async (
   await replaceDoses(chart, replacedDoses, generated);
 
   const superseded = retainedDoses.filter(
-    dose => dose.state === 'due' && dose.prescriptionVersion !== staged.version,
+    dose => mayStillBeGiven(dose, now) && dose.prescriptionVersion !== staged.version,
   );
   await replaceDoses(
     chart,
@@ -74,16 +74,29 @@ export const regenerateDoses = async (
   return staged;
 };
 
+/** Marks an ungiven dose of a stopped order, so that nobody gives it unawares. */
+export const markStopped = async (chart: DoseChart, dose: DoseEvent): Promise<DoseEvent> => {
+  const marked: DoseEvent = {...dose, orderChange: 'stopped'};
+  await replaceDoses(chart, [dose], [marked]);
+  return marked;
+};
+
 /** Deletes an order's future due doses and holds its open ones. Requires advanceDoses first. */
 export const closeDoses = async (
   chart: DoseChart,
   prescription: Prescription,
   cause: HoldCause,
 ): Promise<void> => {
-  const dueDoses = (await listOrderDoses(chart, prescription)).filter(dose => dose.state === 'due');
-  const [futureDoses, openDoses] = partition(dueDoses, dose => isFutureDue(dose, chart.now));
+  const {now} = chart;
+  const doses = (await listOrderDoses(chart, prescription)).filter(dose =>
+    mayStillBeGiven(dose, now),
+  );
+  const [futureDoses, retainedDoses] = partition(doses, dose => isFutureDue(dose, now));
   await replaceDoses(chart, futureDoses, []);
-  for (const dose of openDoses) {
-    await appendDoseEntry(chart, dose, buildServerHold(dose, cause, chart.now));
+  for (const dose of retainedDoses) {
+    const marked = await markStopped(chart, dose);
+    if (dose.state === 'due') {
+      await appendDoseEntry(chart, marked, buildServerHold(marked, cause, now));
+    }
   }
 };

@@ -10,6 +10,7 @@ import {isOpen} from '../../../domain/doses/doseTiming';
 import type {FacilityTimes} from '../../../domain/facility/facility';
 import type {Prescription} from '../../../domain/prescriptions/prescription';
 import {appendDoseEntry, type DoseChart, replaceDoses} from './doseChart';
+import {markStopped} from './regenerateDoses';
 
 const applyCurrentOrder = (
   dose: DoseEvent,
@@ -29,7 +30,7 @@ const applyCurrentOrder = (
 };
 
 /**
- * A stop, an edit and a new allergy skip recorded doses. This applies them to `dose` after a
+ * A stop, an edit and a new allergy skip given doses. This applies them to `dose` after a
  * retraction has made it due again.
  */
 export const reopenDose = async (
@@ -40,8 +41,11 @@ export const reopenDose = async (
   const {facility, now, resident} = chart;
   if (order.stoppedAt === null) {
     await replaceDoses(chart, [dose], [applyCurrentOrder(dose, order, facility)]);
-  } else if (isOpen(dose, order.stoppedAt)) {
+    return;
+  }
+  const marked = await markStopped(chart, dose);
+  if (isOpen(dose, order.stoppedAt)) {
     const cause = resident.status === 'active' ? 'stopped' : resident.status;
-    await appendDoseEntry(chart, dose, buildServerHold(dose, cause, now));
+    await appendDoseEntry(chart, marked, buildServerHold(marked, cause, now));
   }
 };

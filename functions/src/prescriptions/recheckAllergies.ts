@@ -1,6 +1,7 @@
 import {isEqual} from 'es-toolkit';
 
 import {listDoseWarnings} from '../../../domain/doses/doseGeneration';
+import {mayStillBeGiven} from '../../../domain/doses/doseTiming';
 import {checkAllergies} from '../../../domain/prescriptions/orderChecks';
 import {
   formatMedicineName,
@@ -28,11 +29,13 @@ const recheckOrder = async (chart: DoseChart, order: Prescription): Promise<void
   const updated = {...order, warnings, overrideReason: newWarning ? null : order.overrideReason};
   changes.save(PRESCRIPTIONS, updated);
 
-  const unrecorded = (await listOrderDoses(chart, order)).filter(dose => dose.recordedBy === null);
+  const ungivenDoses = (await listOrderDoses(chart, order)).filter(dose =>
+    mayStillBeGiven(dose, chart.now),
+  );
   await replaceDoses(
     chart,
-    unrecorded,
-    unrecorded.map(dose => ({
+    ungivenDoses,
+    ungivenDoses.map(dose => ({
       ...dose,
       warnings: listDoseWarnings(updated, dose.orderChange),
       overrideReason: updated.overrideReason,

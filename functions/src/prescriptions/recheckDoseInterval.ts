@@ -41,7 +41,7 @@ export const recheckEditedOrder = async (
   }
 };
 
-/** If `order` is stopped, rechecks the orders of the same ingredient that were saved since. */
+/** If `order` is stopped, rechecks the orders of the same ingredient saved since the stop or the dose. */
 export const recheckReplacementOrders = async (
   chart: DoseChart,
   order: Prescription,
@@ -52,7 +52,7 @@ export const recheckReplacementOrders = async (
   }
   const activeOrders = await chart.changes.list(queryActivePrescriptions(chart.scope));
   for (const related of listRelatedOrders(order.drug, activeOrders)) {
-    if (related.orderedAt >= order.stoppedAt) {
+    if (related.orderedAt >= order.stoppedAt || related.orderedAt >= givenAt) {
       await recheckFirstDose(chart, related, givenAt);
     }
   }

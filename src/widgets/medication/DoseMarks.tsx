@@ -29,7 +29,10 @@ export const DoseMarks = ({dose, isStateShown}: DoseMarksProps) => {
     <Row gap="tiny" isWrapping>
       {isLate && !isStateShown && <DoseStateBadge state="late" />}
       {hasWarning && <Badge label={t('marks.warning')} tone="red" icon={TriangleAlert} />}
-      {isUnrecorded && dose.orderChange && (
+      {isUnrecorded && dose.orderChange === 'stopped' && (
+        <Badge label={t('marks.stopped')} tone="red" icon={TriangleAlert} />
+      )}
+      {isUnrecorded && dose.orderChange && dose.orderChange !== 'stopped' && (
         <Badge label={t(`marks.${dose.orderChange}`)} tone="violet" icon={PencilLine} />
       )}
       {findEntryConflict(dose) && (

@@ -52,6 +52,7 @@ export const DoseSheet = ({resident, dose, canRecord, onClose}: DoseSheetProps) 
       <ResidentIdentity resident={resident} />
       <OrderWarningNotices warnings={dose.warnings} overrideReason={dose.overrideReason} />
       {dose.orderChange === 'superseded' && <Notice tone="amber" message={t('supersededNotice')} />}
+      {dose.orderChange === 'stopped' && <Notice tone="red" message={t('stoppedNotice')} />}
       <DoseHistory
         entries={dose.entries}
         correctableEntries={correctableEntries}

@@ -1,5 +1,6 @@
 import {sortBy} from 'es-toolkit';
 
+import {isReplacedByFirstDose} from '../../../../domain/doses/doseGeneration';
 import type {FacilityTimes} from '../../../../domain/facility/facility';
 import {
   hasCourseEnded,
@@ -88,16 +89,19 @@ export const buildChartLines = (
 export const isPlanned = (
   {order, time}: ChartLine,
   date: LocalDate,
-  {facility: {timezone}, now}: ChartContext,
+  {facility, now}: ChartContext,
 ): boolean => {
-  const today = getLocalDate(now, timezone);
+  const today = getLocalDate(now, facility.timezone);
   if (!order || !isDoseDay(order, date)) {
     return false;
   }
   if (time === null) {
     return date >= today;
   }
+  const scheduledAt = getInstant(date, time, facility.timezone);
   return (
-    date > today && (!order.lastDoseAt || getInstant(date, time, timezone) <= order.lastDoseAt)
+    date > today &&
+    (!order.lastDoseAt || scheduledAt <= order.lastDoseAt) &&
+    !isReplacedByFirstDose(order, scheduledAt, facility)
   );
 };
