@@ -11,7 +11,6 @@ const ROLES_BY_RIGHT = {
   manageMembers: ['admin'],
   readAudit: ['admin'],
 
-  listResidents: [...CARE_TEAM, 'general'],
   readClinicalRecord: CARE_TEAM,
   readFamilySummary: ['family'],
   admitResidents: ['admin'],

@@ -2,6 +2,7 @@ import {memoize} from 'es-toolkit';
 
 import {type Currency, CURRENCY_DECIMALS} from '../facility/currencies';
 import type {Language} from '../text/language';
+import {localizeDecimal} from '../text/numbers';
 
 export const QUANTITY_DECIMALS = 3;
 
@@ -40,19 +41,16 @@ export const formatMoney = (minorUnits: number, currency: Currency, language: La
     .format(convertToMajorUnits(minorUnits, currency))
     .replace(/\u202F/g, '\u00A0');
 
-const localizeDecimalSeparator = (text: string, language: Language): string =>
-  language === 'fr' ? text.replace('.', ',') : text;
-
 /** An amount without symbol or grouping, for an input field or a spreadsheet cell. */
 export const formatPlainAmount = (
   minorUnits: number,
   currency: Currency,
   language: Language,
 ): string =>
-  localizeDecimalSeparator(
+  localizeDecimal(
     convertToMajorUnits(minorUnits, currency).toFixed(CURRENCY_DECIMALS[currency]),
     language,
   );
 
 export const formatQuantity = (quantity: number, language: Language): string =>
-  localizeDecimalSeparator(String(quantity), language);
+  localizeDecimal(String(quantity), language);

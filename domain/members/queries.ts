@@ -1,3 +1,4 @@
+import type {Role} from '../access/rights';
 import type {FacilityScope, Query} from '../store/query';
 import {type Member, MEMBERS} from './member';
 
@@ -6,12 +7,15 @@ export const queryMembers = ({facilityId}: FacilityScope): Query<Member> => ({
   filters: [['facilityId', '==', facilityId]],
 });
 
-export const queryActiveAdmins = ({facilityId}: FacilityScope): Query<Member> => ({
+export const queryActiveMembersByRole = ({
+  facilityId,
+  roles,
+}: FacilityScope & {roles: readonly Role[]}): Query<Member> => ({
   collection: MEMBERS,
   filters: [
     ['facilityId', '==', facilityId],
-    ['role', '==', 'admin'],
     ['status', '==', 'active'],
+    ['role', 'in', roles],
   ],
 });
 

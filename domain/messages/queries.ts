@@ -43,15 +43,6 @@ export const queryMessages = ({conversationId}: {conversationId: string}): Query
   orderBy: [['createdAt', 'desc']],
 });
 
-export const queryActiveStaff = ({facilityId}: FacilityScope): Query<Member> => ({
-  collection: MEMBERS,
-  filters: [
-    ['facilityId', '==', facilityId],
-    ['status', '==', 'active'],
-    ['role', 'in', ['admin', 'doctor', 'nurse', 'care', 'general']],
-  ],
-});
-
 export const queryActiveRelatives = ({facilityId, residentId}: ResidentScope): Query<Member> => ({
   collection: MEMBERS,
   filters: [

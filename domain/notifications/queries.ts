@@ -1,5 +1,3 @@
-import type {Role} from '../access/rights';
-import {type Member, MEMBERS} from '../members/member';
 import type {FacilityScope, Query} from '../store/query';
 import {DEVICE_TOKENS, type DeviceToken} from './deviceToken';
 import {PREFERENCES, type Preferences} from './preferences';
@@ -24,17 +22,5 @@ export const queryPreferences = ({
   filters: [
     ['facilityId', '==', facilityId],
     ['memberId', '==', memberId],
-  ],
-});
-
-export const queryActiveMembersByRole = ({
-  facilityId,
-  roles,
-}: FacilityScope & {roles: readonly Role[]}): Query<Member> => ({
-  collection: MEMBERS,
-  filters: [
-    ['facilityId', '==', facilityId],
-    ['status', '==', 'active'],
-    ['role', 'in', roles],
   ],
 });

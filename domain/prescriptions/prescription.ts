@@ -1,13 +1,11 @@
+import {MISSED_AFTER_MS} from '../doses/doseTiming';
 import type {Slot} from '../facility/slots';
 import {defineCollection, type FacilityDocument} from '../store/collection';
-import {addMilliseconds, HOUR_MS} from '../time/duration';
+import {addMilliseconds} from '../time/duration';
 import type {LocalDate, LocalTime} from '../time/localDate';
 import {getLocalDate} from '../time/zone';
 
 export const MAX_PRN_INTERVAL_HOURS = 72;
-
-/** A course counts as running while its last dose can still be given. */
-const LAST_DOSE_GRACE_MS = 4 * HOUR_MS;
 
 /** Routes that the app offers and translates. Any other `route` is shown as stored. */
 export const ROUTES = [
@@ -95,13 +93,14 @@ export type PrescriptionVersion = Prescription & {prescriptionId: string};
 export const formatMedicineName = (medicine: Pick<Medicine, 'drug' | 'strength'>): string =>
   `${medicine.drug} ${medicine.strength}`.trim();
 
+/** A course counts as running until its last dose is missed. */
 export const hasCourseEnded = (
   {endDate, lastDoseAt}: Prescription,
   now: Date,
   timezone: string,
 ): boolean =>
   (endDate !== null && endDate < getLocalDate(now, timezone)) ||
-  (lastDoseAt !== null && addMilliseconds(lastDoseAt, LAST_DOSE_GRACE_MS) < now);
+  (lastDoseAt !== null && addMilliseconds(lastDoseAt, MISSED_AFTER_MS) < now);
 
 export const PRESCRIPTIONS = defineCollection<Prescription>('prescriptions', {
   fields: [

@@ -2,21 +2,9 @@ import {DOSE_EVENTS, type DoseEvent} from '../doses/dose';
 import {type Note, NOTES} from '../notes/note';
 import type {PrnEntry} from '../prn/prnEntry';
 import {queryResidentPrnEntries} from '../prn/queries';
-import {type Resident, RESIDENTS} from '../residents/resident';
 import type {FacilityScope, Query, ResidentScope} from '../store/query';
 import {VITAL_READINGS, type VitalReading} from '../vitals/vitalReading';
 import type {Period} from './period';
-
-export const queryResidentsLeftSince = ({
-  facilityId,
-  since,
-}: FacilityScope & {since: Date}): Query<Resident> => ({
-  collection: RESIDENTS,
-  filters: [
-    ['facilityId', '==', facilityId],
-    ['leftAt', '>=', since],
-  ],
-});
 
 export const queryFacilityDosesInPeriod = ({
   facilityId,

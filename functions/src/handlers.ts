@@ -1,4 +1,5 @@
 import {ACCOUNT_HANDLERS} from './account/handlers';
+import {closeAlert} from './alerts/closeAlert';
 import {ANNOUNCEMENT_HANDLERS} from './announcements/handlers';
 import {BILLING_HANDLERS} from './billing/handlers';
 import type {Handler} from './calls/handler';
@@ -13,6 +14,7 @@ import {REPORT_HANDLERS} from './reports/handlers';
 import {RESIDENT_HANDLERS} from './residents/handlers';
 
 export const HANDLERS: Handler[] = [
+  closeAlert,
   submitEntries,
   ...ACCOUNT_HANDLERS,
   ...ANNOUNCEMENT_HANDLERS,

@@ -1,7 +1,7 @@
 import {Refusal} from '../../../domain/calls/refusal';
 import {updateMemberCall} from '../../../domain/members/calls';
 import {type Member, MEMBERS} from '../../../domain/members/member';
-import {queryActiveAdmins} from '../../../domain/members/queries';
+import {queryActiveMembersByRole} from '../../../domain/members/queries';
 import {handleMemberCall} from '../calls/handler';
 import type {ChangeSet} from '../store/changeSet';
 import {incrementCounter} from '../store/counters';
@@ -15,7 +15,7 @@ export const requireRemainingAdmin = async (
   facilityId: string,
 ): Promise<void> => {
   await incrementCounter(changes, `admins_${facilityId}`);
-  const admins = await changes.list(queryActiveAdmins({facilityId}));
+  const admins = await changes.list(queryActiveMembersByRole({facilityId, roles: ['admin']}));
   if (admins.length === 0) {
     throw new Refusal('failed-precondition', 'lastAdmin');
   }

@@ -1,8 +1,10 @@
-import {sortBy} from 'es-toolkit';
+import {sortBy, without} from 'es-toolkit';
 
+import {ROLES} from '../../../domain/access/rights';
+import {queryActiveMembersByRole} from '../../../domain/members/queries';
 import {listContactsCall} from '../../../domain/messages/calls';
 import {canMessageRole} from '../../../domain/messages/membership';
-import {queryActiveRelatives, queryActiveStaff} from '../../../domain/messages/queries';
+import {queryActiveRelatives} from '../../../domain/messages/queries';
 import {foldText} from '../../../domain/text/search';
 import {handleMemberCall} from '../calls/handler';
 import {requireVisibleResident} from './requireVisibleResident';
@@ -14,7 +16,7 @@ export const listContacts = handleMemberCall(listContactsCall, async ({residentI
 
   const groups = await Promise.all([
     residentId === null ? [] : changes.list(queryActiveRelatives({facilityId, residentId})),
-    changes.list(queryActiveStaff({facilityId})),
+    changes.list(queryActiveMembersByRole({facilityId, roles: without(ROLES, 'family')})),
   ]);
   const contacts = groups
     .flatMap(group => sortBy(group, [other => foldText(other.displayName)]))

@@ -1,6 +1,6 @@
 import {listRolesWithRight, type Role} from '../../../domain/access/rights';
 import {type Alert, ALERTS} from '../../../domain/alerts/alert';
-import {queryActiveMembersByRole} from '../../../domain/notifications/queries';
+import {queryActiveMembersByRole} from '../../../domain/members/queries';
 import {MINUTE_MS} from '../../../domain/time/duration';
 import {ChangeSet} from '../store/changeSet';
 import type {Trigger} from '../triggers/trigger';

@@ -1,4 +1,4 @@
-import {chunk, range} from 'es-toolkit';
+import {chunk} from 'es-toolkit';
 
 import type {Span} from './canvas';
 import type {PdfWriter} from './pdfWriter';
@@ -8,7 +8,6 @@ const CHARTS_PER_ROW = 2;
 const CHART_GAP = 16;
 const CHART_HEIGHT = 104;
 const PLOT_INSETS = {left: 26, right: 8, top: 20, bottom: 14};
-const TARGET_TICK_COUNT = 4;
 const SERIES_COLORS = [COLORS.blue, COLORS.violet];
 const LABEL_STYLE = {size: FONT_SIZES.small, color: 'muted'} as const;
 
@@ -19,24 +18,13 @@ export type Chart = {
   title: string;
   series: ChartPoint[][];
   band: {min: number; max: number} | null;
+  /** Round values that enclose the series and the band. */
+  valueTicks: number[];
   timeTicks: {position: number; label: string}[];
   formatValue: (value: number) => string;
 };
 
 type Plot = {getX: (position: number) => number; getY: (value: number) => number};
-
-/** Returns evenly spaced round values that enclose `values`. */
-const listValueTicks = (values: number[]): number[] => {
-  const min = Math.min(...values);
-  const max = Math.max(...values);
-  const roughStep = Math.max(max - min, 1) / TARGET_TICK_COUNT;
-  const magnitude = 10 ** Math.floor(Math.log10(roughStep));
-  const step = magnitude * ([1, 2, 5].find(factor => factor * magnitude >= roughStep) ?? 10);
-  const margin = min === max ? 1 : 0;
-  return range(Math.floor(min / step) - margin, Math.ceil(max / step) + margin + 1).map(
-    index => index * step,
-  );
-};
 
 /** `anchor` is the share of the label's width that lies left of `x`. */
 const drawLabel = (pdf: PdfWriter, text: string, x: number, y: number, anchor: number): void => {
@@ -85,8 +73,7 @@ const drawSeries = (pdf: PdfWriter, points: ChartPoint[], color: string, plot: P
 
 /** The plot uses page coordinates, so time runs left to right in every language. */
 const drawChart = (pdf: PdfWriter, chart: Chart, span: Span): void => {
-  const values = chart.series.flat().map(point => point.value);
-  const ticks = listValueTicks(chart.band ? [...values, chart.band.min, chart.band.max] : values);
+  const ticks = chart.valueTicks;
   const [minValue, maxValue] = [Math.min(...ticks), Math.max(...ticks)];
   const left = pdf.getLeft(span) + PLOT_INSETS.left;
   const top = pdf.top + PLOT_INSETS.top;

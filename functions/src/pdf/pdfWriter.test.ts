@@ -91,6 +91,7 @@ test('a chart keeps time running left to right in Arabic', async () => {
     title: 'Pulse',
     series: [[{position: 0.5, value: 70, isHighlighted: false}]],
     band: null,
+    valueTicks: [60, 80],
     timeTicks: [
       {position: 0, label: '00:00'},
       {position: 0.5, label: '12:00'},

@@ -2,10 +2,10 @@ import {chunk, groupBy, mapValues, sortBy, uniqBy} from 'es-toolkit';
 import type {z} from 'zod';
 
 import {Refusal} from '../../../domain/calls/refusal';
+import {queryRecentDepartures} from '../../../domain/handover/queries';
 import type {residentsPdfInput, residentsPdfOutput} from '../../../domain/reports/calls';
 import {getPartNumber, getSortKey, planPartBoundaries} from '../../../domain/reports/parts';
 import type {Period} from '../../../domain/reports/period';
-import {queryResidentsLeftSince} from '../../../domain/reports/queries';
 import {queryActiveResidents} from '../../../domain/residents/queries';
 import {type Resident, RESIDENTS} from '../../../domain/residents/resident';
 import {MAX_IN_FILTER_SIZE} from '../../../domain/store/query';
@@ -50,7 +50,7 @@ const selectResidents = async (
   const lists = await Promise.all([
     Promise.all(extraIds.map(id => requireDocument(context, RESIDENTS, id))),
     context.changes.list(queryActiveResidents({facilityId})),
-    context.changes.list(queryResidentsLeftSince({facilityId, since: period.from})),
+    context.changes.list(queryRecentDepartures({facilityId, since: period.from})),
   ]);
   const residents = sortBy(uniqBy(lists.flat(), getSortKey), [getSortKey]);
   const boundaries =

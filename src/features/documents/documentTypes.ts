@@ -10,7 +10,7 @@ import {
 import {buildRegisterCall} from '../../../domain/stock/calls';
 import type {DocumentKind} from './documentRequest';
 
-export type BuiltDocument = {pdfBase64: string; parts?: number; partBoundaries?: string[]};
+export type BuiltDocument = {pdfBase64: string; partBoundaries?: string[]};
 
 type DocumentType = {
   call: Call<z.ZodType<unknown, object>, z.ZodType<BuiltDocument>>;

@@ -25,6 +25,8 @@ export type Formatter = {
   formatTime: (instant: Date) => string;
   /** For example "yesterday 08:09". */
   formatDayTime: (instant: Date) => string;
+  /** The time for an instant of today, otherwise its day. */
+  formatTimeOrDay: (instant: Date) => string;
   /** Appends "home time" to `text` if the device's clock differs from the facility's. */
   addHomeTimeLabel: (text: string) => string;
   /** Joins the non-empty parts with a middle dot. Each keeps its own direction. */
@@ -69,6 +71,10 @@ export const useFormat = (): Formatter => {
       formatTime,
       formatDayTime: instant =>
         `${formatDay(getLocalDate(instant, timezone))} ${formatTime(instant)}`,
+      formatTimeOrDay: instant => {
+        const date = getLocalDate(instant, timezone);
+        return date === today ? formatTime(instant) : formatDay(date);
+      },
       addHomeTimeLabel: text => (isDeviceElsewhere() ? t('homeTime', {time: text}) : text),
       joinParts: (...parts) => joinIsolated(parts, ' · '),
       joinList: items => joinIsolated(items, language === 'ar' ? '، ' : ', '),

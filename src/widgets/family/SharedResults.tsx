@@ -1,9 +1,9 @@
 import {useTranslation} from 'react-i18next';
 
 import {useResults} from '../../features/api/resultsApi';
-import {Button} from '../../shared/ui/Button';
 import {CaptionedGroup, RowsCard} from '../../shared/ui/Card';
 import {DataView} from '../../shared/ui/DataView';
+import {ShowMoreButton} from '../../shared/ui/ShowMoreButton';
 import {ResultRow} from '../results/ResultRow';
 
 const PAGE_SIZE = 5;
@@ -12,7 +12,7 @@ type SharedResultsProps = {residentId: string};
 
 /** Absent until a result is shared, so that it does not suggest that something is withheld. */
 export const SharedResults = ({residentId}: SharedResultsProps) => {
-  const {t} = useTranslation(['family', 'common']);
+  const {t} = useTranslation('family');
   const source = useResults(residentId, PAGE_SIZE);
 
   if (!source.data?.length && !source.hasError) {
@@ -26,9 +26,7 @@ export const SharedResults = ({residentId}: SharedResultsProps) => {
             {results.map(result => (
               <ResultRow key={result.id} result={result} />
             ))}
-            {source.hasMore && (
-              <Button label={t('common:showMore')} variant="link" onPress={source.loadMore} />
-            )}
+            <ShowMoreButton pages={source} />
           </RowsCard>
         )}
       </DataView>

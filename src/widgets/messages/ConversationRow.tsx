@@ -5,7 +5,6 @@ import {shortenForPreview} from '../../../domain/messages/activity';
 import type {Conversation} from '../../../domain/messages/conversation';
 import type {MessageContent} from '../../../domain/messages/message';
 import {isolateText} from '../../../domain/text/isolate';
-import {getLocalDate} from '../../../domain/time/zone';
 import {useConversation} from '../../features/api/messagesApi';
 import {useFormat} from '../../features/localisation/useFormat';
 import {getDraftContent, isDraftBlank} from '../../features/messages/draft';
@@ -13,7 +12,7 @@ import {isBeingSent} from '../../features/messages/messageQueue';
 import {useDraft} from '../../features/messages/useDraft';
 import {useUnreadCount} from '../../features/messages/useUnread';
 import {useUnsentMessages} from '../../features/messages/useUnsentMessages';
-import {useFacility, useMember, useToday} from '../../features/session/useSession';
+import {useMember} from '../../features/session/useSession';
 import {useIsOnline} from '../../shared/hooks/useIsOnline';
 import {type ColorName, colors, tints} from '../../shared/theme/colors';
 import {radii, spacing} from '../../shared/theme/metrics';
@@ -68,17 +67,10 @@ export const ConversationRow = ({
   onPress,
 }: ConversationRowProps) => {
   const {t} = useTranslation('messages');
-  const {formatDay, formatTime} = useFormat();
-  const {timezone} = useFacility();
-  const today = useToday();
+  const {formatTimeOrDay} = useFormat();
   const {title, subtitle, avatar} = useConversationHeading(conversation);
   const preview = usePreview(conversationId, conversation);
   const unreadCount = useUnreadCount(conversation ? [conversation] : []);
-
-  const formatActivityTime = (instant: Date): string => {
-    const date = getLocalDate(instant, timezone);
-    return date === today ? formatTime(instant) : formatDay(date);
-  };
 
   const formatPreview = ({label, content}: Preview): string => {
     const text = content.text
@@ -96,7 +88,7 @@ export const ConversationRow = ({
             {title}
           </AppText>
           {conversation?.lastMessageAt && (
-            <AppText variant="caption">{formatActivityTime(conversation.lastMessageAt)}</AppText>
+            <AppText variant="caption">{formatTimeOrDay(conversation.lastMessageAt)}</AppText>
           )}
         </View>
         {subtitle ? <AppText variant="caption">{subtitle}</AppText> : null}

@@ -7,10 +7,10 @@ import type {Resident} from '../../../domain/residents/resident';
 import {usePhotos} from '../../features/api/photosApi';
 import {useHasMediaStore} from '../../features/media/useMediaUrl';
 import {useHasRight, useMember} from '../../features/session/useSession';
-import {Button} from '../../shared/ui/Button';
 import {LoadStatus} from '../../shared/ui/DataView';
 import {EmptyState} from '../../shared/ui/EmptyState';
 import {Column} from '../../shared/ui/Layout';
+import {ShowMoreButton} from '../../shared/ui/ShowMoreButton';
 import {MediaStoreNotice} from '../media/MediaStoreNotice';
 import {PhotoRow, splitIntoRows, useColumnCount} from './PhotoRow';
 import {PhotoViewer} from './PhotoViewer';
@@ -18,7 +18,7 @@ import {PhotoViewer} from './PhotoViewer';
 type PhotosTabProps = {resident: Resident};
 
 export const PhotosTab = ({resident}: PhotosTabProps) => {
-  const {t} = useTranslation(['photos', 'common']);
+  const {t} = useTranslation('photos');
   const member = useMember();
   const canWithdraw = useHasRight('withdrawPhotos');
   const columnCount = useColumnCount();
@@ -47,9 +47,7 @@ export const PhotosTab = ({resident}: PhotosTabProps) => {
           <PhotoRow key={id} photos={photos} columnCount={columnCount} onOpen={setOpenPhotoId} />
         ))}
       </Column>
-      {source.hasMore && (
-        <Button label={t('common:showMore')} variant="link" onPress={source.loadMore} />
-      )}
+      <ShowMoreButton pages={source} />
       <PhotoViewer
         photos={source.data}
         photoId={openPhotoId}

@@ -6,17 +6,17 @@ import {groupResults} from '../../../domain/results/groupResults';
 import {useResults} from '../../features/api/resultsApi';
 import {useHasMediaStore} from '../../features/media/useMediaUrl';
 import {useHasRight} from '../../features/session/useSession';
-import {Button} from '../../shared/ui/Button';
 import {CaptionedGroup, RowsCard} from '../../shared/ui/Card';
 import {LoadStatus} from '../../shared/ui/DataView';
 import {EmptyState} from '../../shared/ui/EmptyState';
+import {ShowMoreButton} from '../../shared/ui/ShowMoreButton';
 import {MediaStoreNotice} from '../media/MediaStoreNotice';
 import {ResultRow} from './ResultRow';
 
 type ResultsTabProps = {resident: Resident};
 
 export const ResultsTab = ({resident}: ResultsTabProps) => {
-  const {t} = useTranslation(['results', 'common']);
+  const {t} = useTranslation('results');
   const source = useResults(resident.id);
   const canUpload = useHasRight('uploadResults') && resident.status === 'active';
 
@@ -42,9 +42,7 @@ export const ResultsTab = ({resident}: ResultsTabProps) => {
           </RowsCard>
         </CaptionedGroup>
       ))}
-      {source.hasMore && (
-        <Button label={t('common:showMore')} variant="link" onPress={source.loadMore} />
-      )}
+      <ShowMoreButton pages={source} />
     </>
   );
 };

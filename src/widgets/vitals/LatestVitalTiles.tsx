@@ -2,11 +2,9 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 
-import {getLocalDate} from '../../../domain/time/zone';
 import type {LatestVital, LatestVitals} from '../../../domain/vitals/latestVitals';
 import {VITAL_TYPES, type VitalType} from '../../../domain/vitals/vitalTypes';
 import {useFormat} from '../../features/localisation/useFormat';
-import {useFacility, useToday} from '../../features/session/useSession';
 import {useVitalText} from '../../features/vitals/useVitalText';
 import {colors} from '../../shared/theme/colors';
 import {radii, spacing} from '../../shared/theme/metrics';
@@ -29,17 +27,10 @@ type VitalTileProps = {
 
 const VitalTile = ({type, reading, isSelected, onPress}: VitalTileProps) => {
   const {t} = useTranslation('vitals');
-  const {formatDay, formatTime, formatDayTime, joinParts} = useFormat();
+  const {formatTimeOrDay, formatDayTime, joinParts} = useFormat();
   const {formatNumber, formatValue, formatReading} = useVitalText();
-  const {timezone} = useFacility();
-  const today = useToday();
   const isAbnormal = reading?.abnormal ?? false;
   const formatTileValue = UNITLESS_TYPES.includes(type) ? formatNumber : formatValue;
-
-  const formatTakenTime = ({takenAt}: LatestVital): string => {
-    const date = getLocalDate(takenAt, timezone);
-    return date === today ? formatTime(takenAt) : formatDay(date);
-  };
 
   return (
     <Tappable
@@ -66,7 +57,7 @@ const VitalTile = ({type, reading, isSelected, onPress}: VitalTileProps) => {
       </Row>
       {reading && (
         <AppText variant="tab" color="muted">
-          {formatTakenTime(reading)}
+          {formatTimeOrDay(reading.takenAt)}
         </AppText>
       )}
     </Tappable>

@@ -2,6 +2,7 @@ import type {Period} from '../../../../domain/reports/period';
 import {getElapsedMs} from '../../../../domain/time/duration';
 import {countDaysBetween, listDates} from '../../../../domain/time/localDate';
 import {getInstant, getStartOfDay} from '../../../../domain/time/zone';
+import {listValueTicks} from '../../../../domain/vitals/chartScale';
 import {formatDecimal} from '../../../../domain/vitals/formatVital';
 import {NORMAL_BANDS} from '../../../../domain/vitals/normalBands';
 import type {VitalReading} from '../../../../domain/vitals/vitalReading';
@@ -52,14 +53,22 @@ export const buildVitalCharts = (
   period: Period,
 ): Chart[] => {
   const timeTicks = listTimeTicks(wording, period);
-  return VITAL_TYPES.map((type): Chart => ({
-    title: wording.joinParts(wording.terms.vitals.types[type], VITAL_UNITS[type]),
-    series: buildSeries(
+  return VITAL_TYPES.flatMap((type): Chart | [] => {
+    const series = buildSeries(
       readings.filter(reading => reading.type === type && !reading.isStruck),
       period,
-    ),
-    band: NORMAL_BANDS[type],
-    timeTicks,
-    formatValue: value => formatDecimal(value, wording.language),
-  })).filter(chart => chart.series.length > 0);
+    );
+    const values = series.flat().map(point => point.value);
+    if (values.length === 0) {
+      return [];
+    }
+    return {
+      title: wording.joinParts(wording.terms.vitals.types[type], VITAL_UNITS[type]),
+      series,
+      band: NORMAL_BANDS[type],
+      valueTicks: listValueTicks(type, values),
+      timeTicks,
+      formatValue: value => formatDecimal(value, wording.language),
+    };
+  });
 };
