@@ -98,7 +98,7 @@ describe('the clinical report', () => {
 
   test('lists a struck reading with its reason, and does not chart it', async () => {
     const readingId = await submitEntry({kind: 'vital', type: 'temp', value1: 38.2});
-    await submitEntry({kind: 'vitalStrike', readingId, reason: 'Wrong resident'});
+    await submitEntry({kind: 'vitalStrike', readingId, reason: 'wrongResident'});
     const {text} = await readReport();
     expect(text).toContain('38.2 °C Amina Diallo\nStruck: Wrong resident');
     expect(text).not.toContain('Temperature · °C');

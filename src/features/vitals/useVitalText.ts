@@ -7,6 +7,7 @@ import {
   formatVitalValue,
 } from '../../../domain/vitals/formatVital';
 import type {Assessment} from '../../../domain/vitals/news2';
+import {parseStrikeReason} from '../../../domain/vitals/strikeReasons';
 import type {Measurement} from '../../../domain/vitals/vitalReading';
 import {VITAL_UNITS} from '../../../domain/vitals/vitalTypes';
 import {useDirection, useLanguage} from '../../shared/hooks/useLanguage';
@@ -51,5 +52,18 @@ export const useVitalText = () => {
       consciousness && t(`consciousness.${consciousness}`),
     );
 
-  return {formatUnit, formatNumber, formatValue, formatFullValue, formatReading, formatAssessment};
+  const formatStrikeMark = (reason: string | null): string => {
+    const code = parseStrikeReason(reason);
+    return t('strike.mark', {reason: code ? t(`strike.reasons.${code}`) : reason});
+  };
+
+  return {
+    formatUnit,
+    formatNumber,
+    formatValue,
+    formatFullValue,
+    formatReading,
+    formatAssessment,
+    formatStrikeMark,
+  };
 };

@@ -27,7 +27,7 @@ type ReadingRowProps = {reading: DisplayedReading; onStrike: (() => void) | unde
 const ReadingRow = ({reading, onStrike}: ReadingRowProps) => {
   const {t} = useTranslation(['vitals', 'residents']);
   const {formatDayTime, joinParts} = useFormat();
-  const {formatValue, formatFullValue} = useVitalText();
+  const {formatValue, formatFullValue, formatStrikeMark} = useVitalText();
   const time = formatDayTime(reading.takenAt);
   const isFlagged = reading.abnormal && !reading.isStruck;
 
@@ -54,7 +54,7 @@ const ReadingRow = ({reading, onStrike}: ReadingRowProps) => {
           </AppText>
           {isFlagged && <Badge label={t('abnormal')} tone="red" icon={TriangleAlert} />}
           {reading.isStruck && (
-            <AppText variant="caption">{t('strike.mark', {reason: reading.strikeReason})}</AppText>
+            <AppText variant="caption">{formatStrikeMark(reading.strikeReason)}</AppText>
           )}
           {reading.isPending && <PendingBadge />}
         </Row>

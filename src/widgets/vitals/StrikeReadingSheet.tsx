@@ -1,5 +1,6 @@
 import {useTranslation} from 'react-i18next';
 
+import {STRIKE_REASONS} from '../../../domain/vitals/strikeReasons';
 import {vitalStrikeEntrySchema} from '../../../domain/vitals/vitalEntryInput';
 import {useFormat} from '../../features/localisation/useFormat';
 import {useEntryStamp, useOutbox} from '../../features/outbox/useOutbox';
@@ -13,8 +14,6 @@ import {useAppForm} from '../../shared/ui/form/useAppForm';
 import {buildOptions} from '../../shared/ui/option';
 import {Sheet} from '../../shared/ui/overlay/Sheet';
 
-const PRESET_REASONS = ['typo', 'wrongResident', 'faultyDevice'] as const;
-
 const strikeFormSchema = vitalStrikeEntrySchema.pick({reason: true});
 
 type StrikeReadingSheetProps = {reading: DisplayedReading; onClose: () => void};
@@ -22,11 +21,10 @@ type StrikeReadingSheetProps = {reading: DisplayedReading; onClose: () => void};
 export const StrikeReadingSheet = ({reading, onClose}: StrikeReadingSheetProps) => {
   const {t} = useTranslation('vitals');
   const {formatDayTime, joinParts} = useFormat();
-  const {formatReading} = useVitalText();
+  const {formatReading, formatStrikeMark} = useVitalText();
   const outbox = useOutbox();
   const createStamp = useEntryStamp();
   const {id: readingId, residentId} = reading;
-  const presetTexts = PRESET_REASONS.map(code => t(`strike.reasons.${code}`));
 
   const form = useAppForm({
     schema: strikeFormSchema,
@@ -35,7 +33,7 @@ export const StrikeReadingSheet = ({reading, onClose}: StrikeReadingSheetProps) 
       await outbox.enqueue([
         {
           residentId,
-          label: joinParts(formatReading(reading), t('strike.mark', {reason})),
+          label: joinParts(formatReading(reading), formatStrikeMark(reason)),
           entry: {...createStamp(), kind: 'vitalStrike', residentId, readingId, reason},
         },
       ]);
@@ -54,7 +52,7 @@ export const StrikeReadingSheet = ({reading, onClose}: StrikeReadingSheetProps) 
           <ReasonField
             {...field}
             label={t('strike.reason')}
-            presets={buildOptions(presetTexts, text => text)}
+            presets={buildOptions(STRIKE_REASONS, code => t(`strike.reasons.${code}`))}
           />
         )}
       </FormField>

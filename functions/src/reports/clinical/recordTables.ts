@@ -1,6 +1,7 @@
 import type {Note} from '../../../../domain/notes/note';
 import {getLocalDate, getLocalTime} from '../../../../domain/time/zone';
 import {formatVitalValue} from '../../../../domain/vitals/formatVital';
+import {parseStrikeReason} from '../../../../domain/vitals/strikeReasons';
 import type {VitalReading} from '../../../../domain/vitals/vitalReading';
 import type {Cell, CellText, Row, Table} from '../../pdf/table';
 import type {Wording} from '../../wording/createWording';
@@ -16,10 +17,14 @@ const buildTimedRow = ({timezone, formatDate}: Wording, instant: Date, cells: Ce
 const describeStruckReading = (
   {terms, language, interpolate}: Wording,
   reading: VitalReading,
-): Cell => [
-  {text: formatVitalValue(reading, language), color: 'muted', isStruck: true},
-  interpolate(terms.vitals.strike.mark, {reason: reading.strikeReason ?? ''}),
-];
+): Cell => {
+  const {mark, reasons} = terms.vitals.strike;
+  const code = parseStrikeReason(reading.strikeReason);
+  return [
+    {text: formatVitalValue(reading, language), color: 'muted', isStruck: true},
+    interpolate(mark, {reason: code ? reasons[code] : (reading.strikeReason ?? '')}),
+  ];
+};
 
 export const buildReadingTable = (wording: Wording, readings: VitalReading[]): Table => {
   const {pdf, vitals} = wording.terms;
