@@ -85,7 +85,6 @@ service cloud.firestore {
 
     match /residentCards/{residentId} {
       allow read: if isStaff(resource.data);
-      allow get: if isFamilyOf(resource.data, residentId);
     }
 
     match /familySummaries/{residentId} {

@@ -2,7 +2,7 @@ import {z} from 'zod';
 
 import {defineRequiredText, defineText, idField, MAX_REASON_LENGTH} from '../calls/fields';
 import {baseEntrySchema} from '../entries/entry';
-import {pickMedicine, type Prescription} from '../prescriptions/prescription';
+import {type Medicine, pickMedicine, type Prescription} from '../prescriptions/prescription';
 import {getLocalDate} from '../time/zone';
 import {PRN_EFFECTS, type PrnEntry} from './prnEntry';
 
@@ -43,7 +43,7 @@ type PrnRecording = Pick<
 /** Builds the record of a dose given under `order`, for the server and for a queued entry. */
 export const buildPrnEntry = (
   input: Omit<z.output<typeof prnEntrySchema>, 'at'>,
-  order: Prescription,
+  order: Medicine & Pick<Prescription, 'facilityId' | 'residentId' | 'version'>,
   recording: PrnRecording,
   timezone: string,
 ): PrnEntry => ({

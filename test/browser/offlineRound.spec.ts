@@ -4,6 +4,7 @@ import {DEMO_PASSWORD} from '../../dev/demo/logins';
 import {DOSE_ENTRIES} from '../../domain/doses/dose';
 import {updateMemberCall} from '../../domain/members/calls';
 import {
+  chooseOption,
   clickButton,
   clickTab,
   fillField,
@@ -154,6 +155,16 @@ test.describe('on a link that is up but dead', () => {
   test('the queue drains by itself once the server answers', async ({home}) => {
     await page.unrouteAll();
     await expect.poll(() => home.listDocuments(DOSE_ENTRIES)).toHaveLength(1);
+  });
+
+  test('a note for the nurse warns that nobody is alerted yet', async ({home}) => {
+    await navigateTo(page, `/residents/${home.residentId}?tab=notes`);
+    await clickButton(page, 'Add a note');
+    await chooseOption(page, 'Observation');
+
+    await page.getByRole('checkbox', {name: 'Tell the nurse'}).click();
+
+    await expect(getText(page, 'nobody is alerted yet')).toBeVisible();
   });
 
   test('a crashed screen offers a way back and loses no queued entry', async () => {

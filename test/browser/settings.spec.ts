@@ -1,4 +1,5 @@
 import {DEMO_PASSWORD} from '../../dev/demo/logins';
+import {createEmail} from '../support/testHome';
 import {clickButton, fillField, getText} from './support/device';
 import {expect, test} from './support/fixtures';
 import {signInThroughForm} from './support/signIn';
@@ -30,12 +31,24 @@ test('a password changes only with the current one', async ({openDevice, home}) 
   await expect(page.getByRole('tab', {name: 'Home'})).toBeVisible();
 });
 
-test('a deleted account can no longer sign in', async ({openDevice, home}) => {
-  const page = await openDevice(home.family, {path: '/me'});
-
+const deleteOwnAccount = async page => {
   await clickButton(page, 'Delete my account');
   await fillField(page, 'Password', DEMO_PASSWORD);
   await clickButton(page, 'Delete for good');
+};
+
+test('an account without a home can be deleted', async ({openDevice, server}) => {
+  const page = await openDevice(await server.createAccount(createEmail()));
+
+  await deleteOwnAccount(page);
+
+  await expect(getText(page, 'Your account has been deleted')).toBeVisible();
+});
+
+test('a deleted account can no longer sign in', async ({openDevice, home}) => {
+  const page = await openDevice(home.family, {path: '/me'});
+
+  await deleteOwnAccount(page);
   await expect(getText(page, 'Your account has been deleted')).toBeVisible();
 
   await signInThroughForm(page, home.family);

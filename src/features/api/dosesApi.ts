@@ -2,6 +2,7 @@ import type {DoseEvent} from '../../../domain/doses/dose';
 import type {DoseSummary} from '../../../domain/doses/doseSummary';
 import {
   queryActiveSummaries,
+  queryLastGivenDose,
   queryResidentDoses,
   queryRoundDoses,
 } from '../../../domain/doses/queries';
@@ -21,6 +22,12 @@ export const useResidentDoses = (
 ): LiveData<DoseEvent[]> => {
   const {facilityId} = useMember();
   return useLiveQuery(queryResidentDoses({facilityId, residentId, localDate}));
+};
+
+/** Empty if no dose of the order has been given. */
+export const useLastGivenDose = (prescriptionId: string): LiveData<DoseEvent[]> => {
+  const {facilityId} = useMember();
+  return useLiveQuery(queryLastGivenDose({facilityId, prescriptionId}));
 };
 
 /** One summary per active resident. */

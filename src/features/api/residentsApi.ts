@@ -1,3 +1,4 @@
+import {FAMILY_SUMMARIES} from '../../../domain/family/familySummary';
 import {
   queryActiveResidentCards,
   queryActiveResidents,
@@ -45,3 +46,15 @@ export const useActiveResidentCards = (): LiveData<ResidentCard[]> =>
 
 export const useResidentCards = (residentIds: string[]): LiveData<ResidentCard[]> =>
   useLiveTargets(residentIds.map(id => ({collection: RESIDENT_CARDS, id})));
+
+type ResidentName = Pick<ResidentCard, 'id' | 'fullName' | 'photoKey'>;
+
+/** Family read their summary instead of the card, which tells that a resident has left. */
+export const useResidentNames = (residentIds: string[]): LiveData<ResidentName[]> => {
+  const isFamily = useMember().role === 'family';
+  const cards = useResidentCards(isFamily ? [] : residentIds);
+  const summaries = useLiveTargets(
+    isFamily ? residentIds.map(id => ({collection: FAMILY_SUMMARIES, id})) : [],
+  );
+  return isFamily ? summaries : cards;
+};

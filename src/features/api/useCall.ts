@@ -5,6 +5,7 @@ import {v4 as createUuid} from 'uuid';
 import type {z} from 'zod';
 
 import type {Call} from '../../../domain/calls/call';
+import {getRefusalReason} from '../../../domain/calls/refusal';
 import {useServices} from '../../shared/ports/services';
 import {callFunction, type CallInput} from './callFunction';
 
@@ -16,16 +17,17 @@ export const useCall = <Input extends z.ZodType, Output extends z.ZodType>(
   const unconfirmedRef = useRef<{input: unknown; requestId: string} | null>(null);
 
   return useMutation({
-    mutationFn: async (input: CallInput<Input>) => {
+    mutationFn: (input: CallInput<Input>) => {
       if (!unconfirmedRef.current || !isEqual(unconfirmedRef.current.input, input)) {
         unconfirmedRef.current = {input, requestId: createUuid()};
       }
-      const output = await callFunction(backend, call, {
-        ...input,
-        requestId: unconfirmedRef.current.requestId,
-      });
-      unconfirmedRef.current = null;
-      return output;
+      return callFunction(backend, call, {...input, requestId: unconfirmedRef.current.requestId});
+    },
+    onSettled: (_output, error) => {
+      // The request was committed before its mail failed, so its receipt would report a success.
+      if (!error || getRefusalReason(error) === 'mailNotSent') {
+        unconfirmedRef.current = null;
+      }
     },
   });
 };

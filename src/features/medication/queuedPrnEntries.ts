@@ -1,21 +1,26 @@
 import {uniqBy} from 'es-toolkit';
 
-import type {Prescription} from '../../../domain/prescriptions/prescription';
+import type {Medicine} from '../../../domain/prescriptions/prescription';
 import type {PrnEntry} from '../../../domain/prn/prnEntry';
 import {buildPrnEntry} from '../../../domain/prn/prnEntryInput';
-import {combineSources, type Loadable} from '../../shared/ui/DataView';
-import {useActivePrnOrders, useRecentPrnEntries} from '../api/prescriptionsApi';
+import type {Loadable} from '../../shared/ui/DataView';
+import {useRecentPrnEntries} from '../api/prescriptionsApi';
 import type {OutboxRecord} from '../outbox/outboxRecord';
 import {useOutboxRecords} from '../outbox/useOutbox';
 import {useFacility} from '../session/useSession';
 
-const listQueuedEntries = (
-  records: OutboxRecord[],
-  orders: Prescription[],
-  timezone: string,
-): PrnEntry[] =>
-  records.flatMap(({entry, sentAt, memberId, memberName}) => {
-    const order = entry.kind === 'prn' && orders.find(({id}) => id === entry.prescriptionId);
+/** The label of a record without `medicine` still names the ingredient. */
+const getMedicine = ({medicine, label}: OutboxRecord): Medicine =>
+  medicine ?? {drug: label, strength: '', dose: '', route: '', instructions: ''};
+
+const listQueuedEntries = (records: OutboxRecord[], timezone: string): PrnEntry[] =>
+  records.flatMap(record => {
+    const {entry, facilityId, residentId, sentAt, memberId, memberName} = record;
+    if (entry.kind !== 'prn') {
+      return [];
+    }
+    const version = entry.prescriptionVersion ?? 1;
+    const order = {...getMedicine(record), facilityId, residentId, version};
     const recording = {
       at: new Date(entry.at),
       receivedAt: sentAt ? new Date(sentAt) : null,
@@ -23,7 +28,7 @@ const listQueuedEntries = (
       memberName,
       firstRecordedByName: null,
     };
-    return order ? buildPrnEntry(entry, order, recording, timezone) : [];
+    return buildPrnEntry(entry, order, recording, timezone);
   });
 
 const applyFollowUp = (prnEntry: PrnEntry, {entry}: OutboxRecord): PrnEntry => {
@@ -36,24 +41,21 @@ const applyFollowUp = (prnEntry: PrnEntry, {entry}: OutboxRecord): PrnEntry => {
   return prnEntry;
 };
 
+export const applyQueuedPrnRecords = (
+  storedEntries: PrnEntry[],
+  records: OutboxRecord[],
+  timezone: string,
+): PrnEntry[] => {
+  const entries = uniqBy([...storedEntries, ...listQueuedEntries(records, timezone)], ({id}) => id);
+  return entries.map(entry => records.reduce(applyFollowUp, entry));
+};
+
 /** The facility's recent PRN doses, with this device's queued entries applied. */
 export const usePrnEntriesWithQueue = (): Loadable<PrnEntry[]> => {
   const {timezone} = useFacility();
-  const orders = useActivePrnOrders();
   const stored = useRecentPrnEntries();
   const records = useOutboxRecords(
     ({entry, status}) => entry.kind.startsWith('prn') && status !== 'rejected',
   );
-
-  const merged =
-    orders.data &&
-    stored.data &&
-    uniqBy(
-      [...stored.data, ...listQueuedEntries(records, orders.data, timezone)],
-      entry => entry.id,
-    );
-  return combineSources(
-    merged?.map(entry => records.reduce(applyFollowUp, entry)),
-    [orders, stored],
-  );
+  return {...stored, data: stored.data && applyQueuedPrnRecords(stored.data, records, timezone)};
 };

@@ -1,4 +1,4 @@
-import {chunk} from 'es-toolkit';
+import {attempt, chunk} from 'es-toolkit';
 import {shallowEqual} from 'react-redux';
 import SuperJSON from 'superjson';
 
@@ -26,7 +26,12 @@ export class OfflineCopyStore {
     const values = await this.storage.getMany(await listStorageKeys(this.storage, KEY_PREFIX));
     const {[INDEX_KEY]: indexText, ...chunkTexts} = values;
     for (const [key, text] of Object.entries(chunkTexts)) {
-      this.savedChunks.set(key, SuperJSON.parse(text ?? ''));
+      const [, documents] = attempt(() => SuperJSON.parse<StoredDocument[]>(text ?? ''));
+      if (documents) {
+        this.savedChunks.set(key, documents);
+      } else {
+        await this.storage.removeMany([key]);
+      }
     }
     const index = indexText ? SuperJSON.parse<IndexEntry[]>(indexText) : [];
     // A partial round would read as a complete one, so a result with a missing chunk is dropped.

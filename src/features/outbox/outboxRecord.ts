@@ -1,4 +1,5 @@
 import type {EntryInput} from '../../../domain/entries/entryInput';
+import type {Medicine} from '../../../domain/prescriptions/prescription';
 
 export const OUTBOX_FORMAT_VERSION = 1;
 
@@ -9,6 +10,8 @@ export type OutboxItem = {
   residentId: string;
   /** Describes the entry to the user if it needs attention. */
   label: string;
+  /** Set for a PRN dose, which counts toward its ingredient's limits even if its order is stopped. */
+  medicine?: Medicine;
 };
 
 export type OutboxRecord = OutboxItem &

@@ -5,6 +5,7 @@ import {useAnnouncementsById} from '../../features/api/announcementsApi';
 import {useCall} from '../../features/api/useCall';
 import type {AppScreenProps} from '../../features/navigation/routes';
 import {useHasRight} from '../../features/session/useSession';
+import {useCloseScreen} from '../../shared/hooks/useCloseScreen';
 import {ActionButton} from '../../shared/ui/ActionButton';
 import {LoadStatus} from '../../shared/ui/DataView';
 import {ScrollScreen} from '../../shared/ui/screen/Screen';
@@ -12,8 +13,9 @@ import {AnnouncementCard} from '../../widgets/announcements/AnnouncementCard';
 import {AnnouncementRemoved} from '../../widgets/announcements/AnnouncementRemoved';
 import {ReadershipCard} from '../../widgets/announcements/ReadershipCard';
 
-export const AnnouncementScreen = ({route, navigation}: AppScreenProps<'Announcement'>) => {
+export const AnnouncementScreen = ({route}: AppScreenProps<'Announcement'>) => {
   const {t} = useTranslation('announcements');
+  const closeScreen = useCloseScreen();
   const {announcementId} = route.params;
   const canPost = useHasRight('postAnnouncements');
   const removeAnnouncement = useCall(removeAnnouncementCall);
@@ -33,7 +35,7 @@ export const AnnouncementScreen = ({route, navigation}: AppScreenProps<'Announce
             variant="danger"
             confirmation={{title: announcement.title, message: t('remove.message')}}
             successMessage={t('remove.done')}
-            action={() => removeAnnouncement.mutateAsync({announcementId}).then(navigation.goBack)}
+            action={() => removeAnnouncement.mutateAsync({announcementId}).then(closeScreen)}
           />
         </>
       )}

@@ -3,7 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {AUDIENCES} from '../../../domain/announcements/announcement';
 import {postAnnouncementCall} from '../../../domain/announcements/calls';
 import {useCall} from '../../features/api/useCall';
-import type {AppScreenProps} from '../../features/navigation/routes';
+import {useCloseScreen} from '../../shared/hooks/useCloseScreen';
 import {Card} from '../../shared/ui/Card';
 import {ChoiceField} from '../../shared/ui/fields/ChoiceField';
 import {TextField} from '../../shared/ui/fields/TextField';
@@ -13,8 +13,9 @@ import {useAppForm} from '../../shared/ui/form/useAppForm';
 import {buildOptions} from '../../shared/ui/option';
 import {useToast} from '../../shared/ui/overlay/Toast';
 
-export const PostAnnouncementScreen = ({navigation}: AppScreenProps<'PostAnnouncement'>) => {
+export const PostAnnouncementScreen = () => {
   const {t} = useTranslation('announcements');
+  const closeScreen = useCloseScreen();
   const {showSuccess} = useToast();
   const postAnnouncement = useCall(postAnnouncementCall);
   // The audience has no default, so that a note for staff cannot reach families by oversight.
@@ -24,7 +25,7 @@ export const PostAnnouncementScreen = ({navigation}: AppScreenProps<'PostAnnounc
     onSubmit: async values => {
       await postAnnouncement.mutateAsync(values);
       showSuccess(t('post.done'));
-      navigation.goBack();
+      closeScreen();
     },
   });
 

@@ -12,7 +12,6 @@ import {DataList} from '../../shared/ui/screen/DataList';
 import {Screen} from '../../shared/ui/screen/Screen';
 import {SegmentedControl} from '../../shared/ui/SegmentedControl';
 import {AlertSheet} from '../../widgets/alerts/AlertSheet';
-import {useAlertText} from '../../widgets/alerts/useAlertText';
 import {HandoverFooter} from '../../widgets/handover/HandoverFooter';
 import {ResidentReportCard} from '../../widgets/handover/ResidentReportCard';
 import {UnitFilter} from '../../widgets/residents/UnitFilter';
@@ -20,7 +19,6 @@ import {UnitFilter} from '../../widgets/residents/UnitFilter';
 export const HandoverScreen = () => {
   const {t} = useTranslation('handover');
   const {formatDayTime, addHomeTimeLabel} = useFormat();
-  const describeAlert = useAlertText();
   const [scope, setScope] = useState(DEFAULT_HANDOVER_SCOPE);
   const [openAlert, setOpenAlert] = useState<Alert | null>(null);
   const source = useHandover(scope);
@@ -53,13 +51,7 @@ export const HandoverScreen = () => {
         footer={handover && <HandoverFooter handover={handover} scope={scope} />}
         empty={null}
       />
-      {openAlert && (
-        <AlertSheet
-          alert={openAlert}
-          text={describeAlert(openAlert)}
-          onClose={() => setOpenAlert(null)}
-        />
-      )}
+      {openAlert && <AlertSheet alert={openAlert} onClose={() => setOpenAlert(null)} />}
     </Screen>
   );
 };

@@ -1,5 +1,6 @@
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import {sumBy} from 'es-toolkit';
+import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import {listSlotsWithState} from '../../../domain/doses/doseSummary';
@@ -31,7 +32,11 @@ export const DoseListScreen = ({route}: AppScreenProps<'DoseList'>) => {
   const slots = summaries ? listSlotsWithState(summaries, localDate, state, now) : SLOTS;
   const doses = useRoundDoses(slots.map(slot => ({localDate, slot})));
 
-  const matching = doses.data?.filter(dose => getDisplayState(dose, now) === state);
+  // A dose that turns late while its sheet is open must not take the typed input with it.
+  const [openDoseId, setOpenDoseId] = useState<string | null>(null);
+  const matching = doses.data?.filter(
+    dose => getDisplayState(dose, now) === state || dose.id === openDoseId,
+  );
   const groups = residents.data && matching && groupDosesByResident(residents.data, matching);
 
   return (
@@ -48,7 +53,13 @@ export const DoseListScreen = ({route}: AppScreenProps<'DoseList'>) => {
     >
       <DataList
         source={combineSources(groups, [residents, doses])}
-        renderItem={group => <ResidentDosesCard resident={group.resident} doses={group.doses} />}
+        renderItem={group => (
+          <ResidentDosesCard
+            resident={group.resident}
+            doses={group.doses}
+            onOpenDoseChange={setOpenDoseId}
+          />
+        )}
         empty={
           <EmptyState
             icon={CircleCheck}

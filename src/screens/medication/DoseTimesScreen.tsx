@@ -3,8 +3,8 @@ import {useTranslation} from 'react-i18next';
 import {setSlotTimesCall} from '../../../domain/doses/calls';
 import {SLOTS} from '../../../domain/facility/slots';
 import {useCall} from '../../features/api/useCall';
-import type {AppScreenProps} from '../../features/navigation/routes';
 import {useFacility} from '../../features/session/useSession';
+import {useCloseScreen} from '../../shared/hooks/useCloseScreen';
 import {Card} from '../../shared/ui/Card';
 import {FormField} from '../../shared/ui/form/FormField';
 import {FormScreen} from '../../shared/ui/form/FormScreen';
@@ -13,8 +13,9 @@ import {Notice} from '../../shared/ui/Notice';
 import {useToast} from '../../shared/ui/overlay/Toast';
 import {SlotTimeField} from '../../widgets/facility/SlotTimeField';
 
-export const DoseTimesScreen = ({navigation}: AppScreenProps<'DoseTimes'>) => {
+export const DoseTimesScreen = () => {
   const {t} = useTranslation(['facility', 'common']);
+  const closeScreen = useCloseScreen();
   const {showSuccess} = useToast();
   const {slotTimes} = useFacility();
   const setSlotTimes = useCall(setSlotTimesCall);
@@ -24,7 +25,7 @@ export const DoseTimesScreen = ({navigation}: AppScreenProps<'DoseTimes'>) => {
     onSubmit: async values => {
       await setSlotTimes.mutateAsync(values);
       showSuccess(t('common:saved'));
-      navigation.goBack();
+      closeScreen();
     },
   });
 

@@ -3,6 +3,7 @@ import Pill from 'lucide-react-native/icons/pill';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 
+import type {Prescription} from '../../../domain/prescriptions/prescription';
 import {isDoseDay} from '../../../domain/prescriptions/regimen';
 import {filterBySearch} from '../../../domain/text/search';
 import {useActivePrnOrders} from '../../features/api/prescriptionsApi';
@@ -16,6 +17,7 @@ import {DataList} from '../../shared/ui/screen/DataList';
 import {Screen} from '../../shared/ui/screen/Screen';
 import {StaleRoundNotice} from '../../widgets/medication/StaleRoundNotice';
 import {PrnOrderRow} from '../../widgets/prn/PrnOrderRow';
+import {PrnSheet} from '../../widgets/prn/PrnSheet';
 import {ResidentIdentity} from '../../widgets/residents/ResidentIdentity';
 
 export const PrnScreen = () => {
@@ -24,6 +26,8 @@ export const PrnScreen = () => {
   const residents = useActiveResidents();
   const orders = useActivePrnOrders();
   const [searchText, setSearchText] = useState('');
+  const [openedOrder, setOpenedOrder] = useState<Prescription | null>(null);
+  const openedResident = residents.data?.find(({id}) => id === openedOrder?.residentId);
 
   const ordersByResidentId = groupBy(
     orders.data?.filter(order => isDoseDay(order, today)) ?? [],
@@ -45,7 +49,7 @@ export const PrnScreen = () => {
           <Card>
             <ResidentIdentity resident={resident} />
             {ordersByResidentId[resident.id]?.map(order => (
-              <PrnOrderRow key={order.id} resident={resident} order={order} />
+              <PrnOrderRow key={order.id} order={order} onOpen={() => setOpenedOrder(order)} />
             ))}
           </Card>
         )}
@@ -57,6 +61,13 @@ export const PrnScreen = () => {
           )
         }
       />
+      {openedOrder && openedResident && (
+        <PrnSheet
+          resident={openedResident}
+          openedOrder={openedOrder}
+          onClose={() => setOpenedOrder(null)}
+        />
+      )}
     </Screen>
   );
 };

@@ -2,7 +2,7 @@ import {useTranslation} from 'react-i18next';
 
 import {inviteMemberCall} from '../../../domain/members/calls';
 import {useCall} from '../../features/api/useCall';
-import type {AppScreenProps} from '../../features/navigation/routes';
+import {useCloseScreen} from '../../shared/hooks/useCloseScreen';
 import {useLanguage} from '../../shared/hooks/useLanguage';
 import {Card} from '../../shared/ui/Card';
 import {ChoiceField} from '../../shared/ui/fields/ChoiceField';
@@ -15,8 +15,9 @@ import {ResidentLinksField} from '../../widgets/members/ResidentLinksField';
 import {RoleField} from '../../widgets/members/RoleField';
 import {LANGUAGE_OPTIONS} from '../../widgets/settings/LanguagePicker';
 
-export const InviteMemberScreen = ({navigation}: AppScreenProps<'InviteMember'>) => {
+export const InviteMemberScreen = () => {
   const {t} = useTranslation(['members', 'auth']);
+  const closeScreen = useCloseScreen();
   const {showSuccess} = useToast();
   const language = useLanguage();
   const inviteMember = useCall(inviteMemberCall);
@@ -26,7 +27,7 @@ export const InviteMemberScreen = ({navigation}: AppScreenProps<'InviteMember'>)
     onSubmit: async values => {
       await inviteMember.mutateAsync(values);
       showSuccess(t('invite.sent'));
-      navigation.goBack();
+      closeScreen();
     },
   });
 

@@ -3,15 +3,16 @@ import {useTranslation} from 'react-i18next';
 import {profileFormSchema, saveResidentCall} from '../../../domain/residents/calls';
 import {DEFAULT_PROFILE} from '../../../domain/residents/resident';
 import {useCall} from '../../features/api/useCall';
-import type {AppScreenProps} from '../../features/navigation/routes';
 import {useToday} from '../../features/session/useSession';
+import {useCloseScreen} from '../../shared/hooks/useCloseScreen';
 import {FormScreen} from '../../shared/ui/form/FormScreen';
 import {useAppForm} from '../../shared/ui/form/useAppForm';
 import {useToast} from '../../shared/ui/overlay/Toast';
 import {IdentityFields} from '../../widgets/residents/ProfileFields';
 
-export const AddResidentScreen = ({navigation}: AppScreenProps<'AddResident'>) => {
+export const AddResidentScreen = () => {
   const {t} = useTranslation('residents');
+  const closeScreen = useCloseScreen();
   const {showSuccess} = useToast();
   const saveResident = useCall(saveResidentCall);
   const form = useAppForm({
@@ -26,7 +27,7 @@ export const AddResidentScreen = ({navigation}: AppScreenProps<'AddResident'>) =
     onSubmit: async values => {
       await saveResident.mutateAsync(values);
       showSuccess(t('add.done'));
-      navigation.goBack();
+      closeScreen();
     },
   });
 

@@ -16,13 +16,14 @@ import {Notice} from '../../shared/ui/Notice';
 import {Sheet} from '../../shared/ui/overlay/Sheet';
 import {useToast} from '../../shared/ui/overlay/Toast';
 import {useResidentText} from '../residents/useResidentText';
-import type {AlertText} from './alertText';
+import {useAlertText} from './useAlertText';
 
-type AlertSheetProps = {alert: Alert; text: AlertText; onClose: () => void};
+type AlertSheetProps = {alert: Alert; onClose: () => void};
 
-export const AlertSheet = ({alert, text, onClose}: AlertSheetProps) => {
+export const AlertSheet = ({alert, onClose}: AlertSheetProps) => {
   const {t} = useTranslation('alerts');
   const {formatDayTime, joinParts} = useFormat();
+  const text = useAlertText()(alert);
   const {formatRoom} = useResidentText();
   const {showSuccess} = useToast();
   const navigation = useAppNavigation();

@@ -1,6 +1,8 @@
 import CircleCheck from 'lucide-react-native/icons/circle-check';
+import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 
+import type {Alert} from '../../../domain/alerts/alert';
 import {useOpenAlerts} from '../../features/api/alertsApi';
 import {useAppNavigation} from '../../features/navigation/routes';
 import {Button} from '../../shared/ui/Button';
@@ -9,6 +11,7 @@ import {DataView} from '../../shared/ui/DataView';
 import {IconDisc} from '../../shared/ui/Icon';
 import {ListRow} from '../../shared/ui/ListRow';
 import {AlertRow} from './AlertRow';
+import {AlertSheet} from './AlertSheet';
 
 const SHOWN_ALERT_COUNT = 4;
 
@@ -17,6 +20,7 @@ export const OpenAlertsGroup = () => {
   const {t} = useTranslation('alerts');
   const navigation = useAppNavigation();
   const source = useOpenAlerts();
+  const [openAlert, setOpenAlert] = useState<Alert | null>(null);
 
   return (
     <CaptionedGroup caption={t('title')}>
@@ -30,7 +34,7 @@ export const OpenAlertsGroup = () => {
               />
             )}
             {alerts.slice(0, SHOWN_ALERT_COUNT).map(alert => (
-              <AlertRow key={alert.id} alert={alert} />
+              <AlertRow key={alert.id} alert={alert} onOpen={setOpenAlert} />
             ))}
             {alerts.length > SHOWN_ALERT_COUNT && (
               <Button
@@ -42,6 +46,7 @@ export const OpenAlertsGroup = () => {
           </RowsCard>
         )}
       </DataView>
+      {openAlert && <AlertSheet alert={openAlert} onClose={() => setOpenAlert(null)} />}
     </CaptionedGroup>
   );
 };

@@ -3,7 +3,7 @@ import {useTranslation} from 'react-i18next';
 import type {BillingSettings} from '../../../domain/billing/billingSettings';
 import {saveBillingSettingsCall} from '../../../domain/billing/calls';
 import {useCall} from '../../features/api/useCall';
-import {useAppNavigation} from '../../features/navigation/routes';
+import {useCloseScreen} from '../../shared/hooks/useCloseScreen';
 import {Card} from '../../shared/ui/Card';
 import {TextField} from '../../shared/ui/fields/TextField';
 import {FormField} from '../../shared/ui/form/FormField';
@@ -15,7 +15,7 @@ type BillingSettingsFormProps = {settings: BillingSettings | null};
 
 export const BillingSettingsForm = ({settings}: BillingSettingsFormProps) => {
   const {t} = useTranslation(['billing', 'common']);
-  const navigation = useAppNavigation();
+  const closeScreen = useCloseScreen();
   const {showSuccess} = useToast();
   const saveSettings = useCall(saveBillingSettingsCall);
   const form = useAppForm({
@@ -24,7 +24,7 @@ export const BillingSettingsForm = ({settings}: BillingSettingsFormProps) => {
     onSubmit: async values => {
       await saveSettings.mutateAsync(values);
       showSuccess(t('common:saved'));
-      navigation.goBack();
+      closeScreen();
     },
   });
 

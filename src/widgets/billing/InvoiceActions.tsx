@@ -3,7 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {setInvoiceStatusCall} from '../../../domain/billing/calls';
 import type {Invoice, InvoiceStatus} from '../../../domain/billing/invoice';
 import {useCall} from '../../features/api/useCall';
-import {useAppNavigation} from '../../features/navigation/routes';
+import {useCloseScreen} from '../../shared/hooks/useCloseScreen';
 import {ActionButton} from '../../shared/ui/ActionButton';
 
 const ACTIONS = [
@@ -19,13 +19,13 @@ type InvoiceActionsProps = {invoice: Invoice};
 /** The status changes open to an admin. Those that cannot be undone ask first. */
 export const InvoiceActions = ({invoice}: InvoiceActionsProps) => {
   const {t} = useTranslation('billing');
-  const navigation = useAppNavigation();
+  const closeScreen = useCloseScreen();
   const setInvoiceStatus = useCall(setInvoiceStatusCall);
 
   const changeStatus = async (status: InvoiceStatus) => {
     await setInvoiceStatus.mutateAsync({invoiceId: invoice.id, status});
     if (invoice.status === 'draft' && status === 'void') {
-      navigation.goBack();
+      closeScreen();
     }
   };
 

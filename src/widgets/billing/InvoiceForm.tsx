@@ -5,8 +5,8 @@ import {getDefaultDueDate, type Invoice} from '../../../domain/billing/invoice';
 import {defineInvoiceFormSchema, getFormValues} from '../../../domain/billing/invoiceForm';
 import {getMonth} from '../../../domain/time/localMonth';
 import {useCall} from '../../features/api/useCall';
-import {useAppNavigation} from '../../features/navigation/routes';
 import {useFacility, useToday} from '../../features/session/useSession';
+import {useCloseScreen} from '../../shared/hooks/useCloseScreen';
 import {useLanguage} from '../../shared/hooks/useLanguage';
 import {Card} from '../../shared/ui/Card';
 import {ChoiceField} from '../../shared/ui/fields/ChoiceField';
@@ -26,7 +26,7 @@ type InvoiceFormProps = {title: string; draft: Invoice | null};
 
 export const InvoiceForm = ({title, draft}: InvoiceFormProps) => {
   const {t} = useTranslation(['billing', 'common']);
-  const navigation = useAppNavigation();
+  const closeScreen = useCloseScreen();
   const {showSuccess} = useToast();
   const language = useLanguage();
   const today = useToday();
@@ -47,7 +47,7 @@ export const InvoiceForm = ({title, draft}: InvoiceFormProps) => {
     onSubmit: async values => {
       await saveInvoice.mutateAsync(schema.parse(values));
       showSuccess(t(values.status === 'draft' ? 'form.draftSaved' : 'actions.issue.done'));
-      navigation.goBack();
+      closeScreen();
     },
   });
   const isDraft = form.watch('status') === 'draft';

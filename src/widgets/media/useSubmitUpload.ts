@@ -1,27 +1,18 @@
 import type {FileUpload} from '../../features/media/useFileUpload';
-import {useAppNavigation} from '../../features/navigation/routes';
+import {useCloseScreen} from '../../shared/hooks/useCloseScreen';
 import {useToast} from '../../shared/ui/overlay/Toast';
 
-/** Sends a form's file and closes the form. A user who left meanwhile still learns the outcome. */
+/** Sends a form's file and closes the form. */
 export const useSubmitUpload = (
   upload: FileUpload,
   successMessage: string,
 ): FileUpload['sendFile'] => {
-  const navigation = useAppNavigation();
-  const {showSuccess, showError} = useToast();
+  const closeScreen = useCloseScreen();
+  const {showSuccess} = useToast();
 
   return async saveDocument => {
-    try {
-      await upload.sendFile(saveDocument);
-    } catch (error) {
-      if (!navigation.isFocused()) {
-        showError('uploadFailed');
-      }
-      throw error;
-    }
+    await upload.sendFile(saveDocument);
     showSuccess(successMessage);
-    if (navigation.isFocused()) {
-      navigation.goBack();
-    }
+    closeScreen();
   };
 };

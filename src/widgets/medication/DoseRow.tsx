@@ -1,4 +1,4 @@
-import {useRef} from 'react';
+import {useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 
@@ -8,12 +8,13 @@ import {isGiveable, needsReview} from '../../../domain/round/round';
 import {hasPendingEntry} from '../../features/medication/queuedDoses';
 import {useRecordDoses} from '../../features/medication/useRecordDoses';
 import {useNow} from '../../shared/hooks/useNow';
+import {useReasonText} from '../../shared/hooks/useReasonText';
 import {colors} from '../../shared/theme/colors';
 import {spacing} from '../../shared/theme/metrics';
 import {AppText} from '../../shared/ui/AppText';
 import {Button} from '../../shared/ui/Button';
 import {Row} from '../../shared/ui/Layout';
-import {useToast} from '../../shared/ui/overlay/Toast';
+import {ErrorNotice} from '../../shared/ui/Notice';
 import {Tappable} from '../../shared/ui/Tappable';
 import {DoseMarks} from './DoseMarks';
 import {DoseStateBadge} from './DoseStateBadge';
@@ -24,10 +25,11 @@ type DoseRowProps = {dose: DoseEvent; canRecord: boolean; onOpen: () => void};
 export const DoseRow = ({dose, canRecord, onOpen}: DoseRowProps) => {
   const {t} = useTranslation('doses');
   const {formatName, formatDirections, formatReason} = useDoseText();
-  const {showError} = useToast();
+  const getReasonText = useReasonText();
   const recordDoses = useRecordDoses();
   const now = useNow();
   const isStateShown = !canRecord || !isGiveable(dose, now);
+  const [errorText, setErrorText] = useState<string | null>(null);
   // A second tap can arrive while the first entry is still being written to disk.
   const isRecordingRef = useRef(false);
 
@@ -36,7 +38,8 @@ export const DoseRow = ({dose, canRecord, onOpen}: DoseRowProps) => {
       return;
     }
     isRecordingRef.current = true;
-    await recordDoses([dose], {state: 'given'}).catch(showError);
+    setErrorText(null);
+    await recordDoses([dose], {state: 'given'}).catch(error => setErrorText(getReasonText(error)));
     isRecordingRef.current = false;
   };
 
@@ -76,20 +79,23 @@ export const DoseRow = ({dose, canRecord, onOpen}: DoseRowProps) => {
   };
 
   return (
-    <Row gap="small" isWrapping style={styles.row}>
-      <Tappable onPress={onOpen} style={styles.details}>
-        <AppText color="muted" style={styles.time}>
-          {dose.localTime}
-        </AppText>
-        <View style={styles.text}>
-          <AppText variant="strong">{formatName(dose)}</AppText>
-          <AppText variant="caption">{formatDirections(dose)}</AppText>
-          {dose.reason ? <AppText variant="caption">{formatReason(dose.reason)}</AppText> : null}
-          <DoseMarks dose={dose} isStateShown={isStateShown} />
-        </View>
-      </Tappable>
-      {renderAction()}
-    </Row>
+    <>
+      <Row gap="small" isWrapping style={styles.row}>
+        <Tappable onPress={onOpen} style={styles.details}>
+          <AppText color="muted" style={styles.time}>
+            {dose.localTime}
+          </AppText>
+          <View style={styles.text}>
+            <AppText variant="strong">{formatName(dose)}</AppText>
+            <AppText variant="caption">{formatDirections(dose)}</AppText>
+            {dose.reason ? <AppText variant="caption">{formatReason(dose.reason)}</AppText> : null}
+            <DoseMarks dose={dose} isStateShown={isStateShown} />
+          </View>
+        </Tappable>
+        {renderAction()}
+      </Row>
+      {errorText !== null && !isStateShown && <ErrorNotice message={errorText} />}
+    </>
   );
 };
 

@@ -18,19 +18,31 @@ type DoseRowsProps = {
   doses: readonly DoseEvent[];
   /** Offers "Give the remaining" for this round's doses. */
   round?: Round;
+  /** Reports the dose whose sheet is open, so that a filtered list can keep it. */
+  onOpenDoseChange?: (doseId: string | null) => void;
 };
 
 const isRecordOfDose = ({entry}: OutboxRecord, dose: DoseEvent): boolean =>
   entry.kind === 'dose' && entry.doseEventId === dose.id;
 
 /** One resident's doses with this device's queued entries applied, and the sheet of each. */
-export const DoseRows = ({resident, doses: storedDoses, round}: DoseRowsProps) => {
+export const DoseRows = ({
+  resident,
+  doses: storedDoses,
+  round,
+  onOpenDoseChange,
+}: DoseRowsProps) => {
   const now = useNow();
   const doses = sortDoses(useCurrentDoses(resident, storedDoses));
   const canRecord = useHasRight('recordDoses') && resident.status === 'active';
   const canGiveQuickly = canRecord && resident.awaySince === null;
   const [openDoseId, setOpenDoseId] = useState<string | null>(null);
   const openDose = doses.find(dose => dose.id === openDoseId);
+
+  const changeOpenDose = (doseId: string | null) => {
+    setOpenDoseId(doseId);
+    onOpenDoseChange?.(doseId);
+  };
 
   const rejectedRecords = useOutboxRecords(
     record =>
@@ -50,7 +62,7 @@ export const DoseRows = ({resident, doses: storedDoses, round}: DoseRowsProps) =
           key={dose.id}
           dose={dose}
           canRecord={canGiveQuickly && !hasRejectedEntry(dose)}
-          onOpen={() => setOpenDoseId(dose.id)}
+          onOpen={() => changeOpenDose(dose.id)}
         />
       ))}
       {round && canGiveQuickly && (
@@ -64,7 +76,7 @@ export const DoseRows = ({resident, doses: storedDoses, round}: DoseRowsProps) =
           resident={resident}
           dose={openDose}
           canRecord={canRecord}
-          onClose={() => setOpenDoseId(null)}
+          onClose={() => changeOpenDose(null)}
         />
       )}
     </>

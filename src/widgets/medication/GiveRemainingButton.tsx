@@ -56,6 +56,9 @@ export const GiveRemainingButton = ({resident, doses}: GiveRemainingProps) => {
   // While the sheet is open a dose can leave the list, as when a colleague records it, but none joins.
   const [offeredIds, setOfferedIds] = useState<string[]>([]);
   const offeredDoses = doses.filter(dose => offeredIds.includes(dose.id));
+  if (offeredIds.length > 0 && offeredDoses.length === 0) {
+    setOfferedIds([]);
+  }
 
   return (
     <>

@@ -1,9 +1,8 @@
-import {maxBy} from 'es-toolkit';
 import {useTranslation} from 'react-i18next';
 
-import {parseDoseId} from '../../../domain/doses/doseId';
-import {useLastGivenDoses} from '../../features/api/prescriptionsApi';
+import {useLastGivenDose} from '../../features/api/dosesApi';
 import {useFormat} from '../../features/localisation/useFormat';
+import {getLastGivenTime} from '../../features/medication/lastGiven';
 import {useOutboxRecords} from '../../features/outbox/useOutbox';
 import {AppText} from '../../shared/ui/AppText';
 
@@ -12,24 +11,15 @@ type LastGivenTextProps = {prescriptionId: string};
 export const LastGivenText = ({prescriptionId}: LastGivenTextProps) => {
   const {t} = useTranslation('doses');
   const {formatDayTime} = useFormat();
-  const stored = useLastGivenDoses([prescriptionId]).data;
-  const queued = useOutboxRecords(record => record.status === 'pending')
-    .map(record => record.entry)
-    .filter(entry => entry.kind === 'dose');
+  const storedDoses = useLastGivenDose(prescriptionId).data;
+  const pendingRecords = useOutboxRecords(record => record.status === 'pending');
+  const time = getLastGivenTime(prescriptionId, storedDoses, pendingRecords);
 
-  const queuedTimes = queued
-    .filter(
-      entry =>
-        entry.state === 'given' && parseDoseId(entry.doseEventId).prescriptionId === prescriptionId,
-    )
-    .filter(entry => !queued.some(other => other.corrects === entry.clientId))
-    .map(entry => new Date(entry.correctedTime ?? entry.at));
-  const lastGivenAt = maxBy([...queuedTimes, ...(stored ?? []).map(dose => dose.at)], time =>
-    time.getTime(),
+  return (
+    <AppText color="muted">
+      {time instanceof Date
+        ? t('lastGiven', {time: formatDayTime(time)})
+        : t(time === 'never' ? 'neverGiven' : 'lastGivenUnknown')}
+    </AppText>
   );
-
-  if (lastGivenAt) {
-    return <AppText color="muted">{t('lastGiven', {time: formatDayTime(lastGivenAt)})}</AppText>;
-  }
-  return <AppText color="muted">{t(stored ? 'neverGiven' : 'lastGivenUnknown')}</AppText>;
 };

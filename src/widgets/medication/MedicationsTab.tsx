@@ -2,8 +2,10 @@ import {sortBy} from 'es-toolkit';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import Pill from 'lucide-react-native/icons/pill';
 import Plus from 'lucide-react-native/icons/plus';
+import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 
+import type {Prescription} from '../../../domain/prescriptions/prescription';
 import type {Resident} from '../../../domain/residents/resident';
 import {useResidentDoses} from '../../features/api/dosesApi';
 import {useActivePrescriptions, useStoppedPrescriptions} from '../../features/api/prescriptionsApi';
@@ -18,6 +20,7 @@ import {Row} from '../../shared/ui/Layout';
 import {ShowMoreButton} from '../../shared/ui/ShowMoreButton';
 import {PrescriptionRows} from '../prescriptions/PrescriptionRows';
 import {PrnOrderRow} from '../prn/PrnOrderRow';
+import {PrnSheet} from '../prn/PrnSheet';
 import {AwayButton, AwayNotice} from './AwayControls';
 import {DoseRows} from './DoseRows';
 
@@ -31,6 +34,7 @@ export const MedicationsTab = ({resident}: MedicationsTabProps) => {
   const todaysDoses = useResidentDoses(residentId, useToday());
   const active = useActivePrescriptions(residentId);
   const stopped = useStoppedPrescriptions(residentId);
+  const [openedOrder, setOpenedOrder] = useState<Prescription | null>(null);
 
   return (
     <>
@@ -79,7 +83,7 @@ export const MedicationsTab = ({resident}: MedicationsTabProps) => {
               {active.data
                 ?.filter(order => order.prn)
                 .map(order => (
-                  <PrnOrderRow key={order.id} resident={resident} order={order} />
+                  <PrnOrderRow key={order.id} order={order} onOpen={() => setOpenedOrder(order)} />
                 ))}
             </Card>
           )}
@@ -90,6 +94,13 @@ export const MedicationsTab = ({resident}: MedicationsTabProps) => {
           <PrescriptionRows prescriptions={stopped.data} />
           <ShowMoreButton pages={stopped} />
         </CaptionedGroup>
+      )}
+      {openedOrder && (
+        <PrnSheet
+          resident={resident}
+          openedOrder={openedOrder}
+          onClose={() => setOpenedOrder(null)}
+        />
       )}
     </>
   );

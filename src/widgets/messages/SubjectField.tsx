@@ -1,33 +1,27 @@
 import {useTranslation} from 'react-i18next';
 
-import type {ResidentCard} from '../../../domain/residents/resident';
-import {useActiveResidents, useResidentCards} from '../../features/api/residentsApi';
+import {useRelatives} from '../../features/api/familyApi';
+import {useActiveResidents} from '../../features/api/residentsApi';
 import {useHasRight, useMember} from '../../features/session/useSession';
 import {Card} from '../../shared/ui/Card';
 import {DataView} from '../../shared/ui/DataView';
 import {ChoiceField} from '../../shared/ui/fields/ChoiceField';
 import {SelectField} from '../../shared/ui/fields/SelectField';
-import type {Option} from '../../shared/ui/option';
 import {useResidentText} from '../residents/useResidentText';
 
 const NO_RESIDENT = '';
 
 type SubjectFieldProps = {residentId: string | null; onChange: (residentId: string | null) => void};
 
-const buildCardOption = (card: ResidentCard): Option<string> => ({
-  value: card.id,
-  label: card.fullName,
-});
-
 const RelativeField = ({residentId, onChange}: SubjectFieldProps) => {
   const {t} = useTranslation('messages');
   return (
-    <DataView source={useResidentCards(useMember().residentIds)}>
-      {cards => (
+    <DataView source={useRelatives()}>
+      {relatives => (
         <Card>
           <ChoiceField
             label={t('new.about')}
-            options={cards.map(buildCardOption)}
+            options={relatives.map(({id, fullName}) => ({value: id, label: fullName}))}
             value={residentId}
             onChange={onChange}
           />

@@ -7,7 +7,7 @@ import {useTranslation} from 'react-i18next';
 
 import type {Conversation} from '../../../domain/messages/conversation';
 import {useMemberCardsById} from '../../features/api/messagesApi';
-import {useResidentCards} from '../../features/api/residentsApi';
+import {useResidentNames} from '../../features/api/residentsApi';
 import {useFormat} from '../../features/localisation/useFormat';
 import {useMember} from '../../features/session/useSession';
 import {Avatar} from '../../shared/ui/Avatar';
@@ -35,7 +35,7 @@ export const useConversationHeading = (conversation: Conversation | null): Conve
   const otherIds = without(listTitleMemberIds(conversation), member.id);
   const others = useMemberCardsById(otherIds.slice(0, MAX_NAMES_IN_TITLE)).data ?? [];
   const residentIds = conversation?.residentId ? [conversation.residentId] : [];
-  const resident = useResidentCards(residentIds).data?.[0];
+  const resident = useResidentNames(residentIds).data?.[0];
   const about = resident ? t('about', {name: resident.fullName}) : '';
 
   if (conversation?.kind === 'careTeam') {

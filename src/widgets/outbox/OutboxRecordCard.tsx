@@ -1,6 +1,6 @@
 import {useTranslation} from 'react-i18next';
 
-import {useResidentCards} from '../../features/api/residentsApi';
+import {useResidentNames} from '../../features/api/residentsApi';
 import {useFormat} from '../../features/localisation/useFormat';
 import type {OutboxRecord} from '../../features/outbox/outboxRecord';
 import {useOutbox} from '../../features/outbox/useOutbox';
@@ -19,11 +19,14 @@ export const OutboxRecordCard = ({record}: OutboxRecordCardProps) => {
   const {formatDayTime, joinParts} = useFormat();
   const getReasonText = useReasonText();
   const outbox = useOutbox();
-  const residentName = useResidentCards([record.residentId]).data?.[0]?.fullName;
+  const residentName = useResidentNames([record.residentId]).data?.[0]?.fullName;
   const isOwn = record.memberId === useMember().id;
-  // The server accepts a witness signature only from the member who made it.
-  const canTakeOver = useHasRight('recordDoses') && !isOwn && record.entry.kind !== 'witness';
   const isRejected = record.status === 'rejected';
+  const canActForColleague = useHasRight('recordDoses') && !isOwn;
+  // The server accepts a witness signature only from the member who made it.
+  const isSignature = record.entry.kind === 'witness';
+  const canTakeOver = canActForColleague && !isSignature;
+  const canDiscard = (isRejected && isOwn) || (canActForColleague && isSignature);
   const rejectionText =
     !isOwn && record.rejectionReason === 'notAllowed'
       ? t('colleagueNotAllowed', {name: record.memberName})
@@ -44,19 +47,19 @@ export const OutboxRecordCard = ({record}: OutboxRecordCardProps) => {
       />
       {isRejected && <Notice tone="red" message={rejectionText} />}
       {isRejected && isOwn && (
-        <>
-          <ActionButton
-            label={t('common:retry')}
-            variant="secondary"
-            action={() => outbox.resubmit([record])}
-          />
-          <ActionButton
-            label={t('discard.label')}
-            variant="danger"
-            confirmation={{title: record.label, message: t('discard.message')}}
-            action={() => outbox.discard([record])}
-          />
-        </>
+        <ActionButton
+          label={t('common:retry')}
+          variant="secondary"
+          action={() => outbox.resubmit([record])}
+        />
+      )}
+      {canDiscard && (
+        <ActionButton
+          label={t('discard.label')}
+          variant="danger"
+          confirmation={{title: record.label, message: t('discard.message')}}
+          action={() => outbox.discard([record])}
+        />
       )}
       {canTakeOver && (
         <ActionButton

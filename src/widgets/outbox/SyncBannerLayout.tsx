@@ -8,11 +8,11 @@ import {SafeAreaInsetsContext, useSafeAreaInsets} from 'react-native-safe-area-c
 import {useFormat} from '../../features/localisation/useFormat';
 import {useFailedMessages} from '../../features/messages/useUnsentMessages';
 import {useAppNavigation} from '../../features/navigation/routes';
+import {useIsSyncBlocked} from '../../features/outbox/useIsSyncBlocked';
 import {useOutboxRecords} from '../../features/outbox/useOutbox';
 import {useAppSelector} from '../../features/redux/store';
 import {useMember} from '../../features/session/useSession';
 import {useAnnouncement} from '../../shared/hooks/useAnnouncement';
-import {useIsOnline} from '../../shared/hooks/useIsOnline';
 import {tints} from '../../shared/theme/colors';
 import {spacing} from '../../shared/theme/metrics';
 import {AppText} from '../../shared/ui/AppText';
@@ -23,15 +23,11 @@ const useBanner = (): {message: string; needsAttention: boolean; isAboutMessages
   const {t} = useTranslation(['outbox', 'messages']);
   const {joinParts} = useFormat();
   const member = useMember();
-  const isOnline = useIsOnline();
-  const isRetrying = useAppSelector(state => state.outbox.isRetrying);
+  const isOffline = useIsSyncBlocked();
   const hasUnreadableRecords = useAppSelector(state => state.outbox.hasUnreadableRecords);
   const pending = useOutboxRecords(record => record.status === 'pending');
   const rejectedCount = useOutboxRecords(record => record.status === 'rejected').length;
   const messageCount = useFailedMessages().length;
-
-  // A link can be up but dead, which only a failed attempt to send reveals.
-  const isOffline = !isOnline || (isRetrying && pending.length > 0);
   const colleagueCount = pending.filter(record => record.memberId !== member.id).length;
 
   const message = joinParts(

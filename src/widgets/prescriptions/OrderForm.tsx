@@ -111,7 +111,7 @@ export const OrderForm = ({resident, current, onSaved}: OrderFormProps) => {
           />
         )}
       </ScrollArea>
-      <DiscardGuard hasUnsavedInput={form.formState.isDirty} />
+      <DiscardGuard form={form} />
     </>
   );
 };

@@ -1,6 +1,10 @@
 import {useTranslation} from 'react-i18next';
 
-import {formatMedicineName, type Prescription} from '../../../domain/prescriptions/prescription';
+import {
+  formatMedicineName,
+  pickMedicine,
+  type Prescription,
+} from '../../../domain/prescriptions/prescription';
 import {prnReasonsSchema} from '../../../domain/prn/prnEntryInput';
 import {useEntryStamp, useOutbox} from '../../features/outbox/useOutbox';
 import {TextField} from '../../shared/ui/fields/TextField';
@@ -28,6 +32,7 @@ export const PrnEntryForm = ({order, isPastLimit, onRecorded}: PrnEntryFormProps
         {
           residentId: order.residentId,
           label: formatMedicineName(order),
+          medicine: pickMedicine(order),
           entry: {
             ...createStamp(),
             ...reasons,

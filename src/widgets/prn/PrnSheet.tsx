@@ -2,10 +2,10 @@ import {sortBy} from 'es-toolkit';
 import {useTranslation} from 'react-i18next';
 
 import type {Prescription} from '../../../domain/prescriptions/prescription';
-import type {PrnEntry} from '../../../domain/prn/prnEntry';
-import type {PrnStatus} from '../../../domain/prn/prnLimits';
 import type {Resident} from '../../../domain/residents/resident';
+import {useActivePrnOrders} from '../../features/api/prescriptionsApi';
 import {useFormat} from '../../features/localisation/useFormat';
+import {usePrnUsage} from '../../features/medication/usePrnUsage';
 import {useOutboxRecords} from '../../features/outbox/useOutbox';
 import {useHasRight} from '../../features/session/useSession';
 import {AppText} from '../../shared/ui/AppText';
@@ -20,21 +20,20 @@ import {PrnEntryForm} from './PrnEntryForm';
 import {PrnEntryRow} from './PrnEntryRow';
 import {usePrnText} from './usePrnText';
 
-type PrnSheetProps = {
-  resident: Resident;
-  order: Prescription;
-  entries: PrnEntry[];
-  status: PrnStatus | undefined;
-  onClose: () => void;
-};
+type PrnSheetProps = {resident: Resident; openedOrder: Prescription; onClose: () => void};
 
-export const PrnSheet = ({resident, order, entries, status, onClose}: PrnSheetProps) => {
+/** Stays open if the order is stopped meanwhile, since the nurse may have given the dose already. */
+export const PrnSheet = ({resident, openedOrder, onClose}: PrnSheetProps) => {
   const {t} = useTranslation('doses');
   const {joinParts} = useFormat();
   const {formatName, formatDirections} = useDoseText();
   const {formatPrnLimits} = useOrderText();
   const {formatUsage, formatNextAllowed} = usePrnText();
   const canRecord = useHasRight('recordDoses');
+  const activeOrders = useActivePrnOrders().data ?? [openedOrder];
+  const activeOrder = activeOrders.find(({id}) => id === openedOrder.id);
+  const order = activeOrder ?? openedOrder;
+  const {entries, status} = usePrnUsage(order);
   const rejectedRecords = useOutboxRecords(
     record =>
       record.status === 'rejected' &&
@@ -47,6 +46,7 @@ export const PrnSheet = ({resident, order, entries, status, onClose}: PrnSheetPr
     <Sheet title={formatName(order)} onClose={onClose}>
       <AppText color="muted">{joinParts(formatDirections(order), formatPrnLimits(order))}</AppText>
       <ResidentIdentity resident={resident} />
+      {!activeOrder && <Notice tone="red" message={t('stoppedNotice')} />}
       <OrderWarningNotices warnings={order.warnings} overrideReason={order.overrideReason} />
       <Notice tone={status ? 'blue' : 'amber'} message={formatUsage(status)} />
       {block && (

@@ -12,7 +12,7 @@ import {
 } from '../../../domain/residents/mergeProfile';
 import type {Resident} from '../../../domain/residents/resident';
 import {useCall} from '../../features/api/useCall';
-import {useAppNavigation} from '../../features/navigation/routes';
+import {useCloseScreen} from '../../shared/hooks/useCloseScreen';
 import {FormScreen} from '../../shared/ui/form/FormScreen';
 import {useAppForm} from '../../shared/ui/form/useAppForm';
 import {useToast} from '../../shared/ui/overlay/Toast';
@@ -25,7 +25,7 @@ type EditProfileFormProps = {resident: Resident};
 export const EditProfileForm = ({resident}: EditProfileFormProps) => {
   const {t} = useTranslation(['residents', 'common']);
   const {showSuccess} = useToast();
-  const navigation = useAppNavigation();
+  const closeScreen = useCloseScreen();
   const saveResident = useCall(saveResidentCall);
   const [base, setBase] = useState(() => pickProfile(resident));
   const [lastMerge, setLastMerge] = useState<ProfileMerge | null>(null);
@@ -51,7 +51,7 @@ export const EditProfileForm = ({resident}: EditProfileFormProps) => {
         revision: resident.revision,
       });
       showSuccess(t('common:saved'));
-      navigation.goBack();
+      closeScreen();
     },
   });
 

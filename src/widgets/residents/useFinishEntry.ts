@@ -1,18 +1,18 @@
 import {useTranslation} from 'react-i18next';
 
-import {useAppNavigation} from '../../features/navigation/routes';
-import {useIsOnline} from '../../shared/hooks/useIsOnline';
+import {useIsSyncBlocked} from '../../features/outbox/useIsSyncBlocked';
+import {useCloseScreen} from '../../shared/hooks/useCloseScreen';
 import {useToast} from '../../shared/ui/overlay/Toast';
 
 /** Returns a function that confirms a queued entry and leaves its form. */
 export const useFinishEntry = (): (() => void) => {
   const {t} = useTranslation(['residents', 'common']);
   const {showSuccess} = useToast();
-  const navigation = useAppNavigation();
-  const isOnline = useIsOnline();
+  const closeScreen = useCloseScreen();
+  const isSyncBlocked = useIsSyncBlocked();
 
   return () => {
-    showSuccess(t(isOnline ? 'common:saved' : 'savedOffline'));
-    navigation.goBack();
+    showSuccess(t(isSyncBlocked ? 'savedOffline' : 'common:saved'));
+    closeScreen();
   };
 };

@@ -4,11 +4,11 @@ import {ScrollView, StyleSheet, View} from 'react-native';
 import {withdrawResultCall} from '../../../domain/results/calls';
 import type {ResultFile} from '../../../domain/results/resultFile';
 import {canWithdrawResult} from '../../../domain/results/withdrawnResult';
-import {useResidentCards} from '../../features/api/residentsApi';
+import {useResidentNames} from '../../features/api/residentsApi';
 import {useCall} from '../../features/api/useCall';
 import {useFormat} from '../../features/localisation/useFormat';
-import {useAppNavigation} from '../../features/navigation/routes';
 import {useHasRight, useMember} from '../../features/session/useSession';
+import {useCloseScreen} from '../../shared/hooks/useCloseScreen';
 import {ActionButton} from '../../shared/ui/ActionButton';
 import {AppText} from '../../shared/ui/AppText';
 import {Card} from '../../shared/ui/Card';
@@ -21,18 +21,16 @@ type ResultDetailsProps = {result: ResultFile};
 export const ResultDetails = ({result}: ResultDetailsProps) => {
   const {t} = useTranslation('results');
   const {formatDate, joinParts} = useFormat();
-  const navigation = useAppNavigation();
+  const closeScreen = useCloseScreen();
   const canShare = useHasRight('shareResults');
   const canWithdraw = canWithdrawResult(useMember(), result);
   const withdrawResult = useCall(withdrawResultCall);
-  const resident = useResidentCards([result.residentId]).data?.[0];
+  const resident = useResidentNames([result.residentId]).data?.[0];
   const uploadText = useUploadText(result);
 
   const handleWithdraw = async () => {
     await withdrawResult.mutateAsync({resultId: result.id});
-    if (navigation.isFocused()) {
-      navigation.goBack();
-    }
+    closeScreen();
   };
 
   return (

@@ -5,7 +5,7 @@ import {reauthenticationSchema} from '../../../domain/members/credentials';
 import {deleteAccount} from '../../features/api/accountApi';
 import {removeLocalMessages} from '../../features/messages/removeLocalMessages';
 import {useOwnUnsentCount} from '../../features/outbox/useOwnUnsentCount';
-import {useMember} from '../../features/session/useSession';
+import {useSession} from '../../features/session/useSession';
 import {useServices} from '../../shared/ports/services';
 import {AppText} from '../../shared/ui/AppText';
 import {PasswordField} from '../../shared/ui/fields/TextField';
@@ -21,7 +21,7 @@ type DeleteAccountSheetProps = {onClose: () => void};
 export const DeleteAccountSheet = ({onClose}: DeleteAccountSheetProps) => {
   const {t} = useTranslation(['settings', 'auth']);
   const services = useServices();
-  const member = useMember();
+  const session = useSession();
   const {showSuccess} = useToast();
   const unsentCount = useOwnUnsentCount();
   const form = useAppForm({
@@ -29,8 +29,10 @@ export const DeleteAccountSheet = ({onClose}: DeleteAccountSheetProps) => {
     defaultValues: {currentPassword: ''},
     onSubmit: async ({currentPassword}) => {
       await deleteAccount(services.backend, currentPassword);
-      // The account no longer exists, so a storage error must not be reported as a failed deletion.
-      await removeLocalMessages(services, member.id).catch(noop);
+      if (session.status === 'ready') {
+        // The account no longer exists, so a storage error must not read as a failed deletion.
+        await removeLocalMessages(services, session.member.id).catch(noop);
+      }
       showSuccess(t('deleteAccount.done'));
     },
   });

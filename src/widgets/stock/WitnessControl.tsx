@@ -12,20 +12,25 @@ type WitnessControlProps = {stockEntry: StockEntry};
 
 /** Shows who witnessed a register line, or lets an entitled colleague do so. */
 export const WitnessControl = ({stockEntry}: WitnessControlProps) => {
-  const {t} = useTranslation('stock');
+  const {t} = useTranslation(['stock', 'doses']);
   const {joinParts} = useFormat();
   const member = useMember();
   const outbox = useOutbox();
   const createStamp = useEntryStamp();
   const hasWitnessRight = useHasRight('witnessStock');
-  const [queued] = useOutboxRecords(
-    ({entry, status}) =>
-      entry.kind === 'witness' && entry.stockEntryId === stockEntry.id && status !== 'rejected',
+  const signatures = useOutboxRecords(
+    ({entry}) => entry.kind === 'witness' && entry.stockEntryId === stockEntry.id,
   );
-  const witnessName = stockEntry.witnessName ?? queued?.memberName;
+  const witnessName =
+    stockEntry.witnessName ?? signatures.find(({status}) => status === 'sent')?.memberName;
 
   if (witnessName) {
     return <Badge label={t('witness.by', {name: witnessName})} tone="green" icon={Check} />;
+  }
+  // A colleague's pending signature does not count: it is sent only if they sign in here again.
+  if (signatures.some(({status, memberId}) => status === 'pending' && memberId === member.id)) {
+    const label = joinParts(t('witness.by', {name: member.displayName}), t('doses:marks.pending'));
+    return <Badge label={label} tone="amber" />;
   }
   if (!hasWitnessRight || !canWitness(stockEntry, member.id)) {
     return <Badge label={t('witness.waiting')} tone="amber" />;

@@ -2,7 +2,7 @@ import {CARE_TEAM, describeResidentDocument, STAFF} from '../support/personas';
 
 export const RESIDENT_EXPECTATIONS = [
   describeResidentDocument('residents', CARE_TEAM),
-  describeResidentDocument('residentCards', [...STAFF, 'family']),
+  describeResidentDocument('residentCards', STAFF),
   describeResidentDocument('familySummaries', [...CARE_TEAM, 'family']),
   describeResidentDocument('vitalReadings', CARE_TEAM),
   describeResidentDocument('news2Scores', CARE_TEAM),

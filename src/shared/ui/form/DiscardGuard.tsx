@@ -1,30 +1,34 @@
 import {type NavigationAction, useNavigation, usePreventRemove} from '@react-navigation/native';
 import {useState} from 'react';
-import {useTranslation} from 'react-i18next';
+import type {FieldValues} from 'react-hook-form';
 
-import {ConfirmDialog} from '../overlay/ConfirmDialog';
+import {isCloseAction} from '../../hooks/useCloseScreen';
+import {DiscardDialog} from '../overlay/DiscardDialog';
+import type {AppForm} from './useAppForm';
+import {useInputStatus} from './useInputStatus';
 
-type DiscardGuardProps = {hasUnsavedInput: boolean};
+type DiscardGuardProps<Values extends FieldValues> = {form: AppForm<Values>};
 
-/** Asks before the user leaves a screen with unsaved input. */
-export const DiscardGuard = ({hasUnsavedInput}: DiscardGuardProps) => {
-  const {t} = useTranslation();
+/** Asks before the user leaves a screen whose form is not saved. */
+export const DiscardGuard = <Values extends FieldValues>({form}: DiscardGuardProps<Values>) => {
   const navigation = useNavigation();
+  const status = useInputStatus(form);
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
-  usePreventRemove(hasUnsavedInput, ({data}) => setBlockedAction(data.action));
+
+  const allowAction = (action: NavigationAction) => {
+    setBlockedAction(null);
+    navigation.dispatch(action);
+  };
+
+  usePreventRemove(status !== 'clean', ({data: {action}}) =>
+    isCloseAction(action) ? allowAction(action) : setBlockedAction(action),
+  );
 
   return (
     blockedAction && (
-      <ConfirmDialog
-        title={t('discard.title')}
-        message={t('discard.message')}
-        confirmLabel={t('discard.confirm')}
-        cancelLabel={t('discard.cancel')}
-        isDestructive
-        onConfirm={() => {
-          setBlockedAction(null);
-          navigation.dispatch(blockedAction);
-        }}
+      <DiscardDialog
+        status={status}
+        onConfirm={() => allowAction(blockedAction)}
         onCancel={() => setBlockedAction(null)}
       />
     )

@@ -1,5 +1,5 @@
 import type {ReactNode} from 'react';
-import {type FieldValues, useFormState} from 'react-hook-form';
+import type {FieldValues} from 'react-hook-form';
 
 import {ScrollScreen} from '../screen/Screen';
 import {DiscardGuard} from './DiscardGuard';
@@ -18,13 +18,10 @@ export const FormScreen = <Values extends FieldValues>({
   form,
   submitLabel,
   children,
-}: FormScreenProps<Values>) => {
-  const {isDirty, isSubmitting, isSubmitSuccessful} = useFormState({control: form.control});
-  return (
-    <ScrollScreen title={title} width="form">
-      {children}
-      <SubmitButton form={form} label={submitLabel} />
-      <DiscardGuard hasUnsavedInput={isDirty && !isSubmitting && !isSubmitSuccessful} />
-    </ScrollScreen>
-  );
-};
+}: FormScreenProps<Values>) => (
+  <ScrollScreen title={title} width="form">
+    {children}
+    <SubmitButton form={form} label={submitLabel} />
+    <DiscardGuard form={form} />
+  </ScrollScreen>
+);

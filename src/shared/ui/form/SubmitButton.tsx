@@ -6,12 +6,15 @@ import {AppText} from '../AppText';
 import {Button} from '../Button';
 import {Column} from '../Layout';
 import {ErrorNotice} from '../Notice';
+import {useSheetGuard} from '../overlay/useSheetGuard';
 import type {AppForm} from './useAppForm';
+import {useInputStatus} from './useInputStatus';
 
 type SubmitButtonProps<Values extends FieldValues> = {
   form: AppForm<Values>;
   label: string;
   isDestructive?: boolean;
+  disabled?: boolean;
 };
 
 /** The form's main button, below any error that belongs to no single field. */
@@ -19,11 +22,14 @@ export const SubmitButton = <Values extends FieldValues>({
   form,
   label,
   isDestructive,
+  disabled,
 }: SubmitButtonProps<Values>) => {
   const {t} = useTranslation();
   const getReasonText = useReasonText();
   const {errors, isSubmitting} = useFormState({control: form.control});
   const hasFieldError = Object.keys(errors).some(name => name !== 'root');
+  // Every form has this button, so no sheet needs a guard of its own.
+  useSheetGuard(useInputStatus(form));
 
   return (
     <Column gap="small">
@@ -36,6 +42,7 @@ export const SubmitButton = <Values extends FieldValues>({
       <Button
         label={label}
         variant={isDestructive ? 'danger' : 'primary'}
+        disabled={disabled}
         isBusy={isSubmitting}
         onPress={form.submit}
       />

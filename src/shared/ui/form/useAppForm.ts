@@ -1,5 +1,5 @@
 import {zodResolver} from '@hookform/resolvers/zod';
-import {useRef} from 'react';
+import {useEffect, useRef} from 'react';
 import {
   type DefaultValues,
   type FieldPath,
@@ -10,6 +10,7 @@ import {
 import type {z} from 'zod';
 
 import {getRefusalReason, Refusal} from '../../../../domain/calls/refusal';
+import {useToast} from '../overlay/Toast';
 
 export type AppForm<Values extends FieldValues> = UseFormReturn<Values> & {
   submit: () => Promise<void>;
@@ -33,11 +34,24 @@ export const useAppForm = <Values extends FieldValues>({
   });
   // A second tap can arrive before the render that disables the button.
   const isSubmittingRef = useRef(false);
+  const isMountedRef = useRef(false);
+  const {showError} = useToast();
+
+  useEffect(() => {
+    isMountedRef.current = true;
+    return () => {
+      isMountedRef.current = false;
+    };
+  }, []);
 
   const submitValues = async (values: Values): Promise<void> => {
     try {
       await onSubmit(values);
     } catch (error) {
+      if (!isMountedRef.current) {
+        showError('saveUnconfirmed');
+        return;
+      }
       const field = (error instanceof Refusal ? error.details.field : undefined) as
         FieldPath<Values> | undefined;
       const target = field && form.getValues(field) !== undefined ? field : 'root';

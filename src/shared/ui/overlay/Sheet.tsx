@@ -3,9 +3,9 @@ import BottomSheet, {
   BottomSheetScrollView,
 } from '@gorhom/bottom-sheet';
 import X from 'lucide-react-native/icons/x';
-import type {ReactNode} from 'react';
+import {type ReactNode, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
+import {Keyboard, StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
 import {colors} from '../../theme/colors';
@@ -13,7 +13,9 @@ import {contentWidths, radii, spacing} from '../../theme/metrics';
 import {AppText} from '../AppText';
 import {IconButton} from '../Button';
 import {Column, Row} from '../Layout';
+import {DiscardDialog, type InputStatus} from './DiscardDialog';
 import {Overlay} from './Overlay';
+import {SheetGuardContext} from './useSheetGuard';
 
 const TALL_SNAP_POINTS = ['90%'];
 const ANIMATION = {duration: 200};
@@ -33,24 +35,30 @@ type SheetProps = {
   children: ReactNode;
 };
 
-/** A bottom sheet, open while mounted. */
+/** A bottom sheet, open while mounted. It asks before it closes on a form that is not saved. */
 export const Sheet = ({title, isTall, onClose, children}: SheetProps) => {
   const {t} = useTranslation();
   const insets = useSafeAreaInsets();
+  const [inputStatus, setInputStatus] = useState<InputStatus>('clean');
+  const [isConfirmingClose, setIsConfirmingClose] = useState(false);
+
+  const requestClose = () => (inputStatus === 'clean' ? onClose() : setIsConfirmingClose(true));
+  // The number pad of iOS has no key that hides it.
+  const handleScrimPress = () => (Keyboard.isVisible() ? Keyboard.dismiss() : requestClose());
 
   return (
-    <Overlay label={title} onClose={onClose}>
+    <Overlay label={title} onClose={requestClose}>
       <View
         style={styles.scrim}
         onStartShouldSetResponder={() => true}
-        onResponderRelease={onClose}
+        onResponderRelease={handleScrimPress}
       />
       <View style={styles.frame}>
         <BottomSheet
           accessible={false}
           accessibilityRole="none"
           accessibilityLabel=""
-          enablePanDownToClose
+          enablePanDownToClose={inputStatus === 'clean'}
           enableContentPanningGesture={false}
           enableDynamicSizing={!isTall}
           snapPoints={isTall ? TALL_SNAP_POINTS : undefined}
@@ -66,13 +74,20 @@ export const Sheet = ({title, isTall, onClose, children}: SheetProps) => {
                 <AppText role="heading" variant="title">
                   {title}
                 </AppText>
-                <IconButton label={t('close')} icon={X} color="muted" onPress={onClose} />
+                <IconButton label={t('close')} icon={X} color="muted" onPress={requestClose} />
               </Row>
-              {children}
+              <SheetGuardContext value={setInputStatus}>{children}</SheetGuardContext>
             </Column>
           </BottomSheetScrollView>
         </BottomSheet>
       </View>
+      {isConfirmingClose && (
+        <DiscardDialog
+          status={inputStatus}
+          onConfirm={onClose}
+          onCancel={() => setIsConfirmingClose(false)}
+        />
+      )}
     </Overlay>
   );
 };
