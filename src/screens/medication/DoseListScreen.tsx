@@ -6,6 +6,7 @@ import {useTranslation} from 'react-i18next';
 import {listSlotsWithState} from '../../../domain/doses/doseSummary';
 import {getDisplayState} from '../../../domain/doses/doseTiming';
 import {SLOTS} from '../../../domain/facility/slots';
+import type {Round} from '../../../domain/round/round';
 import {useDoseSummaries, useRoundDoses} from '../../features/api/dosesApi';
 import {useActiveResidents} from '../../features/api/residentsApi';
 import {groupDosesByResident} from '../../features/medication/groupDoses';
@@ -30,12 +31,13 @@ export const DoseListScreen = ({route}: AppScreenProps<'DoseList'>) => {
   // The home screen has already loaded the summaries, unless the app started offline.
   const summaries = useDoseSummaries().data;
   const slots = summaries ? listSlotsWithState(summaries, localDate, state, now) : SLOTS;
-  const doses = useRoundDoses(slots.map(slot => ({localDate, slot})));
+  const rounds = slots.map(slot => ({localDate, slot}));
+  // A dose stays listed while its sheet is open, or turning late would discard the typed input.
+  const [openDose, setOpenDose] = useState<{id: string; rounds: Round[]} | null>(null);
+  const doses = useRoundDoses(openDose?.rounds ?? rounds);
 
-  // A dose that turns late while its sheet is open must not take the typed input with it.
-  const [openDoseId, setOpenDoseId] = useState<string | null>(null);
   const matching = doses.data?.filter(
-    dose => getDisplayState(dose, now) === state || dose.id === openDoseId,
+    dose => getDisplayState(dose, now) === state || dose.id === openDose?.id,
   );
   const groups = residents.data && matching && groupDosesByResident(residents.data, matching);
 
@@ -57,7 +59,7 @@ export const DoseListScreen = ({route}: AppScreenProps<'DoseList'>) => {
           <ResidentDosesCard
             resident={group.resident}
             doses={group.doses}
-            onOpenDoseChange={setOpenDoseId}
+            onOpenDoseChange={id => setOpenDose(id === null ? null : {id, rounds})}
           />
         )}
         empty={

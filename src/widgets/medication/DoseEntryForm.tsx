@@ -1,4 +1,5 @@
 import {useState} from 'react';
+import {useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 
 import {type DoseEntry, type DoseEvent, RECORDED_STATES} from '../../../domain/doses/dose';
@@ -58,7 +59,8 @@ export const DoseEntryForm = ({dose, correctedEntry, onRecorded}: DoseEntryFormP
       }
     },
   });
-  const state = form.watch('state');
+  // `form.watch` does not re-render after the reset below.
+  const state = useWatch({control: form.control, name: 'state'});
   const states: readonly DoseEntry['state'][] = correctedEntry
     ? [...RECORDED_STATES, 'due']
     : RECORDED_STATES;
