@@ -5,6 +5,7 @@ import {StyleSheet, View} from 'react-native';
 import type {DoseEvent} from '../../../domain/doses/dose';
 import {getDisplayState} from '../../../domain/doses/doseTiming';
 import {isGiveable, needsReview} from '../../../domain/round/round';
+import {useFormat} from '../../features/localisation/useFormat';
 import {hasPendingEntry} from '../../features/medication/queuedDoses';
 import {useRecordDoses} from '../../features/medication/useRecordDoses';
 import {useNow} from '../../shared/hooks/useNow';
@@ -25,6 +26,7 @@ type DoseRowProps = {dose: DoseEvent; canRecord: boolean; onOpen: () => void};
 export const DoseRow = ({dose, canRecord, onOpen}: DoseRowProps) => {
   const {t} = useTranslation('doses');
   const {formatName, formatDirections, formatReason} = useDoseText();
+  const {joinParts} = useFormat();
   const getReasonText = useReasonText();
   const recordDoses = useRecordDoses();
   const now = useNow();
@@ -80,6 +82,10 @@ export const DoseRow = ({dose, canRecord, onOpen}: DoseRowProps) => {
 
   return (
     <>
+      {/* Above the row, so that it is on screen even if the row was the last one visible. */}
+      {errorText !== null && !isStateShown && (
+        <ErrorNotice message={joinParts(formatName(dose), errorText)} />
+      )}
       <Row gap="small" isWrapping style={styles.row}>
         <Tappable onPress={onOpen} style={styles.details}>
           <AppText color="muted" style={styles.time}>
@@ -94,7 +100,6 @@ export const DoseRow = ({dose, canRecord, onOpen}: DoseRowProps) => {
         </Tappable>
         {renderAction()}
       </Row>
-      {errorText !== null && !isStateShown && <ErrorNotice message={errorText} />}
     </>
   );
 };

@@ -15,6 +15,9 @@ const STATUS_TONES = {
   deactivated: 'muted',
 } as const;
 
+/** An address has no space to wrap at, so a long one moves the badge below it. */
+const EMAIL_CHARACTER_WIDTH = 7.5;
+
 type MemberRowProps = {member: Member; onPress?: () => void};
 
 export const MemberRow = ({member, onPress}: MemberRowProps) => {
@@ -29,6 +32,7 @@ export const MemberRow = ({member, onPress}: MemberRowProps) => {
         title={name}
         subtitle={t(`common:roles.${member.role}`)}
         detail={joinParts(member.displayName && member.email)}
+        minTextWidth={member.email.length * EMAIL_CHARACTER_WIDTH}
         leading={<Avatar name={name} />}
         trailing={<Badge label={t(`status.${status}`)} tone={STATUS_TONES[status]} />}
         onPress={onPress}

@@ -6,3 +6,10 @@ export const listStorageKeys = page =>
     const database = await awaitRequest(indexedDB.open(sessionStorage.getItem('dev/storageName')));
     return awaitRequest(database.transaction('items').objectStore('items').getAllKeys());
   });
+
+export const rejectStorageWrites = page =>
+  page.evaluate(() => {
+    IDBObjectStore.prototype.put = () => {
+      throw new DOMException('The device storage is full', 'QuotaExceededError');
+    };
+  });
