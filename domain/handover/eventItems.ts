@@ -42,7 +42,8 @@ const listDoseItems = ({dosesNotGiven}: EventSources): HandoverItem[] => {
     }
     const at = dose.recordedAt ?? addMilliseconds(dose.scheduledAt, MISSED_AFTER_MS);
     const medicineNames = doses.map(formatMedicineName).sort();
-    return {...buildItemBase(dose, at), kind: 'dosesNotGiven', dose, medicineNames};
+    const entries = doses.flatMap(groupedDose => groupedDose.entries);
+    return {...buildItemBase(dose, at), kind: 'dosesNotGiven', dose, medicineNames, entries};
   });
 };
 

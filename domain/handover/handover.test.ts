@@ -130,6 +130,8 @@ test.each([
 
 test('a receipt does not cover an earlier entry that was synced after it', () => {
   const dose = {...RECORD, state: 'refused', recordedAt: IN_PERIOD, entries: [{receivedAt: NOW}]};
-  const handover = buildFromSources({dosesNotGiven: [dose]});
+  const handover = buildFromSources({
+    dosesNotGiven: [{...dose, entries: [{receivedAt: IN_PERIOD}]}, dose],
+  });
   expect(coversHandover({...SCOPE, readAt: parseParisTime('07:00')}, SCOPE, handover)).toBe(false);
 });

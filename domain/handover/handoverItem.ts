@@ -3,7 +3,7 @@ import {groupBy, sortBy} from 'es-toolkit';
 import type {Absence} from '../absences/absence';
 import type {Alert} from '../alerts/alert';
 import {CRITICAL_ALERT_KINDS} from '../alerts/urgency';
-import type {DoseEvent} from '../doses/dose';
+import type {DoseEntry, DoseEvent} from '../doses/dose';
 import type {DisplayState} from '../doses/doseTiming';
 import type {Note} from '../notes/note';
 import type {Prescription} from '../prescriptions/prescription';
@@ -17,7 +17,7 @@ type ItemContent =
   | {kind: 'overdueDoses'; state: DisplayState; scheduledAt: Date; doseCount: number}
   | {kind: 'abnormalReading'; reading: VitalReading}
   | {kind: 'note'; note: Note}
-  | {kind: 'dosesNotGiven'; dose: DoseEvent; medicineNames: string[]}
+  | {kind: 'dosesNotGiven'; dose: DoseEvent; medicineNames: string[]; entries: DoseEntry[]}
   | {kind: 'prn'; entry: PrnEntry}
   | {kind: 'order'; change: 'new' | 'changed' | 'stopped'; prescription: Prescription}
   | {kind: 'departure'; status: ResidentStatus}

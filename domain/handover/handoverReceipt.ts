@@ -24,7 +24,7 @@ export const coversUnit = (receipt: HandoverReceipt, unit: string): boolean =>
 const listArrivalTimes = (item: HandoverItem): (Date | null)[] => {
   switch (item.kind) {
     case 'dosesNotGiven':
-      return item.dose.entries.map(entry => entry.receivedAt);
+      return item.entries.map(entry => entry.receivedAt);
     case 'prn':
       return [item.entry.receivedAt];
     case 'abnormalReading':

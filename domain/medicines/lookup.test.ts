@@ -45,6 +45,12 @@ test.each([
   ['سلفا وبنسلين', []],
   ['Penicillin (rash and swelling)', []],
   ['Zolbrexa (amoxicillin)', []],
+  ['sulfa or penicilin', ['penicilin']],
+  ['Sulfa/penicilin', ['penicilin']],
+  ['Penicillin: nausea and vomiting', []],
+  ['حساسية من وارفارين', []],
+  ['Morphine 10 mg/ml', []],
+  ['Fentanyl 25 mcg/h', []],
   ['Amoxicillin 250 mg/5 ml', []],
 ])('the unknown substances of %j are %j', (text, expected) => {
   expect(listUnknownSubstances(text)).toEqual(expected);

@@ -10,8 +10,12 @@ const MAX_SUGGESTION_COUNT = 5;
 
 type Substance = {ingredientKeys: string[]; classes: DrugClass[]};
 
-/** Separates the substances of one name or allergy. A slash before a digit belongs to a strength. */
-const SUBSTANCE_SEPARATOR = /\s(?:and|et)\s|\s(?=و)|[+&]|\/(?!\s*\d)/i;
+// A slash before a unit, as in "10 mg/ml", separates nothing. Nor does the و of "من وارفارين".
+const SUBSTANCE_SEPARATOR =
+  /\s(?:and|or|with|et|ou|avec)\s|(?<!من)\s(?=و)|[+&]|\/(?=\s*[^\s\d]{5})/i;
+
+/** A reaction or another remark: in parentheses, or after a colon or a dash. */
+const REMARK = /\(.*?\)|(:|\s[-–]\s).*/g;
 
 /** Drops what Arabic attaches to a word ("and", "the") and plural endings: "وبنسلين", "NSAIDs". */
 const getStem = (word: string): string => word.replace(/^(و|ب?ال|لل)+/, '').replace(/(s|ات)$/, '');
@@ -53,7 +57,7 @@ export const listUnknownSubstances = (text: string): string[] => {
   if (!isKnownSubstance(text)) {
     return [text];
   }
-  const parts = text.replace(/\(.*?\)/g, '').split(SUBSTANCE_SEPARATOR);
+  const parts = text.replace(REMARK, '').split(SUBSTANCE_SEPARATOR);
   return parts.length > 1
     ? compact(parts.map(part => part.trim())).filter(part => !isKnownSubstance(part))
     : [];

@@ -2,7 +2,7 @@ import {buildDoses, buildPrescription, FACILITY_TIMES} from '../../test/support/
 import {MONDAY, parseParisTime} from '../../test/support/time';
 import {addEntries} from '../doses/doseState';
 import {summarizeDoses} from '../doses/doseSummary';
-import {isCarriedOver, isInRound, listBulkDoses, listRecentRounds} from './round';
+import {isCarriedOver, isInRound, listBulkDoses, listRecentRounds, needsReview} from './round';
 import {getCellState} from './weekGrid';
 
 const MORNING = {localDate: MONDAY, slot: 'morning'};
@@ -64,4 +64,12 @@ test('a week cell shows its most urgent state', () => {
   const [dose] = buildDoses(buildPrescription());
   const days = summarizeDoses([dose, {...dose, state: 'held'}]);
   expect(getCellState(days, MORNING, parseParisTime('10:30'))).toBe('late');
+});
+
+test.each([
+  ['edited', false],
+  ['superseded', true],
+  ['stopped', true],
+])('a dose marked %s needs its sheet: %s', (orderChange, expected) => {
+  expect(needsReview({warnings: [], orderChange})).toBe(expected);
 });

@@ -58,7 +58,7 @@ export const needsReasonToGive = (dose: DoseEvent, now: Date): boolean =>
 
 /** A warned dose, or one whose order has since changed, is given from its sheet, which says why. */
 export const needsReview = (dose: DoseEvent): boolean =>
-  dose.warnings.length > 0 || dose.orderChange === 'superseded';
+  dose.warnings.length > 0 || dose.orderChange === 'superseded' || dose.orderChange === 'stopped';
 
 /** Due or late, and not more than an hour early. */
 export const isGiveable = (dose: DoseEvent, now: Date): boolean =>

@@ -80,6 +80,18 @@ test('a refused dose warns of an allergy that is added afterwards', async () => 
   expect(await getMondayDose(prescriptionId)).toMatchObject({warnings: [{kind: 'allergy'}]});
 });
 
+test('a dose that is corrected to refused after a stop is marked', async () => {
+  const prescriptionId = await prescribe({drug: 'Warfarin'});
+  const {clientId} = await recordDose(prescriptionId);
+  await stopOrder(prescriptionId);
+  await recordDose(prescriptionId, {state: 'refused', reason: 'nausea', corrects: clientId});
+
+  expect(await getMondayDose(prescriptionId)).toMatchObject({
+    state: 'refused',
+    orderChange: 'stopped',
+  });
+});
+
 describe.each(['missed', 'refused'])('a %s dose', doseState => {
   let prescriptionId;
 

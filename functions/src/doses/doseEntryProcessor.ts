@@ -110,7 +110,8 @@ export const doseEntryProcessor = defineEntryProcessor({
 
     const isOutsideCurrentSchedule =
       storedDose === null || dose.prescriptionVersion !== prescription.version;
-    if (updated.state === 'due') {
+    const isNoLongerGiven = dose.state === 'given' && updated.state !== 'given';
+    if (updated.state === 'due' || isNoLongerGiven) {
       await reopenDose(chart, prescription, updated);
     } else if (entry.state === 'given') {
       await recheckReplacementOrders(chart, prescription, entry.at);

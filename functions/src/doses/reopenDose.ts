@@ -19,7 +19,7 @@ const applyCurrentOrder = (
 ): DoseEvent => {
   const {scheduledAt, entries} = dose;
   const occurrence = findOccurrence(order, dose, facility);
-  if (occurrence && scheduledAt > order.orderedAt) {
+  if (dose.state === 'due' && occurrence && scheduledAt > order.orderedAt) {
     return {...buildDose(order, {...occurrence, scheduledAt}, facility), entries};
   }
   return {
@@ -31,7 +31,7 @@ const applyCurrentOrder = (
 
 /**
  * A stop, an edit and a new allergy skip given doses. This applies them to `dose` after a
- * retraction has made it due again.
+ * correction has made it due, refused or held.
  */
 export const reopenDose = async (
   chart: DoseChart,

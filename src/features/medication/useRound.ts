@@ -8,7 +8,6 @@ import {
   listRecentRounds,
   type Round,
 } from '../../../domain/round/round';
-import {useNow} from '../../shared/hooks/useNow';
 import {combineSources} from '../../shared/ui/DataView';
 import {useRoundDoses} from '../api/dosesApi';
 import type {LiveData} from '../api/live/useLive';
@@ -17,9 +16,8 @@ import {useFacility} from '../session/useSession';
 import {groupDosesByResident, type ResidentDoses} from './groupDoses';
 
 /** A round's doses by resident. The current round also lists what earlier ones left unrecorded. */
-export const useRound = (round: Round, unit: string): LiveData<ResidentDoses[]> => {
+export const useRound = (round: Round, unit: string, now: Date): LiveData<ResidentDoses[]> => {
   const facility = useFacility();
-  const now = useNow();
   const isCurrent = isSameRound(round, getRoundAt(now, facility));
   const residents = useActiveResidents();
   const doses = useRoundDoses(isCurrent ? listRecentRounds(now, facility) : [round]);

@@ -1,6 +1,6 @@
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import Pill from 'lucide-react-native/icons/pill';
-import {useMemo, useState} from 'react';
+import {useCallback, useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import {type Slot, SLOTS} from '../../../domain/facility/slots';
@@ -23,8 +23,8 @@ import {PrnEffectQuestions} from '../../widgets/prn/PrnEffectQuestions';
 import {ALL_UNITS, UnitFilter} from '../../widgets/residents/UnitFilter';
 
 /** Follows the clock. A slot that the nurse picks holds until the current round changes. */
-const useSelectedRound = (): [Round, (slot: Slot) => void] => {
-  const currentRound = getRoundAt(useNow(), useFacility());
+const useSelectedRound = (now: Date): [Round, (slot: Slot) => void] => {
+  const currentRound = getRoundAt(now, useFacility());
   const [choice, setChoice] = useState<{slot: Slot; madeDuring: Round} | null>(null);
   const slot =
     choice && isSameRound(choice.madeDuring, currentRound) ? choice.slot : currentRound.slot;
@@ -38,9 +38,18 @@ const useSelectedRound = (): [Round, (slot: Slot) => void] => {
 export const RoundScreen = () => {
   const {t} = useTranslation(['doses', 'common']);
   const navigation = useAppNavigation();
-  const [round, selectSlot] = useSelectedRound();
+  const now = useNow();
+  // The list stands still while a dose's sheet is open, or the next round would close that sheet.
+  const [sheetOpenedAt, setSheetOpenedAt] = useState<Date | null>(null);
+  const listedAt = sheetOpenedAt ?? now;
+  const [round, selectSlot] = useSelectedRound(listedAt);
   const [unit, setUnit] = useState(ALL_UNITS);
-  const groups = useRound(round, unit);
+  const groups = useRound(round, unit, listedAt);
+
+  const handleOpenDoseChange = useCallback(
+    (doseId: string | null) => setSheetOpenedAt(doseId === null ? null : now),
+    [now],
+  );
 
   return (
     <Screen
@@ -80,7 +89,12 @@ export const RoundScreen = () => {
           </>
         }
         renderItem={({resident, doses}) => (
-          <ResidentDosesCard resident={resident} doses={doses} round={round} />
+          <ResidentDosesCard
+            resident={resident}
+            doses={doses}
+            round={round}
+            onOpenDoseChange={handleOpenDoseChange}
+          />
         )}
         empty={
           <EmptyState icon={Pill} title={t('round.emptyTitle')} message={t('round.emptyMessage')} />

@@ -9,7 +9,7 @@ import {writeTemporaryFile} from './temporaryFiles';
 const CLIP_MIME = 'audio/mp4';
 const PROGRESS_INTERVAL_SECONDS = 0.1;
 
-/** Mono speech. Both platforms default to AAC in an MP4 container: about 240 kB a minute. */
+/** Mono speech, about 240 kB a minute. Both platforms default to AAC in an MP4 container. */
 const SPEECH_SETTINGS: AudioSet = {
   AudioChannels: 1,
   AudioSamplingRate: 22_050,

@@ -54,7 +54,7 @@ export const AlertSheet = ({alert, onClose}: AlertSheetProps) => {
           t('raisedAt', {time: formatDayTime(alert.createdAt)}),
         )}
         leading={<Avatar name={alert.residentName} />}
-        onPress={handleOpenRecord}
+        onPress={form.formState.isDirty ? undefined : handleOpenRecord}
       />
       {text.details ? <Notice tone={text.tone} icon={text.icon} message={text.details} /> : null}
       {canClose && (

@@ -59,7 +59,7 @@ export const DoseEntryForm = ({dose, correctedEntry, onRecorded}: DoseEntryFormP
       }
     },
   });
-  // `form.watch` does not re-render after the reset below.
+  // `form.watch` does not re-render after a reset.
   const state = useWatch({control: form.control, name: 'state'});
   const states: readonly DoseEntry['state'][] = correctedEntry
     ? [...RECORDED_STATES, 'due']
@@ -68,7 +68,13 @@ export const DoseEntryForm = ({dose, correctedEntry, onRecorded}: DoseEntryFormP
   const timing = isEarly(dose, now) ? 'early' : 'late';
 
   const handleStateChange = (newState: DoseEntry['state']) =>
-    form.reset({...form.getValues(), state: newState, reason: ''});
+    form.reset({...form.getValues(), state: newState, reason: ''}, {keepDefaultValues: true});
+
+  const cancelCorrection = () => {
+    setUnconfirmedCorrection(null);
+    // The form would otherwise count as saved, and its sheet would close without asking.
+    form.reset(form.getValues(), {keepDefaultValues: true});
+  };
 
   return (
     <>
@@ -127,7 +133,7 @@ export const DoseEntryForm = ({dose, correctedEntry, onRecorded}: DoseEntryFormP
         <CorrectionDialog
           newOutcome={t(`outcomes.${unconfirmedCorrection.state}`)}
           onConfirm={() => recordOutcome(unconfirmedCorrection)}
-          onCancel={() => setUnconfirmedCorrection(null)}
+          onCancel={cancelCorrection}
         />
       )}
     </>

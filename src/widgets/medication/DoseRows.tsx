@@ -1,4 +1,4 @@
-import {useState} from 'react';
+import {useEffect, useEffectEvent, useState} from 'react';
 
 import type {DoseEvent} from '../../../domain/doses/dose';
 import type {Resident} from '../../../domain/residents/resident';
@@ -39,10 +39,15 @@ export const DoseRows = ({
   const [openDoseId, setOpenDoseId] = useState<string | null>(null);
   const openDose = doses.find(dose => dose.id === openDoseId);
 
-  const changeOpenDose = (doseId: string | null) => {
-    setOpenDoseId(doseId);
-    onOpenDoseChange?.(doseId);
-  };
+  const shownDoseId = openDose?.id;
+  const reportOpenDose = useEffectEvent((doseId: string | null) => onOpenDoseChange?.(doseId));
+  useEffect(() => {
+    if (shownDoseId === undefined) {
+      return undefined;
+    }
+    reportOpenDose(shownDoseId);
+    return () => reportOpenDose(null);
+  }, [shownDoseId]);
 
   const rejectedRecords = useOutboxRecords(
     record =>
@@ -62,7 +67,7 @@ export const DoseRows = ({
           key={dose.id}
           dose={dose}
           canRecord={canGiveQuickly && !hasRejectedEntry(dose)}
-          onOpen={() => changeOpenDose(dose.id)}
+          onOpen={() => setOpenDoseId(dose.id)}
         />
       ))}
       {round && canGiveQuickly && (
@@ -76,7 +81,7 @@ export const DoseRows = ({
           resident={resident}
           dose={openDose}
           canRecord={canRecord}
-          onClose={() => changeOpenDose(null)}
+          onClose={() => setOpenDoseId(null)}
         />
       )}
     </>
