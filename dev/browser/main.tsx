@@ -3,6 +3,7 @@ import './page.css';
 import {noop} from 'es-toolkit';
 import {browserSessionPersistence} from 'firebase/auth';
 import {doc, getDocFromServer} from 'firebase/firestore';
+import {flushSync} from 'react-dom';
 import {createRoot} from 'react-dom/client';
 
 import {App} from '../../src/app/App';
@@ -49,18 +50,20 @@ isOffline.set(sessionStorage.getItem(TAB_SETTINGS.isOffline) === 'true');
 isOffline.subscribe(() => sessionStorage.setItem(TAB_SETTINGS.isOffline, String(isOffline.get())));
 setTextScale(Number(sessionStorage.getItem(TAB_SETTINGS.textScale) ?? 1));
 
+const startApp = (): void => appRoot.render(<App services={createBrowserServices(environment)} />);
+
 /** For tests. The emulator evaluates a closed tab's listeners on every write, unless they ended. */
 const stopApp = async (): Promise<void> => {
-  appRoot.unmount();
+  flushSync(() => appRoot.render(null));
   // This read shares the listeners' stream, so its refusal follows their removal.
   await getDocFromServer(doc(environment.services.backend.firestore, 'facilities/none')).catch(
     noop,
   );
 };
-Object.assign(window, {stopApp});
+Object.assign(window, {startApp, stopApp});
 
 Promise.all([environment.syncClock(), signInOnFirstLoad()]).finally(() => {
-  appRoot.render(<App services={createBrowserServices(environment)} />);
+  startApp();
   if (sessionStorage.getItem(TAB_SETTINGS.isDevBarHidden) !== 'true') {
     devBarRoot.render(
       <DevBar environment={environment} onOpenMail={openMail} onTextScale={setTextScale} />,

@@ -55,6 +55,15 @@ export const openApp = async (browser, member, options = {}) => {
 export const stopApp = page =>
   Promise.race([page.evaluate(() => window.stopApp?.()), delay(STOP_TIMEOUT_MS)]);
 
+/** Mounts the app anew at `path`. A page load is slower, and Chromium can stop painting after one. */
+export const remountApp = async (page, path) => {
+  await stopApp(page);
+  await page.evaluate(target => {
+    history.replaceState(null, '', target);
+    window.startApp();
+  }, path);
+};
+
 /** Follows an in-app link without restarting the app. */
 export const navigateTo = (page, path) =>
   page.evaluate(target => {

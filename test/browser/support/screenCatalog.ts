@@ -9,7 +9,7 @@ import {inviteMemberCall} from '../../../domain/members/calls';
 import {createI18n} from '../../../src/features/localisation/createI18n';
 import {loadTables} from '../../support/sourceFiles';
 import {parseParisTime} from '../../support/time';
-import {navigateTo, stopApp} from './device';
+import {navigateTo, remountApp} from './device';
 
 export const DEMO_TIME = '10:20';
 
@@ -64,8 +64,7 @@ export const visitScreens = async (page, screens, language, inspectScreen) => {
   for (const [index, screen] of screens.entries()) {
     const path = await resolvePath(screen, home);
     if (screens[index - 1]?.prepare) {
-      await stopApp(page);
-      await page.goto(path);
+      await remountApp(page, path);
     } else {
       await navigateTo(page, '/');
       await page.evaluate(() => new Promise(requestAnimationFrame));
