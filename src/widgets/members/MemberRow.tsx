@@ -16,7 +16,7 @@ const STATUS_TONES = {
 } as const;
 
 /** An address has no space to wrap at, so a long one moves the badge below it. */
-const EMAIL_CHARACTER_WIDTH = 7.5;
+const CHARACTER_WIDTHS = {title: 9.5, detail: 7.5};
 
 type MemberRowProps = {member: Member; onPress?: () => void};
 
@@ -32,7 +32,9 @@ export const MemberRow = ({member, onPress}: MemberRowProps) => {
         title={name}
         subtitle={t(`common:roles.${member.role}`)}
         detail={joinParts(member.displayName && member.email)}
-        minTextWidth={member.email.length * EMAIL_CHARACTER_WIDTH}
+        minTextWidth={
+          member.email.length * CHARACTER_WIDTHS[member.displayName ? 'detail' : 'title']
+        }
         leading={<Avatar name={name} />}
         trailing={<Badge label={t(`status.${status}`)} tone={STATUS_TONES[status]} />}
         onPress={onPress}
